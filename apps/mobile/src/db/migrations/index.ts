@@ -1,0 +1,13 @@
+import { createCurrentAccountTable } from "./device";
+import { createRideTables } from "./rides";
+import { createSyncTables } from "./sync";
+
+// A script's position in its list is its `user_version`. After a release, only append.
+
+export const deviceMigrations = [createCurrentAccountTable];
+
+export const accountMigrations = [
+  // One script a line.
+  createSyncTables,
+  createRideTables,
+];

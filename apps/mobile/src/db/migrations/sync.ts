@@ -1,0 +1,32 @@
+export const createSyncTables = `
+  -- The version of every record that this phone knows, tombstones included.
+  -- A live record's data is a row (id, data) in the table that its descriptor names.
+  CREATE TABLE record_versions (
+    type TEXT NOT NULL,
+    id TEXT NOT NULL,
+    updated_at INTEGER NOT NULL,
+    deleted INTEGER NOT NULL,
+    parent_type TEXT,
+    parent_id TEXT,
+    PRIMARY KEY (type, id)
+  ) STRICT, WITHOUT ROWID;
+  CREATE INDEX record_versions_by_parent ON record_versions (parent_id, parent_type) WHERE parent_id IS NOT NULL;
+
+  -- Records whose current version the server has not acknowledged. error_code is set after a rejection.
+  CREATE TABLE outbox (
+    sequence INTEGER PRIMARY KEY,
+    type TEXT NOT NULL,
+    id TEXT NOT NULL,
+    byte_count INTEGER NOT NULL,
+    error_code TEXT,
+    error_message TEXT,
+    UNIQUE (type, id),
+    FOREIGN KEY (type, id) REFERENCES record_versions ON DELETE CASCADE
+  ) STRICT;
+
+  CREATE TABLE sync_cursor (
+    singleton INTEGER PRIMARY KEY CHECK (singleton = 1),
+    cursor TEXT NOT NULL,
+    synced_at INTEGER
+  ) STRICT;
+`;

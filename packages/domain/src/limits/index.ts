@@ -1,0 +1,3 @@
+export * from "./inputSchemas";
+export * from "./limits";
+export * from "./textLength";
