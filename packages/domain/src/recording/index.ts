@@ -1,1 +1,4 @@
+export * from "./elevation";
+export * from "./rideSummary";
+export * from "./trackChunk";
 export type * from "./types";

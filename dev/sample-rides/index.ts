@@ -1,0 +1,2 @@
+export * from "./sampleRoute";
+export * from "./simulateFixes";
