@@ -1,0 +1,2 @@
+export * from "./derivedIds";
+export * from "./eligibility";

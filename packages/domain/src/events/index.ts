@@ -1,0 +1,5 @@
+export * from "./logReviews";
+export * from "./publishing";
+export * from "./status";
+export * from "./trackCompletion";
+export * from "./types";
