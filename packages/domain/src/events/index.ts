@@ -1,3 +1,4 @@
+export * from "./downloadArea";
 export * from "./logReviews";
 export * from "./publishing";
 export * from "./status";
