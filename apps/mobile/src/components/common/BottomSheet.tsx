@@ -1,0 +1,41 @@
+import X from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { IconButton } from "./IconButton";
+import { Overlay } from "./Overlay";
+import { Text } from "./Text";
+
+type BottomSheetProps = {
+  title: string;
+  /** Replaces the row with the title and the close button. */
+  header?: ReactNode;
+  /** Buttons in a row, pinned under the scrolling content. */
+  footer?: ReactNode;
+  onClose(): void;
+  children: ReactNode;
+};
+
+/** Open while it is mounted. */
+export function BottomSheet({ title, header, footer, onClose, children }: BottomSheetProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay accessibilityLabel={title} placement="bottom" onClose={onClose}>
+      <View className="shrink rounded-t-3xl bg-surface pt-3" style={{ paddingBottom: Math.max(insets.bottom, 16) }}>
+        {header ?? (
+          <View className="flex-row items-center gap-2 pr-2 pl-4">
+            <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
+              {title}
+            </Text>
+            <IconButton icon={X} label="Close" color="text-muted" onPress={onClose} />
+          </View>
+        )}
+        <ScrollView className="grow-0" contentContainerClassName="gap-4 px-4 py-2" keyboardShouldPersistTaps="handled">
+          {children}
+        </ScrollView>
+        {footer && <View className="flex-row gap-2.5 px-4 pt-2">{footer}</View>}
+      </View>
+    </Overlay>
+  );
+}

@@ -1,0 +1,21 @@
+import { clsx } from "clsx";
+import { View } from "react-native";
+
+type ProgressBarProps = { fraction: number; accessibilityLabel: string; isSquare?: boolean };
+
+export function ProgressBar({ fraction, accessibilityLabel, isSquare }: ProgressBarProps) {
+  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={accessibilityLabel}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className={clsx("h-2 overflow-hidden bg-border", !isSquare && "rounded-full")}
+    >
+      <View className="h-full bg-accent" style={{ width: `${percent}%` }} />
+    </View>
+  );
+}

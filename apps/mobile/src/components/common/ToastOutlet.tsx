@@ -1,0 +1,54 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import { useEffect, useId } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+
+import { FLOATING_SHADOW } from "../../theme/shadows";
+import { Banner } from "./Banner";
+import { useToastStore } from "./ToastProvider";
+
+const CONFIRMATION_DURATION_MS = 3_000;
+const LONG_DURATION_MS = 7_000;
+
+export function ToastOutlet() {
+  const outletId = useId();
+  const insets = useSafeAreaInsets();
+  const { toast, outletIds, dismissToast, registerOutlet } = useStore(useToastStore());
+  const visibleToast = outletIds.at(-1) === outletId ? toast : null;
+
+  useEffect(() => registerOutlet(outletId), [registerOutlet, outletId]);
+
+  useEffect(() => {
+    if (!visibleToast) return;
+    AccessibilityInfo.announceForAccessibility(visibleToast.message);
+    const needsAttention = visibleToast.tone === "danger" || visibleToast.action !== undefined;
+    const timer = setTimeout(dismissToast, needsAttention ? LONG_DURATION_MS : CONFIRMATION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [visibleToast, dismissToast]);
+
+  if (!visibleToast) return null;
+  const { message, tone, action } = visibleToast;
+  const dismissingAction = action && {
+    label: action.label,
+    onPress() {
+      dismissToast();
+      action.onPress();
+    },
+  };
+  return (
+    <View
+      pointerEvents={action ? "auto" : "none"}
+      className="absolute right-4 left-4 rounded-2xl"
+      style={[FLOATING_SHADOW, { top: insets.top + 8 }]}
+    >
+      <Banner
+        tone={tone === "danger" ? "danger" : "strong"}
+        icon={tone === "danger" ? CircleAlert : CircleCheck}
+        message={message}
+        action={dismissingAction}
+      />
+    </View>
+  );
+}

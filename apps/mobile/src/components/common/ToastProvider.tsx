@@ -1,0 +1,46 @@
+import { createContext, type ReactNode, useContext, useState } from "react";
+import { createStore } from "zustand";
+
+import type { BannerAction } from "./Banner";
+
+type Toast = { message: string; tone?: "success" | "danger"; action?: BannerAction };
+
+type ToastState = {
+  toast: Toast | null;
+  /** The mounted outlets, in order. The last is in the top modal, and only it draws the toast. */
+  outletIds: string[];
+  showToast(toast: Toast): void;
+  dismissToast(): void;
+  registerOutlet(outletId: string): () => void;
+};
+
+function createToastStore() {
+  return createStore<ToastState>((set) => ({
+    toast: null,
+    outletIds: [],
+    showToast: (toast) => set({ toast }),
+    dismissToast: () => set({ toast: null }),
+    registerOutlet(outletId) {
+      set((state) => ({ outletIds: [...state.outletIds, outletId] }));
+      return () => set((state) => ({ outletIds: state.outletIds.filter((id) => id !== outletId) }));
+    },
+  }));
+}
+
+const ToastContext = createContext<ReturnType<typeof createToastStore> | null>(null);
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const [store] = useState(createToastStore);
+  return <ToastContext value={store}>{children}</ToastContext>;
+}
+
+export function useToastStore() {
+  const store = useContext(ToastContext);
+  if (!store) throw new Error("useToastStore requires a ToastProvider ancestor");
+  return store;
+}
+
+/** Returns a stable function that shows a brief message at the top of the screen. */
+export function useShowToast() {
+  return useToastStore().getState().showToast;
+}
