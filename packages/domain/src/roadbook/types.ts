@@ -1,4 +1,4 @@
-import type { Bounds, LatLon } from "../geometry";
+import type { Bounds, LatLon, MeasuredPolyline } from "../geometry";
 
 export const INSTRUCTIONS = ["left", "straight", "right", "u_turn", "fork_left", "fork_right", "stop"] as const;
 export type Instruction = (typeof INSTRUCTIONS)[number];
@@ -52,4 +52,12 @@ export type Roadbook = {
   distanceM: number;
   /** In navigation order. */
   waypoints: Waypoint[];
+};
+
+/** The line on which waypoints are placed: a whole ride, or a roadbook's own route. */
+export type RoadbookTrack = {
+  line: MeasuredPolyline;
+  gaps: readonly RouteGap[];
+  /** The distance along the source ride at which `line` starts. */
+  sourceOffsetM: number;
 };
