@@ -4,7 +4,7 @@ import { Pressable, View } from "react-native";
 
 import type { MapViewProps } from "../../apps/mobile/src/platform/viewTypes";
 
-/** Draws nothing. Each marker is a button with the marker's label, as on the real maps. */
+/** Draws nothing. Each marker is a button with the marker's label. */
 export function FakeMap(props: MapViewProps) {
   const hostProps = { "aria-label": props.accessibilityLabel, mapProps: props, onMapPress: props.onPress };
   return (

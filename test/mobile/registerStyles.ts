@@ -3,8 +3,11 @@ import { Platform } from "react-native";
 import { StyleSheet } from "react-native-css-interop";
 import { cssToReactNativeRuntime } from "react-native-css-interop/dist/css-to-rn";
 
-// NativeWind skips the registration of core components when NODE_ENV is "test".
-import "react-native-css-interop/dist/runtime/components";
+// NativeWind skips the registration of core components when NODE_ENV is "test". Registering them reads deprecated
+// exports of react-native, whose warnings would be printed for every test file.
+const warnSpy = jest.spyOn(console, "warn").mockImplementation(() => {});
+require("react-native-css-interop/dist/runtime/components");
+warnSpy.mockRestore();
 
 const css = process.env[`COMPILED_CSS_${Platform.OS}`];
 if (css === undefined) {
