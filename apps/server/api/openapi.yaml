@@ -368,6 +368,7 @@ components:
         - $ref: "#/components/schemas/RideRecord"
         - $ref: "#/components/schemas/TrackChunkRecord"
         - $ref: "#/components/schemas/MediaRecord"
+        - $ref: "#/components/schemas/RoadbookRecord"
       discriminator:
         propertyName: type
         mapping:
@@ -375,6 +376,7 @@ components:
           ride: "#/components/schemas/RideRecord"
           trackChunk: "#/components/schemas/TrackChunkRecord"
           media: "#/components/schemas/MediaRecord"
+          roadbook: "#/components/schemas/RoadbookRecord"
 
     ProfileRecord:
       description: Its id is the user's id. Sign-up creates it with updatedAt 0. It cannot be deleted.
@@ -491,3 +493,85 @@ components:
     MediaKind:
       type: string
       enum: [photo, note]
+
+    RoadbookRecord:
+      description: Changes as a unit. Deleting a roadbook deletes its media.
+      type: object
+      required: [type, id, updatedAt, deleted]
+      properties:
+        type: { type: string, enum: [roadbook] }
+        id: { $ref: "#/components/schemas/Id" }
+        updatedAt: { $ref: "#/components/schemas/Instant" }
+        deleted: { type: boolean }
+        data: { $ref: "#/components/schemas/RoadbookData" }
+    RoadbookData:
+      description: At most 1 MB of JSON.
+      type: object
+      required: [title, status, sourceRideId, sourceOffsetM, route, gaps, bounds, distanceM, waypoints]
+      properties:
+        title: { $ref: "#/components/schemas/Title" }
+        status: { type: string, enum: [draft, published] }
+        sourceRideId:
+          description: A reference, not a parent. The ride may be deleted or not stored yet.
+          type: string
+          format: uuid
+          nullable: true
+        sourceOffsetM: { type: number, format: double, minimum: 0 }
+        route:
+          description: An encoded polyline of precision 6, with at most 100,000 points.
+          type: string
+          minLength: 2
+        gaps:
+          type: array
+          items: { $ref: "#/components/schemas/RouteGap" }
+        bounds: { $ref: "#/components/schemas/Bounds" }
+        distanceM: { type: number, format: double, minimum: 0 }
+        waypoints:
+          description: In navigation order.
+          type: array
+          minItems: 2
+          maxItems: 1000
+          items: { $ref: "#/components/schemas/Waypoint" }
+    RouteGap:
+      description: An interval along the route that bridges a pause or a loss of signal.
+      type: object
+      required: [startM, endM]
+      properties:
+        startM: { type: number, format: double, minimum: 0 }
+        endM: { type: number, format: double, minimum: 0 }
+    Bounds:
+      type: object
+      required: [south, west, north, east]
+      properties:
+        south: { $ref: "#/components/schemas/Latitude" }
+        west: { $ref: "#/components/schemas/Longitude" }
+        north: { $ref: "#/components/schemas/Latitude" }
+        east: { $ref: "#/components/schemas/Longitude" }
+    Waypoint:
+      type: object
+      required:
+        [id, lat, lon, routeDistanceM, instruction, otherRoadAnglesDeg, hazardLevel, hazardText, surface, note, photoId]
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        lat: { $ref: "#/components/schemas/Latitude" }
+        lon: { $ref: "#/components/schemas/Longitude" }
+        routeDistanceM: { type: number, format: double, minimum: 0 }
+        instruction:
+          type: string
+          enum: [left, straight, right, u_turn, fork_left, fork_right, stop]
+        otherRoadAnglesDeg:
+          type: array
+          uniqueItems: true
+          maxItems: 8
+          items: { type: integer, minimum: 0, maximum: 315, multipleOf: 45 }
+        hazardLevel: { type: integer, minimum: 0, maximum: 3 }
+        hazardText: { type: string, nullable: true, maxLength: 120 }
+        surface:
+          type: string
+          enum: [sealed, gravel, dirt, sand, rock, mud, water_crossing, unknown]
+        note: { type: string, nullable: true, maxLength: 2000 }
+        photoId:
+          description: A reference to a media record of this roadbook, which is pushed after it.
+          type: string
+          format: uuid
+          nullable: true
