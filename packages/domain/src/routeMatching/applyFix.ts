@@ -1,0 +1,79 @@
+import { computeDistanceM } from "../geometry";
+import type { Fix } from "../recording";
+import { computeCandidates } from "./candidates";
+import { findGapAt, type IndexedRoute, OFF_ROUTE_DISTANCE_M } from "./indexedRoute";
+import type { NavigationState } from "./navigationState";
+import { findPasses, type RoutePass } from "./routeSearch";
+import { advanceWaypoints, type NavigationUpdate } from "./waypointProgress";
+
+const MAX_ACCURACY_M = 50;
+/** An older timestamp beyond this means that the clock was set back, not that the fix is late. */
+const MAX_FIX_DELAY_MS = 60_000;
+const MIN_STEP_M = 15;
+const STEP_ACCURACY_FACTOR = 3;
+const OFF_ROUTE_DELAY_MS = 5000;
+/** Less than OFF_ROUTE_DISTANCE_M, so that the warning does not flicker on a parallel road. */
+const JOIN_DISTANCE_M = 50;
+
+/** Returns the state after `fix`. It is the same object if the fix is unusable. */
+export function applyFix(route: IndexedRoute, state: NavigationState, fix: Fix): NavigationUpdate {
+  if (!isUsableFix(state, fix)) return { state, passedWaypointIndexes: [] };
+  const position = { lat: fix.lat, lon: fix.lon };
+  const lastFix = { ...position, t: fix.t };
+  if (state.phase === "finished") return { state: { ...state, lastFix }, passedWaypointIndexes: [] };
+
+  const displacementM = state.anchor ? computeDistanceM(state.anchor, position) : 0;
+  const elapsedS = state.lastFix ? Math.abs(fix.t - state.lastFix.t) / 1000 : 0;
+  const passes = findPasses(route, position, OFF_ROUTE_DISTANCE_M);
+  const candidates = computeCandidates(route, state, passes, { displacementM, elapsedS });
+
+  // Within a step of the anchor the match is provisional, so the noise of a parked bike never accumulates.
+  const isStep = !state.anchor || displacementM >= Math.max(MIN_STEP_M, STEP_ACCURACY_FACTOR * fix.accuracyM);
+  const departedAt = passes.length > 0 ? null : Math.min(state.departedAt ?? fix.t, fix.t);
+  const nextState = { ...state, lastFix, departedAt, ...(isStep && { anchor: position, candidates }) };
+
+  const isOnRoute = passes.length > 0 && (state.phase === "onRoute" || isWithinJoinDistance(passes));
+  const match = isOnRoute ? candidates.find(({ isConfirmed }) => isConfirmed) : undefined;
+  if (!match) {
+    return {
+      state: applyUnmatchedFix(route, nextState, fix.t, isOnRoute, isStep ? displacementM : 0),
+      passedWaypointIndexes: [],
+    };
+  }
+
+  const progressM = isStep || state.phase !== "onRoute" ? match.progressM : Math.max(state.progressM, match.progressM);
+  const retreatM = state.progressM - progressM;
+  const stepReversedDistanceM = retreatM > 0 ? state.reversedDistanceM + retreatM : 0;
+  const matchedState: NavigationState = {
+    ...nextState,
+    phase: "onRoute",
+    unmatchedDistanceM: 0,
+    reversedDistanceM: isStep ? stepReversedDistanceM : state.reversedDistanceM,
+  };
+  return advanceWaypoints(route, matchedState, progressM, match.entryM);
+}
+
+function isUsableFix({ lastFix }: NavigationState, { lat, lon, accuracyM, t }: Fix): boolean {
+  const hasPosition = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && !(lat === 0 && lon === 0);
+  const isLate = lastFix !== null && t <= lastFix.t && lastFix.t - t <= MAX_FIX_DELAY_MS;
+  return hasPosition && accuracyM > 0 && accuracyM <= MAX_ACCURACY_M && !isLate;
+}
+
+function isWithinJoinDistance(passes: readonly RoutePass[]): boolean {
+  return passes.some(({ distanceM }) => distanceM <= JOIN_DISTANCE_M);
+}
+
+function applyUnmatchedFix(
+  route: IndexedRoute,
+  state: NavigationState,
+  t: number,
+  isOnRoute: boolean,
+  stepM: number,
+): NavigationState {
+  if (state.phase === "beforeStart") return state;
+  const movedState = { ...state, unmatchedDistanceM: state.unmatchedDistanceM + stepM };
+  if (isOnRoute) return { ...movedState, phase: "onRoute" };
+  const isOverdue = state.departedAt !== null && t - state.departedAt >= OFF_ROUTE_DELAY_MS;
+  if (state.phase !== "onRoute" || !isOverdue) return movedState;
+  return { ...movedState, phase: findGapAt(route, state.progressM) ? "inGap" : "offRoute" };
+}
