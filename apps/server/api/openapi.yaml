@@ -174,6 +174,273 @@ paths:
               schema: { type: string, format: binary }
         default: { $ref: "#/components/responses/Failure" }
 
+  /events:
+    get:
+      operationId: listEvents
+      tags: [events]
+      summary: Lists events by ascending startsAt, 20 a page.
+      parameters:
+        - name: scope
+          in: query
+          description: |
+            `joined`: the events that the caller joined. `upcoming`: the published events that have not
+            ended and are not cancelled. Absent: both. The organiser's drafts travel by /sync/pull.
+          schema: { $ref: "#/components/schemas/EventScope" }
+        - $ref: "#/components/parameters/PageCursor"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/EventPage" }
+        "304": { $ref: "#/components/responses/NotModified" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /events/{id}:
+    get:
+      operationId: getEvent
+      tags: [events]
+      summary: Returns an event. A draft is found only by its organiser.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The event.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/EventDetail" }
+        "304": { $ref: "#/components/responses/NotModified" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /events/{id}/join:
+    post:
+      operationId: joinEvent
+      tags: [events]
+      summary: Stores the caller's participation, which joins the event or changes the category. Idempotent.
+      description: |
+        `records` holds one `participation` of this event. It is answered as in /sync/push.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/PushRequest" }
+      responses:
+        "200":
+          description: One result for each record.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/PushResponse" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /checkpoint-logs:
+    post:
+      operationId: pushCheckpointLogs
+      tags: [events]
+      summary: Stores the caller's checkpoint logs and stamps each with its receive time. Idempotent.
+      description: |
+        `records` holds only `checkpointLog` records. They are answered as in /sync/push.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/PushRequest" }
+      responses:
+        "200":
+          description: One result for each record, in request order.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/PushResponse" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /events/{id}/download:
+    get:
+      operationId: getEventDownload
+      tags: [events]
+      summary: Lists what a phone needs to ride the event offline. For the organiser and joined riders.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The manifest.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/EventDownload" }
+        "304": { $ref: "#/components/responses/NotModified" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /events/{id}/roadbooks/{roadbookId}:
+    get:
+      operationId: getEventRoadbook
+      tags: [events]
+      summary: Returns the roadbook of one of the event's visible tracks. For the organiser and joined riders.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+        - name: roadbookId
+          in: path
+          required: true
+          schema: { $ref: "#/components/schemas/Id" }
+      responses:
+        "200":
+          description: The roadbook.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/EventRoadbook" }
+        "304": { $ref: "#/components/responses/NotModified" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /events/{id}/updates:
+    get:
+      operationId: listEventUpdates
+      tags: [events]
+      summary: Lists the event's updates, newest first, 20 a page.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+        - $ref: "#/components/parameters/PageCursor"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/UpdatePage" }
+        "304": { $ref: "#/components/responses/NotModified" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /updates:
+    get:
+      operationId: listCommunityUpdates
+      tags: [events]
+      summary: Lists the updates of the caller's joined events and the operator's posts, newest first, 20 a page.
+      parameters:
+        - $ref: "#/components/parameters/PageCursor"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/UpdatePage" }
+        "304": { $ref: "#/components/responses/NotModified" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /events/{id}/entrants:
+    get:
+      operationId: listEntrants
+      tags: [events]
+      summary: Lists the joined riders in order of arrival, 1,000 a page. For the organiser.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+        - $ref: "#/components/parameters/PageCursor"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/EntrantPage" }
+        "304": { $ref: "#/components/responses/NotModified" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /events/{id}/logs:
+    get:
+      operationId: listEventLogs
+      tags: [events]
+      summary: Lists every rider's logs in order of arrival, 1,000 a page. For the organiser.
+      description: |
+        A new log changes only the last page, so the other pages keep their ETag.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+        - $ref: "#/components/parameters/PageCursor"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/EventLogPage" }
+        "304": { $ref: "#/components/responses/NotModified" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /events/{id}/my-logs:
+    get:
+      operationId: listMyLogs
+      tags: [events]
+      summary: Lists the review of each checkpoint that the caller logged or the organiser recorded, 1,000 a page.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+        - $ref: "#/components/parameters/PageCursor"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/RiderLogPage" }
+        "304": { $ref: "#/components/responses/NotModified" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /events/{id}/results:
+    get:
+      operationId: listResults
+      tags: [events]
+      summary: Lists the published results by category and rank, 500 a page.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+        - $ref: "#/components/parameters/PageCursor"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/ResultPage" }
+        "304": { $ref: "#/components/responses/NotModified" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /events/{id}/my-result:
+    get:
+      operationId: getMyResult
+      tags: [events]
+      summary: Returns the caller's published result and the checkpoints that made up its points.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The result.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/RiderResult" }
+        "304": { $ref: "#/components/responses/NotModified" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /events/{id}/results/preview:
+    get:
+      operationId: previewResults
+      tags: [events]
+      summary: Computes results without storing them, 5,000 a page. For the organiser.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+        - $ref: "#/components/parameters/PageCursor"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/ResultPreviewPage" }
+        "304": { $ref: "#/components/responses/NotModified" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /events/{id}/results/publish:
+    post:
+      operationId: publishResults
+      tags: [events]
+      summary: Computes results and replaces the published ones, keeping prizes. For the organiser.
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The results are published.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/ResultPublication" }
+        default: { $ref: "#/components/responses/Failure" }
+
 components:
   securitySchemes:
     bearerToken:
@@ -181,6 +448,11 @@ components:
       scheme: bearer
 
   parameters:
+    PageCursor:
+      name: cursor
+      in: query
+      description: The previous page's `nextCursor`.
+      schema: { type: string, maxLength: 100 }
     PathId:
       name: id
       in: path
@@ -188,6 +460,8 @@ components:
       schema: { $ref: "#/components/schemas/Id" }
 
   responses:
+    NotModified:
+      description: The request's If-None-Match is the ETag that the 200 response would carry.
     Failure:
       description: The request failed.
       content:
@@ -227,6 +501,14 @@ components:
         - invalid_request # 400
         - invalid_record # a push result
         - parent_missing # a push result
+        - event_closed # a push result: joinedAt is after endsAt
+        - event_cancelled # a push result, or 409
+        - event_not_published # 409
+        - results_published # a push result: the category can no longer change
+        - category_has_entrants # a push result
+        - last_checkpoint # a push result
+        - roadbook_attached # a push result
+        - limit_exceeded # a push result: too many tracks, categories or checkpoints
         - unauthorized # 401: the token is absent or unknown
         - account_deleted # 401
         - invalid_credentials # 401: sign-in only
@@ -369,6 +651,17 @@ components:
         - $ref: "#/components/schemas/TrackChunkRecord"
         - $ref: "#/components/schemas/MediaRecord"
         - $ref: "#/components/schemas/RoadbookRecord"
+        - $ref: "#/components/schemas/EventRecord"
+        - $ref: "#/components/schemas/CategoryRecord"
+        - $ref: "#/components/schemas/EventTrackRecord"
+        - $ref: "#/components/schemas/CheckpointRecord"
+        - $ref: "#/components/schemas/EventUpdateRecord"
+        - $ref: "#/components/schemas/LogReviewRecord"
+        - $ref: "#/components/schemas/ManualLogRecord"
+        - $ref: "#/components/schemas/PrizeRecord"
+        - $ref: "#/components/schemas/ParticipationRecord"
+        - $ref: "#/components/schemas/CheckpointLogRecord"
+        - $ref: "#/components/schemas/TrackCompletionRecord"
       discriminator:
         propertyName: type
         mapping:
@@ -377,6 +670,17 @@ components:
           trackChunk: "#/components/schemas/TrackChunkRecord"
           media: "#/components/schemas/MediaRecord"
           roadbook: "#/components/schemas/RoadbookRecord"
+          event: "#/components/schemas/EventRecord"
+          category: "#/components/schemas/CategoryRecord"
+          eventTrack: "#/components/schemas/EventTrackRecord"
+          checkpoint: "#/components/schemas/CheckpointRecord"
+          eventUpdate: "#/components/schemas/EventUpdateRecord"
+          logReview: "#/components/schemas/LogReviewRecord"
+          manualLog: "#/components/schemas/ManualLogRecord"
+          prize: "#/components/schemas/PrizeRecord"
+          participation: "#/components/schemas/ParticipationRecord"
+          checkpointLog: "#/components/schemas/CheckpointLogRecord"
+          trackCompletion: "#/components/schemas/TrackCompletionRecord"
 
     ProfileRecord:
       description: Its id is the user's id. Sign-up creates it with updatedAt 0. It cannot be deleted.
@@ -575,3 +879,605 @@ components:
           type: string
           format: uuid
           nullable: true
+
+    # Event records
+
+    Name: { type: string, minLength: 1, maxLength: 120 }
+    LongText: { type: string, maxLength: 20000 }
+    OptionalInstant: { type: integer, format: int64, nullable: true, minimum: 0, maximum: 253402300799999 }
+    Publication:
+      description: |
+        The organiser's choice, which only moves forward. Live and closed follow from the hours.
+      type: string
+      enum: [draft, published, cancelled]
+    Difficulty:
+      type: string
+      enum: [beginner, intermediate, advanced, expert]
+    Review:
+      type: string
+      enum: [pending, accepted, rejected]
+
+    EventRecord:
+      description: |
+        Only a draft can lack hours or be deleted. Riders see a published event once the server holds a
+        category and a track with a roadbook and a checkpoint. A version that would move `publication`
+        backwards, or delete a published event, is superseded.
+      type: object
+      required: [type, id, updatedAt, deleted]
+      properties:
+        type: { type: string, enum: [event] }
+        id: { $ref: "#/components/schemas/Id" }
+        updatedAt: { $ref: "#/components/schemas/Instant" }
+        deleted: { type: boolean }
+        data: { $ref: "#/components/schemas/EventData" }
+    EventData:
+      type: object
+      required:
+        - name
+        - description
+        - locationText
+        - startsAt
+        - endsAt
+        - timezone
+        - publication
+        - safetyInfo
+        - hasRecovery
+        - hasMedical
+      properties:
+        name: { $ref: "#/components/schemas/Name" }
+        description: { $ref: "#/components/schemas/LongText" }
+        locationText: { $ref: "#/components/schemas/Title" }
+        startsAt: { $ref: "#/components/schemas/OptionalInstant" }
+        endsAt: { $ref: "#/components/schemas/OptionalInstant" }
+        timezone:
+          description: An IANA time zone name.
+          type: string
+          minLength: 1
+          maxLength: 64
+        publication: { $ref: "#/components/schemas/Publication" }
+        safetyInfo: { type: string, nullable: true, maxLength: 20000 }
+        hasRecovery: { type: boolean }
+        hasMedical: { type: boolean }
+
+    CategoryRecord:
+      description: Removed by setting `archived`, which is rejected while it has entrants. At most 50 an event.
+      type: object
+      required: [type, id, updatedAt, deleted]
+      properties:
+        type: { type: string, enum: [category] }
+        id: { $ref: "#/components/schemas/Id" }
+        updatedAt: { $ref: "#/components/schemas/Instant" }
+        deleted: { type: boolean }
+        data: { $ref: "#/components/schemas/CategoryData" }
+    CategoryData:
+      type: object
+      required: [eventId, name, order, archived]
+      properties:
+        eventId: { $ref: "#/components/schemas/Id" }
+        name: { $ref: "#/components/schemas/Name" }
+        order: { type: integer, minimum: 0, maximum: 1000000 }
+        archived: { type: boolean }
+
+    EventTrackRecord:
+      description: Removed by setting `archived`. The roadbook is the organiser's own. At most 50 an event.
+      type: object
+      required: [type, id, updatedAt, deleted]
+      properties:
+        type: { type: string, enum: [eventTrack] }
+        id: { $ref: "#/components/schemas/Id" }
+        updatedAt: { $ref: "#/components/schemas/Instant" }
+        deleted: { type: boolean }
+        data: { $ref: "#/components/schemas/EventTrackData" }
+    EventTrackData:
+      type: object
+      required: [eventId, name, difficulty, roadbookId, order, archived]
+      properties:
+        eventId: { $ref: "#/components/schemas/Id" }
+        name: { $ref: "#/components/schemas/Name" }
+        difficulty: { $ref: "#/components/schemas/Difficulty" }
+        roadbookId: { type: string, format: uuid, nullable: true }
+        order: { type: integer, minimum: 0, maximum: 1000000 }
+        archived: { type: boolean }
+
+    CheckpointRecord:
+      description: Removed by setting `archived`, which is rejected for the last one of a visible track. At most 500 a track.
+      type: object
+      required: [type, id, updatedAt, deleted]
+      properties:
+        type: { type: string, enum: [checkpoint] }
+        id: { $ref: "#/components/schemas/Id" }
+        updatedAt: { $ref: "#/components/schemas/Instant" }
+        deleted: { type: boolean }
+        data: { $ref: "#/components/schemas/CheckpointData" }
+    CheckpointData:
+      type: object
+      required: [trackId, code, lat, lon, radiusM, points, order, archived]
+      properties:
+        trackId: { $ref: "#/components/schemas/Id" }
+        code: { type: string, minLength: 1, maxLength: 12 }
+        lat: { $ref: "#/components/schemas/Latitude" }
+        lon: { $ref: "#/components/schemas/Longitude" }
+        radiusM: { type: integer, minimum: 25, maximum: 500 }
+        points: { type: integer, minimum: 0, maximum: 10000 }
+        order: { type: integer, minimum: 0, maximum: 1000000 }
+        archived: { type: boolean }
+
+    EventUpdateRecord:
+      description: A post whose body is markdown.
+      type: object
+      required: [type, id, updatedAt, deleted]
+      properties:
+        type: { type: string, enum: [eventUpdate] }
+        id: { $ref: "#/components/schemas/Id" }
+        updatedAt: { $ref: "#/components/schemas/Instant" }
+        deleted: { type: boolean }
+        data: { $ref: "#/components/schemas/EventUpdateData" }
+    EventUpdateData:
+      type: object
+      required: [eventId, title, body, postedAt]
+      properties:
+        eventId: { $ref: "#/components/schemas/Id" }
+        title: { $ref: "#/components/schemas/Name" }
+        body: { $ref: "#/components/schemas/LongText" }
+        postedAt: { $ref: "#/components/schemas/Instant" }
+
+    LogReviewRecord:
+      description: |
+        Immutable. One decision by the organiser on a set of logs. For each log, the decision with the
+        latest `decidedAt` applies, so a later record reverses an earlier one.
+      type: object
+      required: [type, id, updatedAt, deleted]
+      properties:
+        type: { type: string, enum: [logReview] }
+        id: { $ref: "#/components/schemas/Id" }
+        updatedAt: { $ref: "#/components/schemas/Instant" }
+        deleted: { type: boolean }
+        data: { $ref: "#/components/schemas/LogReviewData" }
+    LogReviewData:
+      type: object
+      required: [eventId, review, reason, decidedAt, logIds]
+      properties:
+        eventId: { $ref: "#/components/schemas/Id" }
+        review: { $ref: "#/components/schemas/Review" }
+        reason: { type: string, nullable: true, maxLength: 2000 }
+        decidedAt: { $ref: "#/components/schemas/Instant" }
+        logIds:
+          type: array
+          minItems: 1
+          maxItems: 1000
+          items: { $ref: "#/components/schemas/Id" }
+
+    ManualLogRecord:
+      description: |
+        A checkpoint that the organiser recorded for a joined rider. It counts as an accepted log until
+        `withdrawn` is set. Its id is derived from checkpointId and riderId.
+      type: object
+      required: [type, id, updatedAt, deleted]
+      properties:
+        type: { type: string, enum: [manualLog] }
+        id: { $ref: "#/components/schemas/Id" }
+        updatedAt: { $ref: "#/components/schemas/Instant" }
+        deleted: { type: boolean }
+        data: { $ref: "#/components/schemas/ManualLogData" }
+    ManualLogData:
+      type: object
+      required: [checkpointId, riderId, loggedAt, reason, withdrawn]
+      properties:
+        checkpointId: { $ref: "#/components/schemas/Id" }
+        riderId: { $ref: "#/components/schemas/Id" }
+        loggedAt: { $ref: "#/components/schemas/Instant" }
+        reason: { type: string, minLength: 1, maxLength: 2000 }
+        withdrawn: { type: boolean }
+
+    PrizeRecord:
+      description: A rider's prize, removed by setting `name` to null. Its id is derived from eventId and riderId.
+      type: object
+      required: [type, id, updatedAt, deleted]
+      properties:
+        type: { type: string, enum: [prize] }
+        id: { $ref: "#/components/schemas/Id" }
+        updatedAt: { $ref: "#/components/schemas/Instant" }
+        deleted: { type: boolean }
+        data: { $ref: "#/components/schemas/PrizeData" }
+    PrizeData:
+      type: object
+      required: [eventId, riderId, name]
+      properties:
+        eventId: { $ref: "#/components/schemas/Id" }
+        riderId: { $ref: "#/components/schemas/Id" }
+        name: { type: string, nullable: true, minLength: 1, maxLength: 120 }
+
+    ParticipationRecord:
+      description: Sent to POST /events/{id}/join. Its id is derived from eventId and the caller's id.
+      type: object
+      required: [type, id, updatedAt, deleted]
+      properties:
+        type: { type: string, enum: [participation] }
+        id: { $ref: "#/components/schemas/Id" }
+        updatedAt: { $ref: "#/components/schemas/Instant" }
+        deleted: { type: boolean }
+        data: { $ref: "#/components/schemas/ParticipationData" }
+    ParticipationData:
+      type: object
+      required: [eventId, categoryId, joinedAt]
+      properties:
+        eventId: { $ref: "#/components/schemas/Id" }
+        categoryId: { $ref: "#/components/schemas/Id" }
+        joinedAt: { $ref: "#/components/schemas/Instant" }
+
+    CheckpointLogRecord:
+      description: |
+        Immutable. Sent to POST /checkpoint-logs, and deferred until the caller has joined. Its id is
+        derived from checkpointId and the caller's id.
+      type: object
+      required: [type, id, updatedAt, deleted]
+      properties:
+        type: { type: string, enum: [checkpointLog] }
+        id: { $ref: "#/components/schemas/Id" }
+        updatedAt: { $ref: "#/components/schemas/Instant" }
+        deleted: { type: boolean }
+        data: { $ref: "#/components/schemas/CheckpointLogData" }
+    CheckpointLogData:
+      type: object
+      required: [eventId, checkpointId, loggedAt, lat, lon, accuracyM, distanceM, mocked]
+      properties:
+        eventId: { $ref: "#/components/schemas/Id" }
+        checkpointId: { $ref: "#/components/schemas/Id" }
+        loggedAt: { $ref: "#/components/schemas/Instant" }
+        lat: { $ref: "#/components/schemas/Latitude" }
+        lon: { $ref: "#/components/schemas/Longitude" }
+        accuracyM: { type: number, format: double, minimum: 0 }
+        distanceM:
+          description: What the phone showed the rider. The organiser sees the server's own figure.
+          type: number
+          format: double
+          minimum: 0
+        mocked:
+          description: The phone reported a simulated location.
+          type: boolean
+
+    TrackCompletionRecord:
+      description: |
+        Immutable, and deferred until the caller has a log on the track. Its id is derived from trackId
+        and the caller's id. It outlives the ride.
+      type: object
+      required: [type, id, updatedAt, deleted]
+      properties:
+        type: { type: string, enum: [trackCompletion] }
+        id: { $ref: "#/components/schemas/Id" }
+        updatedAt: { $ref: "#/components/schemas/Instant" }
+        deleted: { type: boolean }
+        data: { $ref: "#/components/schemas/TrackCompletionData" }
+    TrackCompletionData:
+      type: object
+      required: [eventId, trackId, rideId, completedAt]
+      properties:
+        eventId: { $ref: "#/components/schemas/Id" }
+        trackId: { $ref: "#/components/schemas/Id" }
+        rideId: { $ref: "#/components/schemas/Id" }
+        completedAt: { $ref: "#/components/schemas/Instant" }
+
+    # Event responses
+
+    NextCursor:
+      description: The next page's `cursor`, or null on the last page.
+      type: string
+      nullable: true
+    EventScope:
+      type: string
+      enum: [joined, upcoming]
+    EventPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: { $ref: "#/components/schemas/EventDetail" }
+        nextCursor: { $ref: "#/components/schemas/NextCursor" }
+    EventDetail:
+      type: object
+      required:
+        - id
+        - name
+        - description
+        - locationText
+        - startsAt
+        - endsAt
+        - timezone
+        - publication
+        - safetyInfo
+        - hasRecovery
+        - hasMedical
+        - organiserName
+        - isOrganiser
+        - joinedCategoryId
+        - categories
+        - tracks
+        - downloadVersion
+        - resultsPublishedAt
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        name: { $ref: "#/components/schemas/Name" }
+        description: { $ref: "#/components/schemas/LongText" }
+        locationText: { $ref: "#/components/schemas/Title" }
+        startsAt: { $ref: "#/components/schemas/OptionalInstant" }
+        endsAt: { $ref: "#/components/schemas/OptionalInstant" }
+        timezone: { type: string, minLength: 1, maxLength: 64 }
+        publication: { $ref: "#/components/schemas/Publication" }
+        safetyInfo: { type: string, nullable: true, maxLength: 20000 }
+        hasRecovery: { type: boolean }
+        hasMedical: { type: boolean }
+        organiserName: { type: string, nullable: true }
+        isOrganiser: { type: boolean }
+        joinedCategoryId:
+          description: The caller's category, or null if the caller has not joined.
+          type: string
+          format: uuid
+          nullable: true
+        categories:
+          type: array
+          items: { $ref: "#/components/schemas/CategorySummary" }
+        tracks:
+          description: The tracks that riders can see, in order.
+          type: array
+          items: { $ref: "#/components/schemas/TrackSummary" }
+        downloadVersion:
+          description: The manifest's `version`. Null unless the caller is the organiser or has joined.
+          type: string
+          nullable: true
+        resultsPublishedAt: { $ref: "#/components/schemas/OptionalInstant" }
+    CategorySummary:
+      type: object
+      required: [id, name, entrantCount]
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        name: { type: string }
+        entrantCount: { type: integer }
+    TrackSummary:
+      type: object
+      required: [id, name, difficulty, distanceM, checkpointCount, hasRoadbook, previewLine]
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        name: { type: string }
+        difficulty: { $ref: "#/components/schemas/Difficulty" }
+        distanceM: { type: number, format: double }
+        checkpointCount: { type: integer }
+        hasRoadbook:
+          description: False once the organiser's account is deleted.
+          type: boolean
+        previewLine:
+          description: An encoded polyline of precision 5 and at most 100 points. Null unless the caller is the organiser or has joined.
+          type: string
+          nullable: true
+
+    EventDownload:
+      description: The map area of the download covers the bounds and the checkpoints of every track.
+      type: object
+      required: [version, tracks]
+      properties:
+        version:
+          description: Changes when a track's roadbook, photos or checkpoints do.
+          type: string
+        tracks:
+          type: array
+          items: { $ref: "#/components/schemas/TrackDownload" }
+    TrackDownload:
+      type: object
+      required: [id, roadbookId, roadbookVersion, bounds, checkpoints, photoIds]
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        roadbookId: { $ref: "#/components/schemas/Id" }
+        roadbookVersion: { type: string }
+        bounds: { $ref: "#/components/schemas/Bounds" }
+        checkpoints:
+          type: array
+          items: { $ref: "#/components/schemas/CheckpointDownload" }
+        photoIds:
+          description: The waypoints' photos, for GET /media/{id}.
+          type: array
+          items: { $ref: "#/components/schemas/Id" }
+    CheckpointDownload:
+      type: object
+      required: [id, code, lat, lon, radiusM, points]
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        code: { type: string, minLength: 1, maxLength: 12 }
+        lat: { $ref: "#/components/schemas/Latitude" }
+        lon: { $ref: "#/components/schemas/Longitude" }
+        radiusM: { type: integer, minimum: 25, maximum: 500 }
+        points: { type: integer, minimum: 0, maximum: 10000 }
+    EventRoadbook:
+      type: object
+      required: [id, version, data]
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        version: { type: string }
+        data: { $ref: "#/components/schemas/RoadbookData" }
+
+    UpdatePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: { $ref: "#/components/schemas/Update" }
+        nextCursor: { $ref: "#/components/schemas/NextCursor" }
+    Update:
+      type: object
+      required: [id, eventId, eventName, title, body, postedAt]
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        eventId:
+          description: Null for an operator's post.
+          type: string
+          format: uuid
+          nullable: true
+        eventName: { type: string, nullable: true }
+        title: { type: string }
+        body: { type: string }
+        postedAt: { $ref: "#/components/schemas/Instant" }
+
+    EntrantPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: { $ref: "#/components/schemas/Entrant" }
+        nextCursor: { $ref: "#/components/schemas/NextCursor" }
+    Entrant:
+      type: object
+      required: [riderId, displayName, categoryId, joinedAt, flags]
+      properties:
+        riderId: { $ref: "#/components/schemas/Id" }
+        displayName: { type: string, nullable: true }
+        categoryId: { $ref: "#/components/schemas/Id" }
+        joinedAt: { $ref: "#/components/schemas/Instant" }
+        flags:
+          type: array
+          items: { $ref: "#/components/schemas/EntrantFlag" }
+    EntrantFlag:
+      type: string
+      enum: [archived_category, received_after_end]
+
+    EventLogPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: { $ref: "#/components/schemas/EventLog" }
+        nextCursor: { $ref: "#/components/schemas/NextCursor" }
+    EventLog:
+      description: The server computes `distanceM` and `flags` from the checkpoint and the hours as they are now.
+      type: object
+      required:
+        - id
+        - checkpointId
+        - riderId
+        - displayName
+        - loggedAt
+        - receivedAt
+        - lat
+        - lon
+        - accuracyM
+        - distanceM
+        - flags
+        - review
+        - reason
+        - decidedAt
+      properties:
+        id: { $ref: "#/components/schemas/Id" }
+        checkpointId: { $ref: "#/components/schemas/Id" }
+        riderId: { $ref: "#/components/schemas/Id" }
+        displayName: { type: string, nullable: true }
+        loggedAt: { $ref: "#/components/schemas/Instant" }
+        receivedAt: { $ref: "#/components/schemas/Instant" }
+        lat: { $ref: "#/components/schemas/Latitude" }
+        lon: { $ref: "#/components/schemas/Longitude" }
+        accuracyM: { type: number, format: double }
+        distanceM: { type: number, format: double }
+        flags:
+          type: array
+          items: { $ref: "#/components/schemas/LogFlag" }
+        review: { $ref: "#/components/schemas/Review" }
+        reason: { type: string, nullable: true }
+        decidedAt: { $ref: "#/components/schemas/OptionalInstant" }
+    LogFlag:
+      type: string
+      enum:
+        - mocked_location
+        - out_of_range
+        - outside_hours
+        - archived_checkpoint # the checkpoint or its track
+        - logged_in_future # loggedAt is later than receivedAt
+        - received_late # over 24 hours after endsAt
+        - low_accuracy # accuracyM is over 30
+    RiderLogPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: { $ref: "#/components/schemas/RiderLog" }
+        nextCursor: { $ref: "#/components/schemas/NextCursor" }
+    RiderLog:
+      type: object
+      required: [checkpointId, loggedAt, review, reason, isManual]
+      properties:
+        checkpointId: { $ref: "#/components/schemas/Id" }
+        loggedAt: { $ref: "#/components/schemas/Instant" }
+        review: { $ref: "#/components/schemas/Review" }
+        reason: { type: string, nullable: true }
+        isManual:
+          description: The organiser recorded this checkpoint, so `review` is accepted whatever the rider's own log says.
+          type: boolean
+
+    ResultPage:
+      type: object
+      required: [publishedAt, items, nextCursor]
+      properties:
+        publishedAt: { $ref: "#/components/schemas/OptionalInstant" }
+        items:
+          type: array
+          items: { $ref: "#/components/schemas/Result" }
+        nextCursor: { $ref: "#/components/schemas/NextCursor" }
+    Result:
+      description: A tie on points goes to the earlier `lastLoggedAt`, the time of the last log that scored.
+      type: object
+      required: [riderId, displayName, categoryId, rank, points, checkpointCount, tracksCompleted, lastLoggedAt, prize]
+      properties:
+        riderId: { $ref: "#/components/schemas/Id" }
+        displayName: { type: string, nullable: true }
+        categoryId: { $ref: "#/components/schemas/Id" }
+        rank: { type: integer }
+        points: { type: integer }
+        checkpointCount: { type: integer }
+        tracksCompleted: { type: integer }
+        lastLoggedAt: { $ref: "#/components/schemas/OptionalInstant" }
+        prize: { type: string, nullable: true }
+    RiderResult:
+      description: Until published results include the caller, `result` is absent.
+      type: object
+      required: [checkpoints]
+      properties:
+        result: { $ref: "#/components/schemas/Result" }
+        checkpoints:
+          type: array
+          items: { $ref: "#/components/schemas/ScoredCheckpoint" }
+    ScoredCheckpoint:
+      type: object
+      required: [checkpointId, code, trackId, trackName, points, loggedAt, isManual]
+      properties:
+        checkpointId: { $ref: "#/components/schemas/Id" }
+        code: { type: string }
+        trackId: { $ref: "#/components/schemas/Id" }
+        trackName: { type: string }
+        points: { type: integer }
+        loggedAt: { $ref: "#/components/schemas/Instant" }
+        isManual: { type: boolean }
+    ResultPreviewPage:
+      type: object
+      required: [pendingLogCount, items, nextCursor]
+      properties:
+        pendingLogCount: { type: integer }
+        items:
+          type: array
+          items: { $ref: "#/components/schemas/ResultPreview" }
+        nextCursor: { $ref: "#/components/schemas/NextCursor" }
+    ResultPreview:
+      type: object
+      required: [result, publishedRank, isPrizeRankChanged]
+      properties:
+        result: { $ref: "#/components/schemas/Result" }
+        publishedRank: { type: integer, nullable: true }
+        isPrizeRankChanged:
+          description: The rider has a prize, and a published rank that differs from this one.
+          type: boolean
+    ResultPublication:
+      type: object
+      required: [publishedAt, resultCount, pendingLogCount]
+      properties:
+        publishedAt: { $ref: "#/components/schemas/Instant" }
+        resultCount: { type: integer }
+        pendingLogCount: { type: integer }
