@@ -1,12 +1,11 @@
 import { computeDistanceM } from "../geometry";
-import type { Fix } from "../recording";
+import { type Fix, isValidFix } from "../recording";
 import { computeCandidates } from "./candidates";
 import { findGapAt, type IndexedRoute, OFF_ROUTE_DISTANCE_M } from "./indexedRoute";
 import type { NavigationState } from "./navigationState";
 import { findPasses, type RoutePass } from "./routeSearch";
 import { advanceWaypoints, type NavigationUpdate } from "./waypointProgress";
 
-const MAX_ACCURACY_M = 50;
 /** An older timestamp beyond this means that the clock was set back, not that the fix is late. */
 const MAX_FIX_DELAY_MS = 60_000;
 const MIN_STEP_M = 15;
@@ -17,7 +16,7 @@ const JOIN_DISTANCE_M = 50;
 
 /** Returns the state after `fix`. It is the same object if the fix is unusable. */
 export function applyFix(route: IndexedRoute, state: NavigationState, fix: Fix): NavigationUpdate {
-  if (!isUsableFix(state, fix)) return { state, passedWaypointIndexes: [] };
+  if (!isValidFix(fix) || isLateFix(state, fix)) return { state, passedWaypointIndexes: [] };
   const position = { lat: fix.lat, lon: fix.lon };
   const lastFix = { ...position, t: fix.t };
   if (state.phase === "finished") return { state: { ...state, lastFix }, passedWaypointIndexes: [] };
@@ -53,10 +52,8 @@ export function applyFix(route: IndexedRoute, state: NavigationState, fix: Fix):
   return advanceWaypoints(route, matchedState, progressM, match.entryM);
 }
 
-function isUsableFix({ lastFix }: NavigationState, { lat, lon, accuracyM, t }: Fix): boolean {
-  const hasPosition = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && !(lat === 0 && lon === 0);
-  const isLate = lastFix !== null && t <= lastFix.t && lastFix.t - t <= MAX_FIX_DELAY_MS;
-  return hasPosition && accuracyM > 0 && accuracyM <= MAX_ACCURACY_M && !isLate;
+function isLateFix({ lastFix }: NavigationState, { t }: Fix): boolean {
+  return lastFix !== null && t <= lastFix.t && lastFix.t - t <= MAX_FIX_DELAY_MS;
 }
 
 function isWithinJoinDistance(passes: readonly RoutePass[]): boolean {
