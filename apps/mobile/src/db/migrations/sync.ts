@@ -14,19 +14,20 @@ export const createSyncTables = `
 
   -- Records whose current version the server has not acknowledged. error_code is set after a rejection.
   CREATE TABLE outbox (
-    sequence INTEGER PRIMARY KEY,
+    sequence INTEGER PRIMARY KEY AUTOINCREMENT,
     type TEXT NOT NULL,
     id TEXT NOT NULL,
-    byte_count INTEGER NOT NULL,
     error_code TEXT,
     error_message TEXT,
     UNIQUE (type, id),
     FOREIGN KEY (type, id) REFERENCES record_versions ON DELETE CASCADE
   ) STRICT;
 
-  CREATE TABLE sync_cursor (
+  CREATE TABLE sync_progress (
     singleton INTEGER PRIMARY KEY CHECK (singleton = 1),
-    cursor TEXT NOT NULL,
-    synced_at INTEGER
+    epoch TEXT,
+    cursor TEXT,
+    pulled_at INTEGER
   ) STRICT;
+  INSERT INTO sync_progress (singleton) VALUES (1);
 `;

@@ -1,0 +1,106 @@
+import type { SignInInput, SignUpInput } from "@gravelnote/domain/limits";
+import { hasErrorCode } from "@gravelnote/sync";
+
+import { createApiClient } from "../api/apiClient";
+import { createAuthApi } from "../api/authApi";
+import { UserFacingError } from "../api/describeError";
+import type { Schemas } from "../api/schemas";
+import type { Account, HeadlessServices } from "../openAccount";
+import { hasActiveRecording } from "../recording/hasActiveRecording";
+import { createAccountLifecycle } from "./accountLifecycle";
+
+export type Session = ReturnType<typeof createSession>;
+
+export function createSession(services: HeadlessServices) {
+  const lifecycle = createAccountLifecycle(services);
+  const { store, storage, mutex } = lifecycle;
+  const authApi = createAuthApi(createApiClient(services));
+
+  async function restoreAccount(): Promise<void> {
+    const stored = await storage.getAccount();
+    if (stored) {
+      await lifecycle.openCurrent(stored);
+      await lifecycle.followRecording();
+    } else {
+      // iOS can keep a token across a reinstall.
+      await storage.deleteToken();
+      store.setState({ isLoaded: true });
+    }
+  }
+
+  function enterSession({ token, user }: Schemas["Session"]): Promise<void> {
+    return mutex.runExclusive(async () => {
+      const stored = { id: user.id, email: user.email, status: "active" } as const;
+      await storage.setToken(user.id, token);
+      await storage.setAccount(stored);
+      const account = await lifecycle.openCurrent(stored);
+      await account.profile.seedDisplayName(user.displayName);
+    });
+  }
+
+  /** Rejects while the account is recording. `action` completes the message for the rider. */
+  async function getIdleAccount(action: string): Promise<Account> {
+    const account = store.getState().current?.account;
+    if (!account) throw new Error(`Cannot ${action} without a current account`);
+    if (await hasActiveRecording(account.database)) throw new UserFacingError(`Finish your ride before you ${action}.`);
+    return account;
+  }
+
+  /** Best effort: offline, the token stays valid on the server, but no copy of it is left. */
+  function revokeToken(token: string): void {
+    const api = createApiClient(services, { getToken: async () => token, onTokenRejected: () => {} });
+    createAuthApi(api)
+      .logOut()
+      .catch(() => undefined);
+  }
+
+  const actions = {
+    signIn: async (input: SignInInput) => enterSession(await authApi.logIn(input)),
+
+    signUp: async ({ displayName, ...input }: SignUpInput) =>
+      enterSession(await authApi.signUp({ ...input, displayName: displayName || null })),
+
+    /** Works offline. The account's data stays on this phone for its next sign-in. */
+    signOut: () =>
+      mutex.runExclusive(async () => {
+        const account = await getIdleAccount("sign out");
+        const token = await storage.getToken(account.id).catch(() => null);
+        await storage.clearAccount();
+        await lifecycle.closeCurrent();
+        await storage.deleteToken();
+        if (token) revokeToken(token);
+      }),
+
+    async deleteAccount(password: string): Promise<void> {
+      const account = await getIdleAccount("delete your account");
+      try {
+        await createAuthApi(account.api).deleteAccount({ password });
+      } catch (error) {
+        if (!hasErrorCode(error, "account_deleted")) throw error;
+      }
+      await mutex.runExclusive(async () => {
+        if (store.getState().current?.account === account) await lifecycle.invalidateToken("deleted");
+      });
+    },
+
+    /** Uses the expired account without sync. */
+    continueOffline: () => store.setState({ isContinuingOffline: true }),
+
+    /** Returns from `continueOffline` to the sign-in screen. */
+    async requestSignIn(): Promise<void> {
+      await getIdleAccount("sign in");
+      store.setState({ isContinuingOffline: false });
+    },
+  };
+
+  return {
+    store,
+    actions,
+    /** Opens the stored account, without the network or the token. */
+    start: () => lifecycle.runInBackground(restoreAccount),
+    /** Stops sync and leaves the stored session as it is. */
+    stop: () => lifecycle.runInBackground(lifecycle.closeCurrent),
+    /** Resolves when the transitions requested so far have finished. */
+    waitUntilIdle: () => mutex.runExclusive(() => {}),
+  };
+}

@@ -1,0 +1,47 @@
+import { type Credentials, createApiClient } from "./api/apiClient";
+import type { Services } from "./platform/services";
+import { createHistoryRepository } from "./repositories/historyRepository";
+import { createMediaRepository } from "./repositories/mediaRepository";
+import { createProfileRepository } from "./repositories/profileRepository";
+import { createRecordStore } from "./repositories/records/recordStore";
+import { createRideRepository } from "./repositories/rideRepository";
+import { createSyncStateRepository } from "./repositories/syncStateRepository";
+import { createAccountSync } from "./sync/accountSync";
+
+/** The services that work without a screen. */
+export type HeadlessServices = Omit<Services, "MapView" | "DateTimeInput">;
+
+export type Account = Awaited<ReturnType<typeof openAccount>>;
+
+/** The composition root: builds everything that belongs to one account. The session starts and stops `sync`. */
+export async function openAccount(
+  services: HeadlessServices,
+  { id: accountId, email }: { id: string; email: string },
+  credentials: Credentials,
+) {
+  const { clock, files } = services;
+  const database = await services.databases.openAccountDatabase(accountId);
+  const api = createApiClient(services, credentials);
+  const records = createRecordStore({ clock });
+  const sync = createAccountSync({ services, accountId, database, api, priorityRoutes: [], refreshSteps: [] });
+  const syncStates = createSyncStateRepository({ database, isSyncEnabled: () => sync.getStatus().isEnabled });
+
+  return {
+    id: accountId,
+    email,
+    database,
+    api,
+    records,
+    sync,
+    syncStates,
+    /** Retry and Sync now: also sends what the server rejected earlier. */
+    async retrySync(): Promise<void> {
+      await syncStates.retryRejected();
+      await sync.syncNow();
+    },
+    rides: createRideRepository({ database, records, syncStates }),
+    history: createHistoryRepository({ database, syncStates }),
+    media: createMediaRepository({ accountId, database, records, files }),
+    profile: createProfileRepository({ accountId, database, records }),
+  };
+}

@@ -1,0 +1,6 @@
+export * from "./requestError";
+export * from "./serialTask";
+export * from "./steps";
+export * from "./syncService";
+export type * from "./types";
+export * from "./versionRules";
