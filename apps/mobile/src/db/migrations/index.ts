@@ -1,4 +1,5 @@
 import { createCurrentAccountTable } from "./device";
+import { createRecordingTables } from "./recording";
 import { createRideTables } from "./rides";
 import { createSyncTables } from "./sync";
 
@@ -10,4 +11,5 @@ export const accountMigrations = [
   // One script a line.
   createSyncTables,
   createRideTables,
+  createRecordingTables,
 ];
