@@ -5,6 +5,8 @@ import { createMediaRepository } from "./repositories/mediaRepository";
 import { createProfileRepository } from "./repositories/profileRepository";
 import { createRecordStore } from "./repositories/records/recordStore";
 import { createRideRepository } from "./repositories/rideRepository";
+import { createRoadbookDraftRepository } from "./repositories/roadbooks/roadbookDraftRepository";
+import { createRoadbookRepository } from "./repositories/roadbooks/roadbookRepository";
 import { createSyncStateRepository } from "./repositories/syncStateRepository";
 import { createAccountSync } from "./sync/accountSync";
 
@@ -25,6 +27,8 @@ export async function openAccount(
   const records = createRecordStore({ clock });
   const sync = createAccountSync({ services, accountId, database, api, priorityRoutes: [], refreshSteps: [] });
   const syncStates = createSyncStateRepository({ database, isSyncEnabled: () => sync.getStatus().isEnabled });
+  const media = createMediaRepository({ accountId, database, records, files });
+  const drafts = createRoadbookDraftRepository({ accountId, database, files, clock });
 
   return {
     id: accountId,
@@ -41,7 +45,19 @@ export async function openAccount(
     },
     rides: createRideRepository({ database, records, syncStates }),
     history: createHistoryRepository({ database, syncStates }),
-    media: createMediaRepository({ accountId, database, records, files }),
+    media,
+    roadbookDrafts: drafts,
+    roadbooks: createRoadbookRepository({
+      accountId,
+      database,
+      records,
+      files,
+      clock,
+      syncStates,
+      media,
+      drafts,
+      listAttachments: async () => [],
+    }),
     profile: createProfileRepository({ accountId, database, records }),
   };
 }

@@ -5,11 +5,11 @@ import { createTrackPoints } from "../../../../test/roadbookTracks";
 import { computeDistanceM, getPositionAtDistance, measurePolyline, slicePolyline } from "../geometry";
 import { createDraftHistory, type DraftHistory, recordDraftEdit, undoDraftEdit } from "./draftHistory";
 import { buildNavigationRoute } from "./navigationRoute";
-import { createDraftFromRide, type DraftEdit, MOVE_STEP_M } from "./roadbookDraft";
+import { createDraftFromRide, type DraftEdit, MOVE_STEP_M, rebaseDraft } from "./roadbookDraft";
 import { buildRoadbook, MIN_WAYPOINT_COUNT } from "./roadbookRecord";
 import { buildRoadbookRows, buildWaypointRows } from "./roadbookRows";
 import { buildRideTrack } from "./roadbookTrack";
-import { createWaypoint, rebaseWaypoints } from "./waypoints";
+import { createWaypoint } from "./waypoints";
 
 // The last road repeats the one before it, in reverse.
 const track = buildRideTrack(createTrackPoints([0, 600], [70, 400], [160, 500], [340, 500]));
@@ -25,7 +25,7 @@ type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : nev
 function createEdit({ draft }: DraftHistory, { type, index, amount }: Step): DraftEdit {
   const waypointId = draft.waypoints[index % draft.waypoints.length]?.id ?? "";
   if (type === "add") return { type, waypoints: [createWaypoint(track, { distanceM: amount })] };
-  if (type === "move") return { type, waypointId, offsetM: ((amount % 41) - 20) * MOVE_STEP_M };
+  if (type === "move") return { type, waypointId, offsetM: ((amount % 41) - 20) * MOVE_STEP_M, rebaseDraft };
   if (type === "reorder") return { type, waypointId, toIndex: amount % (draft.waypoints.length + 1) };
   return type === "delete" ? { type, waypointId } : { type: "sort" };
 }
@@ -94,7 +94,7 @@ describe("after any sequence of add, move, reorder, delete, sort and undo", () =
   it("reopens a saved roadbook at the same positions of its ride", () => {
     fc.assert(
       fc.property(savedArbitrary, ({ draft, roadbook }) => {
-        expect(rebaseWaypoints(roadbook.waypoints, roadbook.sourceOffsetM, track)).toEqual(draft.waypoints);
+        expect(rebaseDraft({ ...draft, waypoints: roadbook.waypoints }, roadbook.sourceOffsetM, track)).toEqual(draft);
       }),
     );
   });

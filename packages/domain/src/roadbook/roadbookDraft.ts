@@ -48,6 +48,19 @@ export function createDraftFromRide(
   return { title, waypoints: sortWaypointsByDistance(waypoints), dismissedSuggestionDistancesM: [] };
 }
 
+/** Re-measures `draft` along `track`, from a line that started `sourceOffsetM` along the same ride. */
+export function rebaseDraft(draft: RoadbookDraft, sourceOffsetM: number, track: RoadbookTrack): RoadbookDraft {
+  const shiftM = sourceOffsetM - track.sourceOffsetM;
+  return {
+    title: draft.title,
+    waypoints: draft.waypoints.map((waypoint) => ({
+      ...waypoint,
+      ...locateOnTrack(track, waypoint.routeDistanceM + shiftM),
+    })),
+    dismissedSuggestionDistancesM: draft.dismissedSuggestionDistancesM.map((distanceM) => distanceM + shiftM),
+  };
+}
+
 /** Returns the edited draft. Waypoints that the edit leaves unchanged keep their identity. */
 export function applyDraftEdit(track: RoadbookTrack, draft: RoadbookDraft, edit: DraftEdit): RoadbookDraft {
   if (edit.type === "rename") return { ...draft, title: edit.title };

@@ -16,6 +16,7 @@ const MAX_UNMARKED_GAP_M = 100;
 const SIGNAL_GAP_MS = 10_000;
 /** Leaves the rest of MAX_ROADBOOK_BYTES to the waypoints. */
 const MAX_ROUTE_BYTES = 600_000;
+const PREVIEW_POINT_COUNT = 100;
 const POINT_COUNT_REDUCTION_FACTOR = 0.8;
 
 type TimedPosition = LatLon & { t: number };
@@ -53,6 +54,13 @@ export function buildRideTrack(points: readonly TrackPoint[]): RideTrack {
 /** Returns the roadbook's own copy of the route, along which its `routeDistanceM` values are measured. */
 export function decodeRoadbookTrack({ route, gaps, sourceOffsetM }: Roadbook): RoadbookTrack {
   return { line: measurePolyline(decodePolyline(route, ROUTE_PRECISION)), gaps, sourceOffsetM };
+}
+
+/** Returns an encoded route with few enough points for a thumbnail. */
+export function decodeRoutePreview(route: string): LatLon[] {
+  const positions = decodePolyline(route, ROUTE_PRECISION);
+  const stride = Math.ceil(positions.length / PREVIEW_POINT_COUNT);
+  return positions.filter((_, index) => index % stride === 0 || index === positions.length - 1);
 }
 
 /** Returns the gaps between `fromM` and `toM`, measured from `fromM` in the direction of `toM`. */

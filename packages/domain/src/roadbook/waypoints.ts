@@ -30,16 +30,6 @@ export function locateOnTrack({ line }: RoadbookTrack, distanceM: number): LatLo
   return { ...roundPosition(getPositionAtDistance(line, routeDistanceM)), routeDistanceM };
 }
 
-/** Re-measures waypoints along `track`, from a line that started `sourceOffsetM` along the same ride. */
-export function rebaseWaypoints(
-  waypoints: readonly Waypoint[],
-  sourceOffsetM: number,
-  track: RoadbookTrack,
-): Waypoint[] {
-  const shiftM = sourceOffsetM - track.sourceOffsetM;
-  return waypoints.map((waypoint) => ({ ...waypoint, ...locateOnTrack(track, waypoint.routeDistanceM + shiftM) }));
-}
-
 /** Returns the waypoints in ride order. Those that share a position keep their order. */
 export function sortWaypointsByDistance(waypoints: readonly Waypoint[]): Waypoint[] {
   return [...waypoints].sort((first, second) => first.routeDistanceM - second.routeDistanceM);

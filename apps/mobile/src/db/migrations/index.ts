@@ -1,6 +1,7 @@
 import { createCurrentAccountTable } from "./device";
 import { createRecordingTables } from "./recording";
 import { createRideTables } from "./rides";
+import { createRoadbookTables } from "./roadbooks";
 import { createSyncTables } from "./sync";
 
 // A script's position in its list is its `user_version`. After a release, only append.
@@ -11,5 +12,6 @@ export const accountMigrations = [
   // One script a line.
   createSyncTables,
   createRideTables,
+  createRoadbookTables,
   createRecordingTables,
 ];

@@ -1,0 +1,64 @@
+import type { LatLon } from "@gravelnote/domain/geometry";
+import { decodeRoutePreview, type Roadbook } from "@gravelnote/domain/roadbook";
+import { z } from "zod";
+
+import { roadbookDescriptor } from "../../sync/descriptors/roadbook";
+import { SYNC_STATE_TABLES, type SyncStateRepository } from "../syncStateRepository";
+import { findAttachment, type ListAttachments, listNewDrafts, listRoadbooks } from "./listRoadbooks";
+import { type SaveRoadbookDependencies, type SaveRoadbookInput, saveRoadbook } from "./saveRoadbook";
+
+/** The tables that `listAttachments` reads. */
+export const ROADBOOK_ATTACHMENT_TABLES: readonly string[] = [];
+
+/** Every table that a `RoadbookSummary` depends on, for `useDatabaseQuery`. */
+export const ROADBOOK_LIST_TABLES = [
+  "roadbooks",
+  "roadbook_drafts",
+  "rides",
+  ...SYNC_STATE_TABLES,
+  ...ROADBOOK_ATTACHMENT_TABLES,
+];
+
+export type RoadbookRepository = ReturnType<typeof createRoadbookRepository>;
+
+type Dependencies = SaveRoadbookDependencies & { syncStates: SyncStateRepository; listAttachments: ListAttachments };
+
+export function createRoadbookRepository(dependencies: Dependencies) {
+  const { database, records, drafts, listAttachments } = dependencies;
+  return {
+    getRoadbook: (id: string): Promise<Roadbook | null> => records.getData(database, roadbookDescriptor, id),
+
+    listRoadbooks: () => listRoadbooks(dependencies),
+
+    listNewDrafts: () => listNewDrafts(database),
+
+    getAttachment: async (id: string) => findAttachment(await listAttachments(database), id),
+
+    /** Returns a simplified route for a thumbnail; empty for an unknown roadbook. */
+    async getPreviewLine(id: string): Promise<LatLon[]> {
+      const sql = "SELECT data ->> 'route' AS route FROM roadbooks WHERE id = ?";
+      const row = await database.selectFirstRow(z.object({ route: z.string() }), sql, [id]);
+      return row ? decodeRoutePreview(row.route) : [];
+    },
+
+    saveRoadbook: (input: SaveRoadbookInput) => saveRoadbook(dependencies, input),
+
+    /** Also renames the unsaved draft, so that saving it does not bring the old title back. */
+    renameRoadbook: (id: string, title: string) =>
+      database.runTransaction(async (transaction) => {
+        await records.updateRecord(transaction, roadbookDescriptor, id, { title });
+        const sql = "UPDATE roadbook_drafts SET data = json_set(data, '$.title', ?) WHERE id = ?";
+        await transaction.runStatement(sql, [title, id]);
+      }),
+
+    /** Also erases the roadbook's photos and draft. Rejects while the roadbook is attached to an event track. */
+    async deleteRoadbook(id: string): Promise<void> {
+      await database.runTransaction(async (transaction) => {
+        const attachment = findAttachment(await listAttachments(transaction), id);
+        if (attachment) throw new Error(`Roadbook ${id} is attached to an event track and cannot be deleted`);
+        await records.deleteRecord(transaction, roadbookDescriptor, id);
+      });
+      await drafts.discardDraft(id);
+    },
+  };
+}
