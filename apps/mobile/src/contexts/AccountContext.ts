@@ -1,6 +1,10 @@
-import type { Account } from "../openAccount";
-import { createRequiredContext } from "./createRequiredContext";
+import { createContext } from "react";
 
-export const [AccountContext, useAccount] = createRequiredContext<Account>(
-  'useAccount must be called while the session status is "signedIn"',
-);
+import type { Account } from "../openAccount";
+import { useRequiredContext } from "./useRequiredContext";
+
+export const AccountContext = createContext<Account | null>(null);
+
+export function useAccount(): Account {
+  return useRequiredContext(AccountContext, 'useAccount must be called while the session status is "signedIn"');
+}

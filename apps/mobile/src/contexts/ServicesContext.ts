@@ -1,6 +1,10 @@
-import type { Services } from "../platform/services";
-import { createRequiredContext } from "./createRequiredContext";
+import { createContext } from "react";
 
-export const [ServicesContext, useServices] = createRequiredContext<Services>(
-  "useServices must be called below AppProviders",
-);
+import type { Services } from "../platform/services";
+import { useRequiredContext } from "./useRequiredContext";
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, "useServices must be called below AppProviders");
+}

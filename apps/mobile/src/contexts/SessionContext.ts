@@ -1,18 +1,15 @@
+import { createContext } from "react";
 import { useStore } from "zustand";
 
 import type { Session } from "../auth/session";
 import { selectSessionStatus } from "../auth/sessionState";
-import { createRequiredContext } from "./createRequiredContext";
+import { useRequiredContext } from "./useRequiredContext";
 
-const [SessionContext, useSessionObject] = createRequiredContext<Session>(
-  "useSession must be called below AppProviders",
-);
-
-export { SessionContext };
+export const SessionContext = createContext<Session | null>(null);
 
 /** Actions reject with errors that `describeError` words for the rider. */
 export function useSession() {
-  const { store, actions } = useSessionObject();
+  const { store, actions } = useRequiredContext(SessionContext, "useSession must be called below AppProviders");
   const state = useStore(store);
   return {
     status: selectSessionStatus(state),
