@@ -19,9 +19,6 @@ export function useMapGestures(
   { isInteractive = true, onPress, onUserMove }: MapViewProps,
   { size, viewport, beginUserMove, updateUserViewport }: MapViewportControl,
 ) {
-  // The callbacks set React state, so they run on the JavaScript thread.
-  const sharedConfig = { enabled: isInteractive, disableReanimated: true };
-
   function startMove(): void {
     beginUserMove();
     onUserMove?.();
@@ -41,8 +38,10 @@ export function useMapGestures(
     }
   }
 
+  // Reanimated is disabled because the callbacks set React state, which needs the JavaScript thread.
   const pan = usePanGesture({
-    ...sharedConfig,
+    enabled: isInteractive,
+    disableReanimated: true,
     minDistance: TOUCH_SLOP,
     averageTouches: true,
     onActivate: startMove,
@@ -50,13 +49,15 @@ export function useMapGestures(
       updateUserViewport((current) => panViewport(current, { x: changeX, y: changeY })),
   });
   const pinch = usePinchGesture({
-    ...sharedConfig,
+    enabled: isInteractive,
+    disableReanimated: true,
     onActivate: startMove,
     onUpdate: ({ focalX, focalY, scaleChange }) => zoomAround({ x: focalX, y: focalY }, scaleChange),
   });
   // A map that takes presses has no double-tap zoom, because waiting for a second tap delays every press.
   const tapGesture = useTapGesture({
-    ...sharedConfig,
+    enabled: isInteractive,
+    disableReanimated: true,
     numberOfTaps: onPress ? 1 : 2,
     maxDistance: onPress ? TOUCH_SLOP : 4 * TOUCH_SLOP,
     onActivate: handleTap,
