@@ -1,3 +1,4 @@
+export * from "./distanceAtTime";
 export * from "./elevation";
 export { fixSchema, isValidFix, MAX_ACCURACY_M } from "./fixValidation";
 export * from "./recordingIntervals";

@@ -8,7 +8,7 @@ type ChoiceChipsProps<Value> = {
   label: string;
   options: readonly { value: Value; label: string; icon?: IconGlyph }[];
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   error?: string;
 };
 

@@ -11,7 +11,7 @@ type SegmentedControlProps<Value> = {
   accessibilityLabel: string;
   options: readonly Segment<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   className?: string;
 };
 

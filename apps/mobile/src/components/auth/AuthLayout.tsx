@@ -1,0 +1,51 @@
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Svg, { Path } from "react-native-svg";
+
+import { useThemeColors } from "../../theme/colors";
+import { ContourBackground } from "../common/ContourBackground";
+import { Text } from "../common/Text";
+import { Logo } from "./Logo";
+
+type AuthLayoutProps = { title: string; subtitle: string; children: ReactNode };
+
+/** The hero takes the height that the form leaves, so the form stays within reach on every phone. */
+export function AuthLayout({ title, subtitle, children }: AuthLayoutProps) {
+  const colors = useThemeColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.background }}>
+      <StatusBar style="light" />
+      <ScrollView bounces={false} contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
+        <View
+          className="max-h-[420px] grow justify-end overflow-hidden px-6 pb-6"
+          style={{ paddingTop: insets.top + 24 }}
+        >
+          <ContourBackground seed="hero" regionSize={420} backgroundColor="hero" lineColor="hero-contour" />
+          <View aria-hidden className="absolute right-0" style={{ top: insets.top + 8 }}>
+            <Svg width={236} height={96}>
+              <Path
+                d="M6 88C44 88 24 62 36 44S76 12 90 42S160 78 182 42S216 6 240 8"
+                fill="none"
+                stroke={colors.accent}
+                strokeWidth={3.5}
+                strokeLinecap="round"
+                strokeDasharray="1.5 9"
+              />
+            </Svg>
+          </View>
+          <Logo size={56} />
+          <Text role="heading" variant="display" color="on-hero" className="mt-2.5 text-[48px] leading-[58px]">
+            {title}
+          </Text>
+          <Text color="on-hero-muted">{subtitle}</Text>
+        </View>
+        <View className="gap-4 px-6 pt-6" style={{ paddingBottom: insets.bottom + 24 }}>
+          {children}
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}

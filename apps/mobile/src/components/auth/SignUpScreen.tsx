@@ -1,0 +1,48 @@
+import { MIN_PASSWORD_LENGTH } from "@gravelnote/domain/limits";
+
+import type { AuthScreenProps } from "../../navigation/AuthNavigator";
+import { Button } from "../common/Button";
+import { FormTextField } from "../common/FormTextField";
+import { AuthLayout } from "./AuthLayout";
+import { AuthSwitchLink } from "./AuthSwitchLink";
+import { FormErrorBanner } from "./FormErrorBanner";
+import { EMAIL_INPUT_PROPS } from "./inputProps";
+import { useSignUpForm } from "./useSignUpForm";
+
+export function SignUpScreen({ navigation, route }: AuthScreenProps<"SignUp">) {
+  const { form, submitForm } = useSignUpForm(route.params.email);
+  return (
+    <AuthLayout title="Create account" subtitle="Record with no signal. Sync when you're back.">
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label="Name (optional)"
+        placeholder="How other riders see you"
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus("email")}
+      />
+      <FormTextField
+        control={form.control}
+        name="email"
+        {...EMAIL_INPUT_PROPS}
+        onSubmitEditing={() => form.setFocus("password")}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label="Password"
+        placeholder={`At least ${MIN_PASSWORD_LENGTH} characters`}
+        isPassword
+        autoComplete="new-password"
+        enterKeyHint="go"
+        onSubmitEditing={submitForm}
+      />
+      <FormErrorBanner message={form.formState.errors.root?.message} />
+      <Button label="Create account" isLoading={form.formState.isSubmitting} onPress={submitForm} className="mt-2" />
+      <AuthSwitchLink question="Already have an account?" label="Sign in" onPress={navigation.goBack} />
+    </AuthLayout>
+  );
+}

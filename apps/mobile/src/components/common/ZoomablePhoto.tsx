@@ -1,0 +1,30 @@
+import { Image, StyleSheet } from "react-native";
+import { GestureDetector, usePanGesture, usePinchGesture, useSimultaneousGestures } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+
+const MAX_SCALE = 5;
+
+/** Fills its parent. Two fingers zoom and move the photo, which returns to fit when they lift. */
+export function ZoomablePhoto({ uri, accessibilityLabel }: { uri: string; accessibilityLabel: string }) {
+  const scale = useSharedValue(1);
+  const offset = useSharedValue({ x: 0, y: 0 });
+  const pinch = usePinchGesture({
+    onUpdate: (event) => scale.set(Math.min(MAX_SCALE, Math.max(1, event.scale))),
+    onFinalize: () => scale.set(withTiming(1)),
+  });
+  const pan = usePanGesture({
+    minPointers: 2,
+    onUpdate: (event) => offset.set({ x: event.translationX, y: event.translationY }),
+    onFinalize: () => offset.set(withTiming({ x: 0, y: 0 })),
+  });
+  const zoomStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: offset.get().x }, { translateY: offset.get().y }, { scale: scale.get() }],
+  }));
+  return (
+    <GestureDetector gesture={useSimultaneousGestures(pinch, pan)}>
+      <Animated.View accessible role="img" aria-label={accessibilityLabel} style={[StyleSheet.absoluteFill, zoomStyle]}>
+        <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
+      </Animated.View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,17 @@
+import CloudAlert from "lucide-react-native/icons/cloud-alert";
+
+import { Banner } from "../common/Banner";
+import { useSyncNow } from "../common/useSyncNow";
+
+export function SyncErrorBanner({ className }: { className?: string }) {
+  const { syncNow } = useSyncNow();
+  return (
+    <Banner
+      tone="danger"
+      icon={CloudAlert}
+      message="A ride didn't reach your account. It's still safe on this phone."
+      action={{ label: "Retry", onPress: syncNow }}
+      className={className}
+    />
+  );
+}

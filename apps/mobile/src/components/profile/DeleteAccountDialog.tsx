@@ -1,0 +1,39 @@
+import { currentPasswordSchema } from "@gravelnote/domain/limits";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+import { z } from "zod";
+
+import { describeError } from "../../api/describeError";
+import { useSession } from "../../contexts/SessionContext";
+import { ConfirmDialog } from "../common/ConfirmDialog";
+import { FormTextField } from "../common/FormTextField";
+
+const formSchema = z.object({ password: currentPasswordSchema });
+
+export function DeleteAccountDialog({ onClose }: { onClose(): void }) {
+  const { deleteAccount } = useSession();
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { password: "" } });
+  const submitForm = form.handleSubmit(({ password }) =>
+    deleteAccount(password).catch((error) => form.setError("password", { message: describeError(error) })),
+  );
+  return (
+    <ConfirmDialog
+      title="Delete your account?"
+      message="This erases your rides, roadbooks, photos and event results, here and on our servers. Events you organised that others joined stay, closed. It can't be undone."
+      confirmLabel="Delete account"
+      isDestructive
+      isLoading={form.formState.isSubmitting}
+      onConfirm={submitForm}
+      onCancel={onClose}
+    >
+      <FormTextField
+        control={form.control}
+        name="password"
+        label="Password"
+        placeholder="Your password"
+        isPassword
+        autoComplete="current-password"
+      />
+    </ConfirmDialog>
+  );
+}

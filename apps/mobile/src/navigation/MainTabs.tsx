@@ -1,0 +1,20 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+
+import { EventsScreen } from "../components/events/EventsScreen";
+import { HistoryScreen } from "../components/history/HistoryScreen";
+import { ProfileScreen } from "../components/profile/ProfileScreen";
+import { TabBar } from "./TabBar";
+
+export type TabRoutes = { Ride: undefined; Events: undefined; History: undefined; Profile: undefined };
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function MainTabs() {
+  return (
+    <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="Events" component={EventsScreen} />
+      <Tabs.Screen name="History" component={HistoryScreen} />
+      <Tabs.Screen name="Profile" component={ProfileScreen} />
+    </Tabs.Navigator>
+  );
+}

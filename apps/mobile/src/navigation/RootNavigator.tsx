@@ -1,0 +1,13 @@
+import { historyScreens } from "./historyScreens";
+import { MainTabs } from "./MainTabs";
+import { RootStack } from "./rootStack";
+import { useStackOptions } from "./useStackOptions";
+
+export function RootNavigator() {
+  return (
+    <RootStack.Navigator screenOptions={useStackOptions()}>
+      <RootStack.Screen name="Tabs" component={MainTabs} options={{ headerShown: false }} />
+      {historyScreens}
+    </RootStack.Navigator>
+  );
+}

@@ -1,0 +1,18 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import { createNativeStackNavigator, type NativeStackScreenProps } from "@react-navigation/native-stack";
+
+import type { HistoryRoutes } from "./historyScreens";
+import type { TabRoutes } from "./MainTabs";
+
+type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & HistoryRoutes;
+
+export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
+
+export const RootStack = createNativeStackNavigator<RootRoutes>();
+
+declare global {
+  namespace ReactNavigation {
+    // Types `useNavigation()` throughout the app.
+    interface RootParamList extends RootRoutes {}
+  }
+}
