@@ -24,10 +24,16 @@ export function SvgMap({ background, ...props }: SvgMapProps) {
 
   return (
     <GestureDetector gesture={moveGesture}>
-      <View className="flex-1 overflow-hidden bg-map-background" onLayout={control.handleLayout}>
+      <View className="flex-1 overflow-hidden bg-map-background">
         <View className="absolute inset-0">{background}</View>
         <GestureDetector gesture={tapGesture}>
-          <View accessible role="img" aria-label={accessibilityLabel} className="absolute inset-0">
+          <View
+            accessible
+            role="img"
+            aria-label={accessibilityLabel}
+            className="absolute inset-0"
+            onLayout={control.handleLayout}
+          >
             {hasLayout ? <SvgMapShapes {...{ lines, circles, position, viewport, size }} dots={overflow} /> : null}
           </View>
         </GestureDetector>

@@ -8,6 +8,7 @@ import {
   type Size,
   type Viewport,
 } from "./mapProjection";
+import { createSpacingGrid } from "./spacingGrid";
 
 export type DeclutteredMarker = { marker: MapMarker; worldPoint: Point; isDot: boolean };
 
@@ -22,10 +23,12 @@ export type MarkerLayout = {
 
 /** The least distance between the centres of two badges, in layout points. */
 export const BADGE_SPACING = 30;
+/** With more than MAX_MARKER_VIEWS markers, badges and dots are thinned so that the track shows between them. */
+const DENSE_BADGE_SPACING = 64;
+const DENSE_DOT_SPACING = 14;
 /** Mapbox recommends at most 100 marker views. */
 export const MAX_MARKER_VIEWS = 80;
 const VISIBLE_MARGIN = 40;
-const CELL_OFFSETS = [-1, 0, 1];
 
 const KIND_PRIORITY: Record<MapMarkerKind, number> = {
   checkpoint: 4,
@@ -46,30 +49,21 @@ function getPriority(marker: MapMarker): number {
  * The result does not depend on the map's centre, so panning changes no marker.
  */
 export function declutterMarkers(markers: readonly MapMarker[], zoom: number): DeclutteredMarker[] {
-  const spacing = BADGE_SPACING / getWorldSize(zoom);
-  const badgesByCell = new Map<string, Point[]>();
+  const isDense = markers.length > MAX_MARKER_VIEWS;
+  const worldSize = getWorldSize(zoom);
+  const badgeGrid = createSpacingGrid((isDense ? DENSE_BADGE_SPACING : BADGE_SPACING) / worldSize);
+  const dotGrid = createSpacingGrid(DENSE_DOT_SPACING / worldSize);
 
-  return [...markers]
-    .sort((first, second) => getPriority(second) - getPriority(first))
-    .map((marker) => {
-      const worldPoint = projectToWorld(marker);
-      const column = Math.floor(worldPoint.x / spacing);
-      const row = Math.floor(worldPoint.y / spacing);
-      const nearbyBadges = badgesByCell.get(`${column},${row}`) ?? [];
-      const overlaps = nearbyBadges.some(({ x, y }) => Math.hypot(x - worldPoint.x, y - worldPoint.y) < spacing);
-      const isDot = overlaps && !marker.isSelected;
-      if (!isDot) addToAdjacentCells(badgesByCell, column, row, worldPoint);
-      return { marker, worldPoint, isDot };
-    });
-}
-
-function addToAdjacentCells(pointsByCell: Map<string, Point[]>, column: number, row: number, point: Point): void {
-  for (const columnOffset of CELL_OFFSETS) {
-    for (const rowOffset of CELL_OFFSETS) {
-      const cell = `${column + columnOffset},${row + rowOffset}`;
-      pointsByCell.set(cell, [...(pointsByCell.get(cell) ?? []), point]);
+  const decluttered: DeclutteredMarker[] = [];
+  for (const marker of [...markers].sort((first, second) => getPriority(second) - getPriority(first))) {
+    const worldPoint = projectToWorld(marker);
+    if (badgeGrid.tryAddPoint(worldPoint) || marker.isSelected) {
+      decluttered.push({ marker, worldPoint, isDot: false });
+    } else if (!isDense || dotGrid.tryAddPoint(worldPoint)) {
+      decluttered.push({ marker, worldPoint, isDot: true });
     }
   }
+  return decluttered;
 }
 
 /** Drops the markers outside the view, and gives the limited number of views to badges before dots. */
