@@ -1,0 +1,3 @@
+const mobileConfig = require("@gravelnote/mobile/tailwind.config");
+
+module.exports = mobileConfig;
