@@ -17,10 +17,11 @@ export function listRecordingMedia(reader: Reader): Promise<RecordingMedia[]> {
   return reader.selectRows(recordingMediaSchema, "SELECT * FROM recording_media ORDER BY created_at, rowid");
 }
 
-/** Inserting an existing id changes nothing. */
+/** Changes nothing if the id exists or the recording has ended. */
 export async function insertRecordingMedia(transaction: Transaction, media: RecordingMedia): Promise<void> {
   await transaction.runStatement(
-    "INSERT INTO recording_media (id, kind, text, lat, lon, created_at) VALUES (?, ?, ?, ?, ?, ?) ON CONFLICT DO NOTHING",
+    `INSERT INTO recording_media (id, kind, text, lat, lon, created_at)
+     SELECT ?, ?, ?, ?, ?, ? WHERE EXISTS (SELECT 1 FROM active_recording) ON CONFLICT DO NOTHING`,
     [media.id, media.kind, media.text, media.lat, media.lon, media.createdAt],
   );
 }

@@ -58,3 +58,7 @@ export async function deleteRecording(transaction: Transaction): Promise<void> {
     await transaction.runStatement(`DELETE FROM ${table}`);
   }
 }
+
+export async function updatePendingPhoto(transaction: Transaction, pendingPhoto: PendingPhoto | null): Promise<void> {
+  await transaction.runStatement("UPDATE active_recording SET pending_photo = ?", [JSON.stringify(pendingPhoto)]);
+}

@@ -1,0 +1,78 @@
+import LocateFixed from "lucide-react-native/icons/locate-fixed";
+import Maximize from "lucide-react-native/icons/maximize";
+import { type ReactNode, useMemo, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useServices } from "../../contexts/ServicesContext";
+import type { MapCamera, MapMarker, MapPosition } from "../../platform/viewTypes";
+import { IconButton } from "../common/IconButton";
+import { useLiveTrack } from "./useLiveTrack";
+
+/** The height of the panel's rounded corners, under which the map continues. */
+const PANEL_OVERLAP = 24;
+const PILL_ROW_HEIGHT = 48;
+
+type RideMapProps = {
+  position: MapPosition | null;
+  markers: MapMarker[];
+  hasTrack: boolean;
+  onMarkerPress(markerId: string): void;
+  pills: ReactNode;
+  notices: ReactNode;
+};
+
+export function RideMap({ position, markers, hasTrack, onMarkerPress, pills, notices }: RideMapProps) {
+  const { MapView } = useServices();
+  const { top: topInset } = useSafeAreaInsets();
+  const lines = useLiveTrack();
+  const [camera, setCamera] = useState<MapCamera>({ mode: "follow" });
+  const padding = useMemo(
+    () => ({ top: topInset + PILL_ROW_HEIGHT, right: 0, bottom: PANEL_OVERLAP, left: 0 }),
+    [topInset],
+  );
+
+  return (
+    <View className="flex-1" style={{ marginBottom: -PANEL_OVERLAP }}>
+      <View style={StyleSheet.absoluteFill}>
+        <MapView
+          accessibilityLabel="Ride map"
+          camera={camera}
+          lines={lines}
+          markers={markers}
+          position={position}
+          padding={padding}
+          onMarkerPress={onMarkerPress}
+          onUserMove={() => setCamera({ mode: "free" })}
+        />
+      </View>
+      <View className="absolute right-4" style={{ bottom: PANEL_OVERLAP + 16 }}>
+        {camera.mode === "follow" && hasTrack ? (
+          <IconButton
+            icon={Maximize}
+            label="Show whole ride"
+            variant="floating"
+            onPress={() => setCamera({ mode: "fit" })}
+          />
+        ) : (
+          <IconButton
+            icon={LocateFixed}
+            label="Follow my position"
+            variant="floating"
+            onPress={() => setCamera({ mode: "follow" })}
+          />
+        )}
+      </View>
+      <View
+        pointerEvents="box-none"
+        className="flex-1 gap-2"
+        style={{ paddingTop: topInset + 12, paddingBottom: PANEL_OVERLAP }}
+      >
+        {pills}
+        <ScrollView className="grow-0" contentContainerClassName="gap-2 px-4">
+          {notices}
+        </ScrollView>
+      </View>
+    </View>
+  );
+}

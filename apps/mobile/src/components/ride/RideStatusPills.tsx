@@ -1,0 +1,33 @@
+import type { SignalStatus } from "@gravelnote/domain/recording";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import Pause from "lucide-react-native/icons/pause";
+import SatelliteDish from "lucide-react-native/icons/satellite-dish";
+import { View } from "react-native";
+
+import { useIsOnline } from "../../hooks/useIsOnline";
+import type { Recording } from "../../recording/recordingRepository";
+import { StatusPill } from "../common/StatusPill";
+
+const SIGNAL_LABELS = { searching: "Searching for GPS", weak: "Weak GPS", lost: "No GPS" };
+
+type RideStatusPillsProps = { status: Recording["status"] | null; signal: SignalStatus; accuracyM: number };
+
+export function RideStatusPills({ status, signal, accuracyM }: RideStatusPillsProps) {
+  const isOnline = useIsOnline();
+  return (
+    <View pointerEvents="none" className="flex-row flex-wrap gap-2 px-4">
+      {status === "recording" && <StatusPill label="Recording" dotColor="danger" />}
+      {status !== null && status !== "recording" && <StatusPill label="Paused" icon={Pause} />}
+      {signal === "good" ? (
+        <StatusPill label={`GPS ±${Math.round(accuracyM)} m`} icon={SatelliteDish} />
+      ) : (
+        <StatusPill label={SIGNAL_LABELS[signal]} icon={SatelliteDish} color="warning" />
+      )}
+      {!isOnline && (
+        <View className="ml-auto">
+          <StatusPill label="Offline" icon={CloudOff} />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { useEffect } from "react";
+
+import { useRecorder } from "../../hooks/useRecorder";
+import { useRecording } from "../../hooks/useRecording";
+import type { RootScreenProps } from "../../navigation/rootStack";
+import { LoadingState } from "../common/LoadingState";
+import { useAsyncAction } from "../common/useAsyncAction";
+import { SaveRideForm } from "./SaveRideForm";
+
+export function SaveRideScreen({ navigation }: RootScreenProps<"SaveRide">) {
+  const recorder = useRecorder();
+  const { data: recording } = useRecording();
+  const { run: pause } = useAsyncAction(recorder.pause, "Your phone is out of space. Free some up to keep recording.");
+
+  // Going back returns to the paused ride. After Save or Discard there is none, and pausing does nothing.
+  useEffect(() => navigation.addListener("beforeRemove", () => pause()), [navigation, pause]);
+
+  if (!recording) return <LoadingState label="Finishing your ride" />;
+  return (
+    <SaveRideForm
+      recording={recording}
+      onSaved={(rideId) => navigation.replace("RideDetail", { rideId })}
+      onDiscarded={navigation.goBack}
+    />
+  );
+}
