@@ -1,5 +1,5 @@
 import type { Fix } from "@gravelnote/domain/recording";
-import { DOMParser, type Element, onErrorStopParsing } from "@xmldom/xmldom";
+import { DOMParser, type Element } from "@xmldom/xmldom";
 import { z } from "zod";
 
 /** GPX has no accuracy in metres. */
@@ -10,8 +10,7 @@ const timeSchema = z.iso.datetime({ offset: true, local: true });
 
 /** Returns every track point of a GPX 1.0 or 1.1 document, across all tracks and segments. */
 export function parseGpx(text: string): Fix[] {
-  const document = new DOMParser({ onError: onErrorStopParsing }).parseFromString(text.trimStart(), "text/xml");
-  const trackPoints = Array.from(document.getElementsByTagNameNS("*", "trkpt"));
+  const trackPoints = Array.from(parseXml(text).getElementsByTagNameNS("*", "trkpt"));
   if (trackPoints.length === 0) throw new Error("expected a GPX track with at least one <trkpt>, found none");
   return trackPoints.map((trackPoint) => {
     const altitudeText = getChildText(trackPoint, "ele");
@@ -25,6 +24,18 @@ export function parseGpx(text: string): Fix[] {
       t: parseTime(trackPoint),
     };
   });
+}
+
+function parseXml(text: string) {
+  const problems: string[] = [];
+  const parser = new DOMParser({ onError: (level, message) => level === "warning" || problems.push(message) });
+  try {
+    const document = parser.parseFromString(text.trimStart(), "text/xml");
+    if (problems.length === 0) return document;
+  } catch {
+    // The parser reports a fatal error to onError before it throws.
+  }
+  throw new Error(`invalid XML: ${problems[0]}`);
 }
 
 /** Matches any namespace and depth: GPX 1.1 keeps speed in a vendor's extension element. */

@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { EventsScreen } from "../components/events/EventsScreen";
 import { HistoryScreen } from "../components/history/HistoryScreen";
 import { ProfileScreen } from "../components/profile/ProfileScreen";
+import { RideScreen } from "../components/ride/RideScreen";
 import { TabBar } from "./TabBar";
 
 export type TabRoutes = { Ride: undefined; Events: undefined; History: undefined; Profile: undefined };
@@ -12,6 +13,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export function MainTabs() {
   return (
     <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="Ride" component={RideScreen} />
       <Tabs.Screen name="Events" component={EventsScreen} />
       <Tabs.Screen name="History" component={HistoryScreen} />
       <Tabs.Screen name="Profile" component={ProfileScreen} />

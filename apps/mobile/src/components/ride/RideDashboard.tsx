@@ -18,10 +18,12 @@ import { useRecordingRecovery } from "./useRecordingRecovery";
 import { useRidePosition } from "./useRidePosition";
 import { useSaveAtPointLimit } from "./useSaveAtPointLimit";
 
+const CLOCK_TICK_MS = 1000;
+
 type RideDashboardProps = { recording: Recording | null; blocker: LocationBlocker | null };
 
 export function RideDashboard({ recording, blocker }: RideDashboardProps) {
-  const now = useNow();
+  const now = useNow(CLOCK_TICK_MS);
   const { signal, position, capturePosition, speedMs } = useRidePosition(recording, now);
   const isRecovered = useRecordingRecovery(recording, blocker === null);
   const hasSavedAtLimit = useSaveAtPointLimit(recording);
