@@ -1,4 +1,5 @@
 import { createCurrentAccountTable } from "./device";
+import { createNavigationProgressTable } from "./navigation";
 import { createRecordingTables } from "./recording";
 import { createRideTables } from "./rides";
 import { createRoadbookTables } from "./roadbooks";
@@ -14,4 +15,5 @@ export const accountMigrations = [
   createRideTables,
   createRoadbookTables,
   createRecordingTables,
+  createNavigationProgressTable,
 ];

@@ -1,0 +1,38 @@
+import { INITIAL_NAVIGATION_STATE, selectWaypoint } from "@gravelnote/domain/routeMatching";
+import { describe, expect, it } from "vitest";
+
+import { createMemoryServices } from "../../../../test/memory/memoryServices";
+import { openTestAccount } from "../../../../test/memory/testAccount";
+import { type Corner, createRoute } from "../../../../test/navigationCourses";
+import { createNavigationProgressRepository } from "./navigationProgressRepository";
+
+const CORNERS: Corner[] = [
+  [0, 0],
+  [0, 2000],
+];
+const route = createRoute(CORNERS, [0, 500, 2000]);
+const state = selectWaypoint(route, INITIAL_NAVIGATION_STATE, 2);
+
+async function createRepositoryWithProgress() {
+  const { database } = await openTestAccount(createMemoryServices());
+  const repository = createNavigationProgressRepository(database);
+  await repository.saveProgress("roadbook-1", route, state);
+  return repository;
+}
+
+describe("navigationProgressRepository", () => {
+  it("returns the saved state", async () => {
+    const repository = await createRepositoryWithProgress();
+    expect(await repository.getProgress("roadbook-1", route)).toEqual(state);
+  });
+
+  it("ignores progress saved before a waypoint was moved", async () => {
+    const repository = await createRepositoryWithProgress();
+    expect(await repository.getProgress("roadbook-1", createRoute(CORNERS, [0, 510, 2000]))).toBeNull();
+  });
+
+  it("does not reopen a roadbook that no longer exists", async () => {
+    const repository = await createRepositoryWithProgress();
+    expect(await repository.findOpenRoadbookId()).toBeNull();
+  });
+});
