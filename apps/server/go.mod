@@ -15,6 +15,7 @@ require (
 	github.com/oapi-codegen/nethttp-middleware v1.3.1
 	github.com/oapi-codegen/runtime v1.9.1
 	github.com/pressly/goose/v3 v3.30.2
+	github.com/twpayne/go-polyline v1.1.2
 	golang.org/x/crypto v0.60.0
 	golang.org/x/sync v0.25.0
 )

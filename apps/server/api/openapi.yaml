@@ -1228,11 +1228,14 @@ components:
         resultsPublishedAt: { $ref: "#/components/schemas/OptionalInstant" }
     CategorySummary:
       type: object
-      required: [id, name, entrantCount]
+      required: [id, name, entrantCount, archived]
       properties:
         id: { $ref: "#/components/schemas/Id" }
         name: { type: string }
         entrantCount: { type: integer }
+        archived:
+          description: Removed, and listed only because a late join gave it entrants. Join does not offer it.
+          type: boolean
     TrackSummary:
       type: object
       required: [id, name, difficulty, distanceM, checkpointCount, hasRoadbook, previewLine]

@@ -27,8 +27,9 @@ const usage = `usage: server [COMMAND]
 
 With no command, serves the API. Settings come from the environment; see .env.example.
 
-  reset-password EMAIL   print a new random password for the account, and end its sessions
-  rotate-sync-epoch      make every phone resend its data; run it after restoring a backup`
+  publish-update TITLE FILE   post the markdown in FILE to every user's community updates
+  reset-password EMAIL        print a new random password for the account, and end its sessions
+  rotate-sync-epoch           make every phone resend its data; run it after restoring a backup`
 
 func run(ctx context.Context, args []string, environment map[string]string, output io.Writer) error {
 	config, err := loadConfig(environment)
@@ -38,6 +39,8 @@ func run(ctx context.Context, args []string, environment map[string]string, outp
 	switch {
 	case len(args) == 0:
 		return serve(ctx, config, output)
+	case args[0] == "publish-update" && len(args) == 3:
+		return publishUpdate(ctx, config, args[1], args[2], output)
 	case args[0] == "reset-password" && len(args) == 2:
 		return resetPassword(ctx, config, args[1], output)
 	case args[0] == "rotate-sync-epoch" && len(args) == 1:

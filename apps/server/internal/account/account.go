@@ -12,6 +12,7 @@ import (
 
 	"gravelnote/server/internal/api"
 	"gravelnote/server/internal/apperror"
+	"gravelnote/server/internal/event"
 	"gravelnote/server/internal/media"
 	"gravelnote/server/internal/store"
 )
@@ -83,6 +84,9 @@ func (s *Service) Delete(ctx context.Context, userID uuid.UUID, password, client
 }
 
 func (s *Service) eraseAccount(ctx context.Context, tx *store.Tx) error {
+	if err := event.ReleaseOrganisedEvents(ctx, tx, s.now()); err != nil {
+		return err
+	}
 	tx.AfterCommit(func() { s.files.DeleteOwnerFiles(tx.UserID) })
 	return tx.DeleteUser(ctx)
 }

@@ -24,6 +24,8 @@ var statusByCode = map[api.ErrorCode]int{
 	api.ErrorCodeRequestTimeout:       http.StatusRequestTimeout,
 	api.ErrorCodeEmailTaken:           http.StatusConflict,
 	api.ErrorCodeConflict:             http.StatusConflict,
+	api.ErrorCodeEventCancelled:       http.StatusConflict,
+	api.ErrorCodeEventNotPublished:    http.StatusConflict,
 	api.ErrorCodeRecordDeleted:        http.StatusGone,
 	api.ErrorCodeBodyTooLarge:         http.StatusRequestEntityTooLarge,
 	api.ErrorCodeUnsupportedMediaType: http.StatusUnsupportedMediaType,

@@ -41,13 +41,16 @@ func (s *Server) newRouteMiddleware() (api.MiddlewareFunc, error) {
 	defaultChain := chi.Chain(s.authenticate, readBody, limitRequests, compress, validate)
 	// The syncer validates each record; the validator would fail the whole batch for one.
 	pushChain := chi.Chain(s.authenticate, readBody, limitRequests)
+	revalidatedChain := chi.Chain(s.authenticate, readBody, limitRequests, compress, validate, s.applyETag)
 	chains := map[string]chi.Middlewares{
 		"GET /healthz": {},
 		// These three wait for bcrypt's own throttle, and hold no request slot meanwhile.
-		"POST /auth/signup": {readCredentials, validate},
-		"POST /auth/login":  {readCredentials, validate},
-		"DELETE /account":   {s.authenticate, readCredentials, validate},
-		"POST /sync/push":   pushChain,
+		"POST /auth/signup":      {readCredentials, validate},
+		"POST /auth/login":       {readCredentials, validate},
+		"DELETE /account":        {s.authenticate, readCredentials, validate},
+		"POST /sync/push":        pushChain,
+		"POST /events/{id}/join": pushChain,
+		"POST /checkpoint-logs":  pushChain,
 		// Photos are streamed; the validator would hold each in memory.
 		"POST /media":     {s.authenticate, limitUploads, s.extendDeadlines, s.limitPhotoBody},
 		"GET /media/{id}": {s.authenticate, s.extendDeadlines},
@@ -56,7 +59,11 @@ func (s *Server) newRouteMiddleware() (api.MiddlewareFunc, error) {
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 			chain, isListed := chains[getRouteName(r)]
-			if !isListed {
+			switch {
+			case isListed:
+			case isRevalidatedRoute(getRouteName(r)):
+				chain = revalidatedChain
+			default:
 				chain = defaultChain
 			}
 			chain.Handler(next).ServeHTTP(w, r)

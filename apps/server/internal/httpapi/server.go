@@ -14,6 +14,7 @@ import (
 	"gravelnote/server/internal/account"
 	"gravelnote/server/internal/api"
 	"gravelnote/server/internal/apperror"
+	"gravelnote/server/internal/event"
 	"gravelnote/server/internal/media"
 	"gravelnote/server/internal/store"
 	"gravelnote/server/internal/syncer"
@@ -41,6 +42,7 @@ type Server struct {
 	accounts *account.Service
 	syncer   *syncer.Service
 	media    *media.Service
+	events   *event.Service
 }
 
 // NewHandler returns the whole API.
@@ -49,8 +51,9 @@ func NewHandler(deps Dependencies) (http.Handler, error) {
 		database: deps.Database,
 		logger:   deps.Logger,
 		accounts: account.NewService(deps.Database, deps.Files, deps.Passwords, deps.Now),
-		syncer:   syncer.NewService(deps.Database, deps.Files),
+		syncer:   syncer.NewService(deps.Database, deps.Files, deps.Now),
 		media:    media.NewService(deps.Database, deps.Files),
+		events:   event.NewService(deps.Database, deps.Now),
 	}
 	routeMiddleware, err := server.newRouteMiddleware()
 	if err != nil {

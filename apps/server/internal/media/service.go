@@ -65,9 +65,17 @@ func (s *Service) OpenPhoto(ctx context.Context, userID, mediaID uuid.UUID) (con
 	return file, info.Size(), nil
 }
 
-// authorizeDownload returns the owner of a photo that userID may see.
+// authorizeDownload returns the owner of a photo that userID may see: their own, or one in a roadbook of a joined event.
 func (s *Service) authorizeDownload(ctx context.Context, userID, mediaID uuid.UUID) (ownerID uuid.UUID, err error) {
-	return userID, authorizeOwner(ctx, &s.database.Queries, userID, mediaID)
+	sharingOwnerID, err := s.database.FindSharedMediaOwnerID(ctx, userID, mediaID)
+	if err != nil {
+		return uuid.Nil, err
+	}
+	ownerID = userID
+	if sharingOwnerID != nil {
+		ownerID = *sharingOwnerID
+	}
+	return ownerID, authorizeOwner(ctx, &s.database.Queries, ownerID, mediaID)
 }
 
 // authorizeOwner checks that mediaID is a live photo record of userID.

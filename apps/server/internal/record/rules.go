@@ -46,6 +46,8 @@ type Rules[T any] struct {
 	// IsOmittedFromPull marks a bulky type that has its own download route.
 	IsOmittedFromPull bool
 
+	// DeriveID returns the only id that the record may have, for a type whose id follows from its natural key.
+	DeriveID func(data T, ownerID uuid.UUID) uuid.UUID
 	// ValidateData checks what the schema cannot express. It runs before the transaction.
 	ValidateData func(data T) error
 	// GetParent names a record of the same owner that must be stored first. It cannot change between versions.

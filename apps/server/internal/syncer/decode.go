@@ -25,7 +25,7 @@ type recordType struct {
 	route          record.Route
 	isImmutable    bool
 	isPulled       bool
-	decode         func(value any) (*change, error)
+	decode         func(value any, ownerID uuid.UUID) (*change, error)
 	validateDelete deleteHook
 	afterDelete    deleteHook
 }
@@ -51,14 +51,14 @@ func registerType[T any](service *Service, rules record.Rules[T]) {
 		route:          rules.Route,
 		isImmutable:    rules.IsImmutable,
 		isPulled:       !rules.IsOmittedFromPull,
-		decode:         func(value any) (*change, error) { return decodeChange(rules, value) },
+		decode:         func(value any, ownerID uuid.UUID) (*change, error) { return decodeChange(rules, value, ownerID) },
 		validateDelete: bindDeleteHook(rules.ValidateDelete),
 		afterDelete:    bindDeleteHook(rules.AfterDelete),
 	}
 }
 
 // decodeRecord validates a record against its own type's schema; an error from the oneOf would name no field.
-func (s *Service) decodeRecord(route record.Route, sent api.SyncRecord) pushedRecord {
+func (s *Service) decodeRecord(ownerID uuid.UUID, route record.Route, sent api.SyncRecord) pushedRecord {
 	fields, err := decodeFields(sent)
 	if err != nil {
 		return pushedRecord{err: apperror.New(api.ErrorCodeInvalidRecord, "a record must be a JSON object")}
@@ -71,7 +71,7 @@ func (s *Service) decodeRecord(route record.Route, sent api.SyncRecord) pushedRe
 		pushed.err = apperror.NewInvalidField("type", "%.40q is not a type that this route accepts", pushed.sentType)
 		return pushed
 	}
-	if pushed.change, pushed.err = recordType.decode(fields); pushed.err == nil {
+	if pushed.change, pushed.err = recordType.decode(fields, ownerID); pushed.err == nil {
 		pushed.change.recordType = recordType
 	}
 	return pushed
@@ -89,7 +89,7 @@ func decodeFields(sent api.SyncRecord) (fields map[string]any, err error) {
 	return fields, err
 }
 
-func decodeChange[T any](rules record.Rules[T], value any) (*change, error) {
+func decodeChange[T any](rules record.Rules[T], value any, ownerID uuid.UUID) (*change, error) {
 	schemaName := strings.ToUpper(rules.Type[:1]) + rules.Type[1:] + "Record"
 	envelope, err := schema.Bind[record.Envelope[T]](schemaName, value)
 	if err != nil {
@@ -111,6 +111,9 @@ func decodeChange[T any](rules record.Rules[T], value any) (*change, error) {
 	}
 
 	data := *envelope.Data
+	if rules.DeriveID != nil && rules.DeriveID(data, ownerID) != envelope.ID {
+		return nil, apperror.NewInvalidField("id", "must be derived from the natural key of the %s", rules.Type)
+	}
 	if rules.ValidateData != nil {
 		if err := rules.ValidateData(data); err != nil {
 			return nil, err

@@ -23,7 +23,7 @@ func (s *Service) Push(ctx context.Context, userID uuid.UUID, route record.Route
 	// Decoding is most of the work, so it runs before a connection and the user's lock are held.
 	batch := make([]pushedRecord, len(records))
 	for index, sent := range records {
-		batch[index] = s.decodeRecord(route, sent)
+		batch[index] = s.decodeRecord(userID, route, sent)
 	}
 
 	response := api.PushResponse{Results: make([]api.PushResult, len(batch))}

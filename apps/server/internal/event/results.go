@@ -1,0 +1,145 @@
+package event
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"gravelnote/server/internal/api"
+	"gravelnote/server/internal/apperror"
+	"gravelnote/server/internal/store"
+)
+
+// PreviewResults returns a page of the results that PublishResults would store now.
+func (s *Service) PreviewResults(ctx context.Context, userID, eventID uuid.UUID, cursor *string) (page api.ResultPreviewPage, err error) {
+	err = s.readEvent(ctx, userID, eventID, roleOrganiser, func(queries *store.Queries, event store.Event) error {
+		results, nextCursor, err := loadPage(cursor, previewPageSize, getResultKey, func(page store.Page) ([]store.Result, error) {
+			results, err := computeEventResults(ctx, queries, event)
+			return results[min(page.After.Position, int64(len(results))):], err
+		})
+		if err != nil {
+			return err
+		}
+		page.Items, page.NextCursor = mapRows(results, toResultPreview), nextCursor
+		page.PendingLogCount, err = queries.CountPendingLogs(ctx, eventID)
+		return err
+	})
+	return page, err
+}
+
+// PublishResults computes the event's results and replaces the published ones.
+func (s *Service) PublishResults(ctx context.Context, userID, eventID uuid.UUID) (publication api.ResultPublication, err error) {
+	err = s.database.WithUserTx(ctx, userID, func(tx *store.Tx) error {
+		event, err := authorizeUser(ctx, &tx.Queries, userID, eventID, roleOrganiser)
+		if err != nil {
+			return err
+		}
+		// The counter lock holds the organiser's records still. These hold the entrants and their categories.
+		if err := tx.LockEvent(ctx, eventID); err != nil {
+			return err
+		}
+		if err := tx.LockEntrants(ctx, eventID); err != nil {
+			return err
+		}
+		results, err := computeEventResults(ctx, &tx.Queries, *event)
+		if err != nil {
+			return err
+		}
+		publishedAt := store.NewInstant(s.now())
+		if err := tx.ReplaceResults(ctx, eventID, results, publishedAt); err != nil {
+			return err
+		}
+		publication.PublishedAt, publication.ResultCount = int64(publishedAt), len(results)
+		publication.PendingLogCount, err = tx.CountPendingLogs(ctx, eventID)
+		return err
+	})
+	return publication, err
+}
+
+// ListResults returns a page of the published results.
+func (s *Service) ListResults(ctx context.Context, userID, eventID uuid.UUID, cursor *string) (page api.ResultPage, err error) {
+	err = s.readEvent(ctx, userID, eventID, roleVisitor, func(queries *store.Queries, event store.Event) error {
+		results, nextCursor, err := loadPage(cursor, resultPageSize, getResultKey, func(page store.Page) ([]store.Result, error) {
+			return queries.ListResults(ctx, eventID, page)
+		})
+		page = api.ResultPage{PublishedAt: (*int64)(event.ResultsPublishedAt), Items: mapRows(results, toResult), NextCursor: nextCursor}
+		return err
+	})
+	return page, err
+}
+
+// GetRiderResult returns the user's published result with the checkpoints that made up its points.
+func (s *Service) GetRiderResult(ctx context.Context, userID, eventID uuid.UUID) (api.RiderResult, error) {
+	riderResult := api.RiderResult{Checkpoints: []api.ScoredCheckpoint{}}
+	err := s.readEvent(ctx, userID, eventID, roleEntrant, func(queries *store.Queries, _ store.Event) error {
+		result, err := queries.FindResult(ctx, eventID, userID)
+		if err != nil || result == nil {
+			return err
+		}
+		checkpoints, err := loadCheckpointsByID(ctx, queries, eventID)
+		riderResult.Result = new(toResult(*result))
+		riderResult.Checkpoints = mapRows(result.ScoringLogs.Data, func(log store.ScoringLog) api.ScoredCheckpoint {
+			return toScoredCheckpoint(log, checkpoints[log.CheckpointID])
+		})
+		return err
+	})
+	return riderResult, err
+}
+
+func computeEventResults(ctx context.Context, queries *store.Queries, event store.Event) ([]store.Result, error) {
+	if !event.IsListed {
+		return nil, apperror.New(api.ErrorCodeEventNotPublished, "event %s is not published", event.ID)
+	}
+	if event.Publication == api.PublicationCancelled {
+		return nil, newCancelledError(event.ID)
+	}
+	results, err := queries.ListUnscoredResults(ctx, event.ID)
+	if err != nil {
+		return nil, err
+	}
+	logs, err := queries.ListScoringLogs(ctx, event.ID)
+	if err != nil {
+		return nil, err
+	}
+	computeResults(results, logs)
+	return results, nil
+}
+
+func getResultKey(result store.Result) store.PageKey {
+	return store.PageKey{Position: result.Position}
+}
+
+func toResult(result store.Result) api.Result {
+	return api.Result{
+		RiderID:         result.RiderID,
+		DisplayName:     result.DisplayName,
+		CategoryID:      result.CategoryID,
+		Rank:            result.Rank,
+		Points:          result.Points,
+		CheckpointCount: result.CheckpointCount,
+		TracksCompleted: result.TracksCompleted,
+		LastLoggedAt:    (*int64)(result.LastLoggedAt),
+		Prize:           result.Prize,
+	}
+}
+
+func toResultPreview(result store.Result) api.ResultPreview {
+	isRankChanged := result.PublishedRank != nil && *result.PublishedRank != result.Rank
+	return api.ResultPreview{
+		Result:             toResult(result),
+		PublishedRank:      result.PublishedRank,
+		IsPrizeRankChanged: result.Prize != nil && isRankChanged,
+	}
+}
+
+func toScoredCheckpoint(log store.ScoringLog, checkpoint store.Checkpoint) api.ScoredCheckpoint {
+	return api.ScoredCheckpoint{
+		CheckpointID: log.CheckpointID,
+		Code:         checkpoint.Code,
+		TrackID:      checkpoint.TrackID,
+		TrackName:    checkpoint.TrackName,
+		Points:       log.Points,
+		LoggedAt:     int64(log.LoggedAt),
+		IsManual:     log.IsManual,
+	}
+}

@@ -1,0 +1,124 @@
+package store
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"gravelnote/server/internal/api"
+)
+
+// CheckpointLog is a rider's log with the organiser's latest decision on it.
+type CheckpointLog struct {
+	Sequence     int64      `db:"sequence"`
+	ID           uuid.UUID  `db:"id"`
+	CheckpointID uuid.UUID  `db:"checkpoint_id"`
+	RiderID      uuid.UUID  `db:"rider_id"`
+	DisplayName  *string    `db:"display_name"`
+	LoggedAt     Instant    `db:"logged_at"`
+	ReceivedAt   Instant    `db:"received_at"`
+	Lat          float64    `db:"lat"`
+	Lon          float64    `db:"lon"`
+	AccuracyM    float64    `db:"accuracy_m"`
+	Mocked       bool       `db:"mocked"`
+	Review       api.Review `db:"review"`
+	Reason       *string    `db:"reason"`
+	DecidedAt    *Instant   `db:"decided_at"`
+}
+
+// RiderLog is the state of one checkpoint for one rider: the manual log if there is one, or else the rider's own.
+type RiderLog struct {
+	CheckpointID uuid.UUID  `db:"checkpoint_id"`
+	LoggedAt     Instant    `db:"logged_at"`
+	Review       api.Review `db:"review"`
+	Reason       *string    `db:"reason"`
+	IsManual     bool       `db:"is_manual"`
+}
+
+const (
+	reviewedLogs = `checkpoint_logs l
+		LEFT JOIN log_decisions d ON d.event_id = l.event_id AND d.log_id = l.id
+		LEFT JOIN log_reviews r ON r.event_id = d.event_id AND r.id = d.review_id`
+	currentReview = `COALESCE(r.review, 'pending')`
+)
+
+// ListEventLogs returns a page of the event's logs in order of arrival.
+func (q *Queries) ListEventLogs(ctx context.Context, eventID uuid.UUID, page Page) ([]CheckpointLog, error) {
+	return listRows[CheckpointLog](ctx, q, `
+		SELECT l.sequence, l.id, l.checkpoint_id, l.rider_id, l.logged_at, l.received_at, l.lat, l.lon, l.accuracy_m, l.mocked,
+		       (SELECT display_name FROM users WHERE id = l.rider_id) AS display_name,
+		       `+currentReview+` AS review, r.reason, d.decided_at
+		FROM `+reviewedLogs+`
+		WHERE l.event_id = ? AND l.sequence > ? ORDER BY l.sequence LIMIT ?`, eventID, page.After.Position, page.Limit)
+}
+
+// ListRiderLogs returns a page of the rider's logs in the event, by checkpoint id.
+func (q *Queries) ListRiderLogs(ctx context.Context, eventID, riderID uuid.UUID, page Page) ([]RiderLog, error) {
+	return listRows[RiderLog](ctx, q, `
+		WITH manual AS (
+		    SELECT checkpoint_id, logged_at, 'accepted' AS review, reason, TRUE AS is_manual
+		    FROM manual_logs WHERE event_id = ? AND rider_id = ? AND NOT withdrawn
+		), own AS (
+		    SELECT l.checkpoint_id, l.logged_at, `+currentReview+` AS review, r.reason, FALSE AS is_manual
+		    FROM `+reviewedLogs+`
+		    WHERE l.event_id = ? AND l.rider_id = ? AND l.checkpoint_id NOT IN (SELECT checkpoint_id FROM manual)
+		)
+		SELECT * FROM (TABLE manual UNION ALL TABLE own) merged WHERE checkpoint_id > ? ORDER BY checkpoint_id LIMIT ?`,
+		eventID, riderID, eventID, riderID, page.After.ID, page.Limit)
+}
+
+// CountPendingLogs counts the event's logs that await a review.
+func (q *Queries) CountPendingLogs(ctx context.Context, eventID uuid.UUID) (int, error) {
+	return getRow[int](ctx, q, `SELECT COUNT(*) FROM `+reviewedLogs+` WHERE l.event_id = ? AND `+currentReview+` = 'pending'`, eventID)
+}
+
+// HasLogOnTrack reports whether the transaction's user logged one of the track's checkpoints, or the organiser
+// recorded one for them.
+func (tx *Tx) HasLogOnTrack(ctx context.Context, eventID, trackID uuid.UUID) (bool, error) {
+	return getRow[bool](ctx, &tx.Queries, `
+		SELECT EXISTS (
+		    SELECT 1 FROM (SELECT checkpoint_id FROM checkpoint_logs WHERE event_id = ? AND rider_id = ?
+		                   UNION ALL
+		                   SELECT checkpoint_id FROM manual_logs WHERE event_id = ? AND rider_id = ? AND NOT withdrawn) logged
+		    JOIN checkpoints c ON c.id = logged.checkpoint_id WHERE c.track_id = ?)`,
+		eventID, tx.UserID, eventID, tx.UserID, trackID)
+}
+
+// InsertCheckpointLog stores a log of the transaction's user.
+func (tx *Tx) InsertCheckpointLog(ctx context.Context, id uuid.UUID, log api.CheckpointLogData, receivedAt Instant) error {
+	return tx.runStatement(ctx, `
+		INSERT INTO checkpoint_logs (event_id, id, rider_id, checkpoint_id, logged_at, received_at, lat, lon, accuracy_m, mocked)
+		VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+		log.EventID, id, tx.UserID, log.CheckpointID, Instant(log.LoggedAt), receivedAt, log.Lat, log.Lon, log.AccuracyM, log.Mocked)
+}
+
+// SaveManualLog stores a checkpoint that the organiser recorded for a rider.
+func (tx *Tx) SaveManualLog(ctx context.Context, eventID uuid.UUID, log api.ManualLogData) error {
+	return tx.runStatement(ctx, `
+		INSERT INTO manual_logs (event_id, rider_id, checkpoint_id, logged_at, reason, withdrawn) VALUES (?, ?, ?, ?, ?, ?) AS new
+		ON DUPLICATE KEY UPDATE logged_at = new.logged_at, reason = new.reason, withdrawn = new.withdrawn`,
+		eventID, log.RiderID, log.CheckpointID, Instant(log.LoggedAt), log.Reason, log.Withdrawn)
+}
+
+// InsertLogReview applies the review to each of its logs that has no later decision. A tie goes to the greater id.
+func (tx *Tx) InsertLogReview(ctx context.Context, id uuid.UUID, review api.LogReviewData) error {
+	err := tx.runStatement(ctx, `INSERT INTO log_reviews (event_id, id, review, reason) VALUES (?, ?, ?, ?)`,
+		review.EventID, id, review.Review, review.Reason)
+	if err != nil {
+		return err
+	}
+	decisions := make([]map[string]any, len(review.LogIds))
+	for index, logID := range review.LogIds {
+		decisions[index] = map[string]any{
+			"event_id": review.EventID, "log_id": logID, "review_id": id, "decided_at": Instant(review.DecidedAt),
+		}
+	}
+	// Assignments run in order, so review_id must come first to compare with the stored decided_at.
+	return insertRows(ctx, tx, `
+		INSERT INTO log_decisions (event_id, log_id, review_id, decided_at)
+		VALUES (:event_id, :log_id, :review_id, :decided_at) AS new
+		ON DUPLICATE KEY UPDATE
+		    review_id = IF((new.decided_at, new.review_id) > (log_decisions.decided_at, log_decisions.review_id),
+		                   new.review_id, log_decisions.review_id),
+		    decided_at = GREATEST(new.decided_at, log_decisions.decided_at)`, decisions)
+}

@@ -1,0 +1,108 @@
+package store
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"gravelnote/server/internal/api"
+)
+
+// Result is one entrant's result.
+type Result struct {
+	EventID         uuid.UUID          `db:"event_id"`
+	Position        int64              `db:"position"`
+	RiderID         uuid.UUID          `db:"rider_id"`
+	CategoryID      uuid.UUID          `db:"category_id"`
+	Rank            int                `db:"category_rank"`
+	Points          int                `db:"points"`
+	CheckpointCount int                `db:"checkpoint_count"`
+	TracksCompleted int                `db:"tracks_completed"`
+	LastLoggedAt    *Instant           `db:"last_logged_at"`
+	ScoringLogs     JSON[[]ScoringLog] `db:"scoring_logs"`
+
+	// These are read from their own tables, so they change without a new publication.
+	DisplayName *string `db:"display_name"`
+	Prize       *string `db:"prize"`
+
+	// These are set only by ListUnscoredResults.
+	CategoryOrder int  `db:"category_order"`
+	PublishedRank *int `db:"published_rank"`
+}
+
+// ScoringLog is an accepted or manual log of a checkpoint that is not archived.
+type ScoringLog struct {
+	RiderID      uuid.UUID `db:"rider_id" json:"-"`
+	CheckpointID uuid.UUID `db:"checkpoint_id" json:"checkpointId"`
+	Points       int       `db:"points" json:"points"`
+	LoggedAt     Instant   `db:"logged_at" json:"loggedAt"`
+	IsManual     bool      `db:"is_manual" json:"isManual"`
+}
+
+const (
+	resultColumns = `r.position, r.rider_id, r.category_id, r.category_rank, r.points, r.checkpoint_count,
+		r.tracks_completed, r.last_logged_at, u.display_name, z.name AS prize`
+	resultTables = `results r JOIN users u ON u.id = r.rider_id
+		LEFT JOIN prizes z ON z.event_id = r.event_id AND z.rider_id = r.rider_id`
+)
+
+// ListResults returns a page of the published results, without ScoringLogs.
+func (q *Queries) ListResults(ctx context.Context, eventID uuid.UUID, page Page) ([]Result, error) {
+	return listRows[Result](ctx, q,
+		`SELECT `+resultColumns+` FROM `+resultTables+` WHERE r.event_id = ? AND r.position > ? ORDER BY r.position LIMIT ?`,
+		eventID, page.After.Position, page.Limit)
+}
+
+// FindResult returns the rider's published result.
+func (q *Queries) FindResult(ctx context.Context, eventID, riderID uuid.UUID) (*Result, error) {
+	return findRow[Result](ctx, q,
+		`SELECT `+resultColumns+`, r.scoring_logs FROM `+resultTables+` WHERE r.event_id = ? AND r.rider_id = ?`, eventID, riderID)
+}
+
+// ListUnscoredResults returns a Result for each entrant, without the fields that follow from logs.
+func (q *Queries) ListUnscoredResults(ctx context.Context, eventID uuid.UUID) ([]Result, error) {
+	return listRows[Result](ctx, q, `
+		SELECT p.event_id, p.rider_id, p.category_id, c.sort_order AS category_order, u.display_name, z.name AS prize,
+		       r.category_rank AS published_rank,
+		       (SELECT COUNT(*) FROM track_completions WHERE event_id = p.event_id AND rider_id = p.rider_id) AS tracks_completed
+		FROM participations p JOIN users u ON u.id = p.rider_id JOIN categories c ON c.id = p.category_id
+		LEFT JOIN prizes z ON z.event_id = p.event_id AND z.rider_id = p.rider_id
+		LEFT JOIN results r ON r.event_id = p.event_id AND r.rider_id = p.rider_id
+		WHERE p.event_id = ?`, eventID)
+}
+
+// ListScoringLogs returns the event's scoring logs. A rider's checkpoint appears twice if it has both kinds.
+func (q *Queries) ListScoringLogs(ctx context.Context, eventID uuid.UUID) ([]ScoringLog, error) {
+	const joinActiveCheckpoint = `
+		JOIN checkpoints c ON c.id = l.checkpoint_id AND NOT c.archived
+		JOIN event_tracks t ON t.id = c.track_id AND NOT t.archived`
+	return listRows[ScoringLog](ctx, q, `
+		SELECT l.rider_id, l.checkpoint_id, c.points, l.logged_at, FALSE AS is_manual
+		FROM `+reviewedLogs+joinActiveCheckpoint+` WHERE l.event_id = ? AND `+currentReview+` = 'accepted'
+		UNION ALL
+		SELECT l.rider_id, l.checkpoint_id, c.points, l.logged_at, TRUE
+		FROM manual_logs l`+joinActiveCheckpoint+` WHERE l.event_id = ? AND NOT l.withdrawn`, eventID, eventID)
+}
+
+// ReplaceResults publishes the event's results.
+func (tx *Tx) ReplaceResults(ctx context.Context, eventID uuid.UUID, results []Result, publishedAt Instant) error {
+	if err := tx.runStatement(ctx, `DELETE FROM results WHERE event_id = ?`, eventID); err != nil {
+		return err
+	}
+	err := insertRows(ctx, tx, `
+		INSERT INTO results (event_id, position, rider_id, category_id, category_rank, points, checkpoint_count,
+		                     tracks_completed, last_logged_at, scoring_logs)
+		VALUES (:event_id, :position, :rider_id, :category_id, :category_rank, :points, :checkpoint_count,
+		        :tracks_completed, :last_logged_at, :scoring_logs)`, results)
+	if err != nil {
+		return err
+	}
+	return tx.runStatement(ctx, `UPDATE events SET results_published_at = ? WHERE id = ?`, publishedAt, eventID)
+}
+
+// SavePrize stores or clears a rider's prize.
+func (tx *Tx) SavePrize(ctx context.Context, prize api.PrizeData) error {
+	return tx.runStatement(ctx,
+		`INSERT INTO prizes (event_id, rider_id, name) VALUES (?, ?, ?) AS new ON DUPLICATE KEY UPDATE name = new.name`,
+		prize.EventID, prize.RiderID, prize.Name)
+}

@@ -1,0 +1,53 @@
+package store
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+)
+
+// Update is a row of updates. EventID and EventName are nil for an operator's post.
+type Update struct {
+	ID        uuid.UUID  `db:"id"`
+	EventID   *uuid.UUID `db:"event_id"`
+	EventName *string    `db:"event_name"`
+	Title     string     `db:"title"`
+	Body      string     `db:"body"`
+	PostedAt  Instant    `db:"posted_at"`
+}
+
+// ListEventUpdates returns a page of the event's updates, newest first.
+func (q *Queries) ListEventUpdates(ctx context.Context, eventID uuid.UUID, page Page) ([]Update, error) {
+	return q.listUpdates(ctx, `SELECT id AS event_id FROM events WHERE id = ?`, eventID, page)
+}
+
+// ListCommunityUpdates returns a page of the operator's posts and the updates of the rider's events, newest first.
+func (q *Queries) ListCommunityUpdates(ctx context.Context, riderID uuid.UUID, page Page) ([]Update, error) {
+	return q.listUpdates(ctx, `SELECT event_id FROM participations WHERE rider_id = ? UNION ALL SELECT NULL`, riderID, page)
+}
+
+// listUpdates lists the updates of the event ids that selectEventIDs returns for its one parameter.
+func (q *Queries) listUpdates(ctx context.Context, selectEventIDs string, parameter uuid.UUID, page Page) ([]Update, error) {
+	isFirstPage := page.After == PageKey{}
+	return listRows[Update](ctx, q, `
+		SELECT u.id, u.event_id, e.name AS event_name, u.title, u.body, u.posted_at
+		FROM (`+selectEventIDs+`) selected
+		JOIN updates u ON u.event_id <=> selected.event_id
+		LEFT JOIN events e ON e.id = u.event_id
+		WHERE ? OR (u.posted_at, u.id) < (?, ?) ORDER BY u.posted_at DESC, u.id DESC LIMIT ?`,
+		parameter, isFirstPage, Instant(page.After.Position), page.After.ID, page.Limit)
+}
+
+// SaveUpdate stores an update. It ignores EventName.
+func (q *Queries) SaveUpdate(ctx context.Context, update Update) error {
+	return q.runStatement(ctx, `
+		INSERT INTO updates (id, event_id, title, body, posted_at) VALUES (?, ?, ?, ?, ?) AS new
+		ON DUPLICATE KEY UPDATE title = new.title, body = new.body, posted_at = new.posted_at`,
+		update.ID, update.EventID, update.Title, update.Body, update.PostedAt)
+}
+
+// DeleteUpdate erases an update of one of the events of the transaction's user.
+func (tx *Tx) DeleteUpdate(ctx context.Context, id uuid.UUID) error {
+	return tx.runStatement(ctx,
+		`DELETE u FROM updates u JOIN events e ON e.id = u.event_id WHERE u.id = ? AND e.organiser_id = ?`, id, tx.UserID)
+}
