@@ -1,5 +1,6 @@
 import { historyScreens } from "./historyScreens";
 import { MainTabs } from "./MainTabs";
+import { roadbookScreens } from "./roadbookScreens";
 import { RootStack } from "./rootStack";
 import { useStackOptions } from "./useStackOptions";
 
@@ -8,6 +9,7 @@ export function RootNavigator() {
     <RootStack.Navigator screenOptions={useStackOptions()}>
       <RootStack.Screen name="Tabs" component={MainTabs} options={{ headerShown: false }} />
       {historyScreens}
+      {roadbookScreens}
     </RootStack.Navigator>
   );
 }

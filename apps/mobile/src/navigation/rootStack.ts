@@ -3,8 +3,9 @@ import { createNativeStackNavigator, type NativeStackScreenProps } from "@react-
 
 import type { HistoryRoutes } from "./historyScreens";
 import type { TabRoutes } from "./MainTabs";
+import type { RoadbookRoutes } from "./roadbookScreens";
 
-type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & HistoryRoutes;
+type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & HistoryRoutes & RoadbookRoutes;
 
 export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
 

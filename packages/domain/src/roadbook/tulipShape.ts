@@ -13,6 +13,8 @@ export type TulipShape = {
   hasExit: boolean;
 };
 
+type TulipDetails = Pick<WaypointDetails, "instruction" | "otherRoadAnglesDeg">;
+
 type AngleRange = readonly [minDeg: number, maxDeg: number];
 
 type InstructionAngles = {
@@ -41,7 +43,7 @@ const MIN_ROAD_SEPARATION_DEG = 38;
 const FORK_BRANCH_DEG = 28;
 
 /** Reduces the measured track to the few angles that a tulip draws, or to the instruction's standard shape. */
-export function buildTulipShape(turn: TurnGeometry, details: WaypointDetails, isLast: boolean): TulipShape {
+export function buildTulipShape(turn: TurnGeometry, details: TulipDetails, isLast: boolean): TulipShape {
   const { instruction } = details;
   const { consistentDeg, drawnDeg, standardDeg } = INSTRUCTION_ANGLES[instruction];
   const isConsistent = turn.angleDeg >= consistentDeg[0] && turn.angleDeg <= consistentDeg[1];
@@ -59,7 +61,7 @@ export function buildTulipShape(turn: TurnGeometry, details: WaypointDetails, is
 }
 
 /** A fork has a second branch even if the author has marked no other road. */
-function listOtherRoadAngles({ instruction, otherRoadAnglesDeg }: WaypointDetails): number[] {
+function listOtherRoadAngles({ instruction, otherRoadAnglesDeg }: TulipDetails): number[] {
   if (otherRoadAnglesDeg.length > 0) return otherRoadAnglesDeg.map(wrapAngleDeg);
   if (instruction === "fork_left") return [FORK_BRANCH_DEG];
   return instruction === "fork_right" ? [-FORK_BRANCH_DEG] : [];

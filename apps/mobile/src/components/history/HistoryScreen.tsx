@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { SegmentedControl } from "../common/SegmentedControl";
 import { TabScreen } from "../common/TabScreen";
+import { RoadbookList } from "../roadbook/RoadbookList";
 import { RideList } from "./RideList";
 
 const LIST_OPTIONS = [
@@ -20,7 +21,7 @@ export function HistoryScreen() {
         onChange={setList}
         className="mx-4 mb-1"
       />
-      {list === "rides" && <RideList />}
+      {list === "rides" ? <RideList /> : <RoadbookList onShowRides={() => setList("rides")} />}
     </TabScreen>
   );
 }

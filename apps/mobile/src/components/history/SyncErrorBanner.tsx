@@ -3,13 +3,19 @@ import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import { Banner } from "../common/Banner";
 import { useSyncNow } from "../common/useSyncNow";
 
-export function SyncErrorBanner({ className }: { className?: string }) {
+export function SyncErrorBanner({
+  subject = "ride",
+  className,
+}: {
+  subject?: "ride" | "roadbook";
+  className?: string;
+}) {
   const { syncNow } = useSyncNow();
   return (
     <Banner
       tone="danger"
       icon={CloudAlert}
-      message="A ride didn't reach your account. It's still safe on this phone."
+      message={`A ${subject} didn't reach your account. It's still safe on this phone.`}
       action={{ label: "Retry", onPress: syncNow }}
       className={className}
     />

@@ -1,0 +1,87 @@
+import { titleSchema } from "@gravelnote/domain/limits";
+import ArrowDown01 from "lucide-react-native/icons/arrow-down-0-1";
+import Pencil from "lucide-react-native/icons/pencil";
+
+import { ActionMenu } from "../../common/ActionMenu";
+import { Button } from "../../common/Button";
+import { ConfirmDialog } from "../../common/ConfirmDialog";
+import { TextEditSheet } from "../../common/TextEditSheet";
+import { WaypointSheet } from "../sheet/WaypointSheet";
+import { DistanceSheet } from "./DistanceSheet";
+import { PassMenu } from "./PassMenu";
+import type { DraftEditing } from "./useDraftEditing";
+import type { EditorExits } from "./useEditorExits";
+import type { EditorView } from "./useEditorView";
+
+export function EditorSheets({
+  editing,
+  view,
+  exits,
+}: {
+  editing: DraftEditing;
+  view: EditorView;
+  exits: EditorExits;
+}) {
+  const { sheet, selectedRow, closeSheet } = view;
+  const { track, title, applyEdit } = editing;
+
+  if (exits.isConfirmingLeave) {
+    return (
+      <ConfirmDialog
+        title="Save your changes?"
+        message="This roadbook has changes that aren't saved."
+        confirmLabel="Discard changes"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={exits.discardAndLeave}
+        onCancel={exits.cancelLeave}
+      >
+        {editing.hasEnoughWaypoints && (
+          <Button label="Save and leave" isLoading={exits.isSaving} onPress={exits.saveAndLeave} className="-mb-3" />
+        )}
+      </ConfirmDialog>
+    );
+  }
+
+  switch (sheet?.kind) {
+    case "waypoint":
+      return (
+        selectedRow && (
+          <WaypointSheet row={selectedRow} editing={editing} onDelete={view.deleteWaypoint} onClose={closeSheet} />
+        )
+      );
+    case "pass":
+      return <PassMenu track={track} distancesM={sheet.distancesM} onChoose={view.addWaypoint} onClose={closeSheet} />;
+    case "distance":
+      return <DistanceSheet lengthM={track.line.lengthM} onAdd={view.addWaypoint} onClose={closeSheet} />;
+    case "rename":
+      return (
+        <TextEditSheet
+          title="Rename roadbook"
+          label="Title"
+          initialText={title}
+          schema={titleSchema}
+          onSave={async (text) => applyEdit({ type: "rename", title: text })}
+          onClose={closeSheet}
+        />
+      );
+    case "menu":
+      return (
+        <ActionMenu
+          title={title}
+          actions={[
+            { label: "Rename", icon: Pencil, onPress: () => view.showSheet({ kind: "rename" }) },
+            {
+              label: "Sort by distance",
+              description: "Put the waypoints in the order you rode them",
+              icon: ArrowDown01,
+              onPress: () => applyEdit({ type: "sort" }),
+            },
+          ]}
+          onClose={closeSheet}
+        />
+      );
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,59 @@
+import type { RoadbookRow } from "@gravelnote/domain/roadbook";
+import { clsx } from "clsx";
+import Camera from "lucide-react-native/icons/camera";
+import Undo2 from "lucide-react-native/icons/undo-2";
+import Unlink from "lucide-react-native/icons/unlink";
+import { View } from "react-native";
+
+import { Icon, type IconGlyph } from "../../common/Icon";
+import { Text } from "../../common/Text";
+import { TONES, type Tone } from "../../common/tones";
+import { formatHazardMarks, SURFACE_LABELS } from "../waypointLabels";
+
+type RowBadge = { key: string; tone: Tone; label?: string; icon?: IconGlyph };
+
+function listBadges({ waypoint, isDoublingBack, hasGap }: RoadbookRow): RowBadge[] {
+  const { hazardLevel, hazardText, surface, photoId } = waypoint;
+  const badges: (RowBadge | false)[] = [
+    hazardLevel > 0 && {
+      key: "hazard",
+      tone: "danger",
+      label: `${formatHazardMarks(hazardLevel)} ${hazardText ?? ""}`.trim(),
+    },
+    isDoublingBack && { key: "back", tone: "warning", icon: Undo2, label: "Back" },
+    hasGap && { key: "gap", tone: "warning", icon: Unlink, label: "Gap" },
+    surface !== "unknown" && {
+      key: "surface",
+      tone: surface === "water_crossing" ? "info" : "neutral",
+      label: SURFACE_LABELS[surface],
+    },
+    photoId !== null && { key: "photo", tone: "neutral", icon: Camera },
+  ];
+  return badges.filter((badge) => badge !== false);
+}
+
+/** One line of badges. Their labels truncate, because every row has the same height. */
+export function WaypointBadges({ row }: { row: RoadbookRow }) {
+  const badges = listBadges(row);
+  if (badges.length === 0) return null;
+  return (
+    <View className="flex-row gap-1 overflow-hidden">
+      {badges.map(({ key, tone, label, icon }) => (
+        <View
+          key={key}
+          className={clsx(
+            "min-h-6 min-w-6 shrink flex-row items-center gap-1 rounded-lg px-1.5",
+            TONES[tone].background,
+          )}
+        >
+          {icon && <Icon icon={icon} size={14} color={TONES[tone].color} />}
+          {label !== undefined && (
+            <Text variant="badge" color={TONES[tone].color} numberOfLines={1} className="shrink">
+              {label}
+            </Text>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,101 @@
+import { MAX_WAYPOINT_COUNT } from "@gravelnote/domain/limits";
+import {
+  applyDraftEdit,
+  buildWaypointRows,
+  countWaypointBytes,
+  createDraftHistory,
+  type DraftEdit,
+  type DraftLimit,
+  findExceededLimit,
+  listOpenSuggestions,
+  MIN_WAYPOINT_COUNT,
+  recordDraftEdit,
+  undoDraftEdit,
+} from "@gravelnote/domain/roadbook";
+import { useCallback, useEffect, useMemo, useState } from "react";
+
+import { UserFacingError } from "../../../api/describeError";
+import { useAccount } from "../../../contexts/AccountContext";
+import { formatNumber } from "../../../formatting/quantities";
+import type { EditorSession } from "../../../repositories/roadbooks/openEditorSession";
+import { useShowToast } from "../../common/ToastProvider";
+import { useAsyncAction } from "../../common/useAsyncAction";
+
+const LIMIT_MESSAGES: Record<DraftLimit, string> = {
+  waypointCount: `A roadbook holds up to ${formatNumber(MAX_WAYPOINT_COUNT)} waypoints.`,
+  byteCount: "This roadbook is full. Shorten some notes or delete some waypoints.",
+};
+
+export type DraftEditing = ReturnType<typeof useDraftEditing>;
+
+/** Holds the draft and its undo history, and writes every change to the database so that it survives a kill. */
+export function useDraftEditing(session: EditorSession) {
+  const { track, trackBytes, sourceRideId } = session;
+  const { roadbooks, roadbookDrafts } = useAccount();
+  const showToast = useShowToast();
+  const [base, setBase] = useState({ draftId: session.draftId, draft: session.baseDraft });
+  const [history, setHistory] = useState(() => createDraftHistory(session.draft));
+  const { draft } = history;
+  const { draftId } = base;
+  const hasChanges = draft !== base.draft;
+  const isNew = draftId === sourceRideId;
+
+  const { run: storeDraft } = useAsyncAction(
+    (write: () => Promise<void>) => write(),
+    "Couldn't keep a copy of your changes. Save before you leave.",
+  );
+  useEffect(() => {
+    const stored = { draft, sourceOffsetM: track.sourceOffsetM };
+    storeDraft(() => (hasChanges ? roadbookDrafts.storeDraft(draftId, stored) : roadbookDrafts.discardDraft(draftId)));
+  }, [storeDraft, roadbookDrafts, draftId, draft, hasChanges, track]);
+
+  const recordEdit = useCallback(
+    (edit: DraftEdit) => setHistory((current) => recordDraftEdit(track, current, edit)),
+    [track],
+  );
+
+  /** Returns false, and says why, if the edit would take the roadbook past a limit. */
+  function applyEdit(edit: DraftEdit): boolean {
+    const editedDraft = applyDraftEdit(track, draft, edit);
+    const limit = findExceededLimit(editedDraft, trackBytes);
+    if (limit && countWaypointBytes(editedDraft) > countWaypointBytes(draft)) {
+      showToast({ tone: "danger", message: LIMIT_MESSAGES[limit] });
+      return false;
+    }
+    recordEdit(edit);
+    return true;
+  }
+
+  /** Saves if anything is unsaved, and returns the roadbook's id. Saving replaces photo ids, so it ends the history. */
+  async function saveDraft(): Promise<string> {
+    if (!hasChanges && !isNew) return draftId;
+    if (draft.waypoints.length < MIN_WAYPOINT_COUNT) throw new UserFacingError("A roadbook needs two waypoints.");
+    const limit = findExceededLimit(draft, trackBytes);
+    if (limit) throw new UserFacingError(LIMIT_MESSAGES[limit]);
+    const saved = await roadbooks.saveRoadbook({ draftId, sourceRideId, track, draft });
+    setBase({ draftId: saved.roadbookId, draft: saved.draft });
+    setHistory(createDraftHistory(saved.draft));
+    return saved.roadbookId;
+  }
+
+  return {
+    track,
+    draftId,
+    title: draft.title,
+    rows: useMemo(() => buildWaypointRows(track, draft.waypoints), [track, draft.waypoints]),
+    suggestions: useMemo(() => listOpenSuggestions(session.suggestions, draft), [session.suggestions, draft]),
+    isNew,
+    hasChanges,
+    hasEnoughWaypoints: draft.waypoints.length >= MIN_WAYPOINT_COUNT,
+    canUndo: history.previousDrafts.length > 0,
+    applyEdit,
+    /** Keeps its identity between renders, so that memoized rows can hold it. */
+    reorderWaypoint: useCallback(
+      (waypointId: string, toIndex: number) => recordEdit({ type: "reorder", waypointId, toIndex }),
+      [recordEdit],
+    ),
+    undoEdit: () => setHistory(undoDraftEdit),
+    saveDraft,
+    discardDraft: () => roadbookDrafts.discardDraft(draftId),
+  };
+}
