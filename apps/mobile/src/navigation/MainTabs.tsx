@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import { EventsScreen } from "../components/events/EventsScreen";
 import { HistoryScreen } from "../components/history/HistoryScreen";
+import { useResumeNavigator } from "../components/navigator/useResumeNavigator";
 import { ProfileScreen } from "../components/profile/ProfileScreen";
 import { RideScreen } from "../components/ride/RideScreen";
 import { TabBar } from "./TabBar";
@@ -11,6 +12,7 @@ export type TabRoutes = { Ride: undefined; Events: undefined; History: undefined
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function MainTabs() {
+  useResumeNavigator();
   return (
     <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Ride" component={RideScreen} />

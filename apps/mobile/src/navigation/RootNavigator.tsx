@@ -1,5 +1,6 @@
 import { historyScreens } from "./historyScreens";
 import { MainTabs } from "./MainTabs";
+import { navigatorScreens } from "./navigatorScreens";
 import { roadbookScreens } from "./roadbookScreens";
 import { RootStack } from "./rootStack";
 import { useStackOptions } from "./useStackOptions";
@@ -10,6 +11,7 @@ export function RootNavigator() {
       <RootStack.Screen name="Tabs" component={MainTabs} options={{ headerShown: false }} />
       {historyScreens}
       {roadbookScreens}
+      {navigatorScreens}
     </RootStack.Navigator>
   );
 }

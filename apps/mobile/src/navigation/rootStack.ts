@@ -3,9 +3,12 @@ import { createNativeStackNavigator, type NativeStackScreenProps } from "@react-
 
 import type { HistoryRoutes } from "./historyScreens";
 import type { TabRoutes } from "./MainTabs";
+import type { NavigatorRoutes } from "./navigatorScreens";
 import type { RoadbookRoutes } from "./roadbookScreens";
 
-type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & HistoryRoutes & RoadbookRoutes;
+type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & HistoryRoutes &
+  NavigatorRoutes &
+  RoadbookRoutes;
 
 export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
 

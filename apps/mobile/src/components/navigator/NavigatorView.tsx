@@ -1,0 +1,100 @@
+import type { RoadbookRow } from "@gravelnote/domain/roadbook";
+import { type ReactNode, useCallback, useState } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+
+import { Instruments } from "./Instruments";
+import { NavigatorHeader } from "./NavigatorHeader";
+import { type MapOverlay, NavigatorMap } from "./NavigatorMap";
+import { NavigatorStatus } from "./NavigatorStatus";
+import type { NavigatorStore } from "./navigatorStore";
+import { TripControls } from "./TripControls";
+import { UnlockButton } from "./UnlockButton";
+import { WaypointDetailsSheet } from "./WaypointDetailsSheet";
+import { WaypointList } from "./WaypointList";
+import { WaypointTile } from "./WaypointTile";
+
+type NavigatorViewProps = {
+  store: NavigatorStore;
+  title: string;
+  titleDetail?: string;
+  onClose(): void;
+  /** Shown above the trip controls. It stays usable under the touch lock. */
+  primaryAction?: ReactNode;
+  /** Buttons in a row that replace the trip controls after the last waypoint. */
+  finishActions: ReactNode;
+  mapOverlay?: MapOverlay;
+};
+
+/** The full-screen instrument, shared by the Roadbook Navigator and Track Run. */
+export function NavigatorView({
+  store,
+  title,
+  titleDetail,
+  onClose,
+  primaryAction,
+  finishActions,
+  mapOverlay,
+}: NavigatorViewProps) {
+  const insets = useSafeAreaInsets();
+  const { rows, selectWaypoint, setTouchLocked } = store.getState();
+  const currentRow = useStore(store, ({ navigation }) => rows[navigation.currentWaypointIndex]);
+  const isFinished = useStore(store, ({ navigation }) => navigation.phase === "finished");
+  const isTouchLocked = useStore(store, (state) => state.isTouchLocked);
+  const [isMapShown, setIsMapShown] = useState(false);
+  const [openRow, setOpenRow] = useState<RoadbookRow | null>(null);
+  const lastRow = rows.at(-1);
+
+  // A tile without a note, a photo or hazard text already shows everything, so a stray tap covers nothing.
+  const openDetails = useCallback((row: RoadbookRow) => {
+    const { note, photoId, hazardText } = row.waypoint;
+    if (note || photoId || hazardText) setOpenRow(row);
+  }, []);
+
+  function renderControls() {
+    if (isTouchLocked) return <UnlockButton onUnlock={() => setTouchLocked(false)} />;
+    return isFinished ? <View className="flex-row gap-2">{finishActions}</View> : <TripControls store={store} />;
+  }
+
+  return (
+    <View className="flex-1 bg-navigator-background" style={{ paddingTop: insets.top }}>
+      <NavigatorHeader
+        title={title}
+        titleDetail={titleDetail}
+        isMapShown={isMapShown}
+        isTouchLocked={isTouchLocked}
+        onClose={onClose}
+        onLock={() => setTouchLocked(true)}
+        onToggleMap={() => setIsMapShown(!isMapShown)}
+      />
+      <Instruments store={store} />
+      <View className="flex-1 overflow-hidden" pointerEvents={isTouchLocked ? "none" : "auto"}>
+        <NavigatorStatus store={store} />
+        {isMapShown && currentRow ? (
+          <View className="flex-1 border-navigator-text border-t-2">
+            <WaypointTile
+              row={currentRow}
+              isCurrent
+              isCompact
+              isLast={currentRow === lastRow}
+              onOpen={openDetails}
+              onSelect={(row) => selectWaypoint(row.number - 1)}
+            />
+            <NavigatorMap store={store} overlay={mapOverlay} />
+          </View>
+        ) : (
+          <WaypointList store={store} onOpen={openDetails} />
+        )}
+      </View>
+      <View
+        className="gap-2 border-navigator-text border-t-2 px-2.5 pt-2.5"
+        style={{ paddingBottom: Math.max(insets.bottom, 10) }}
+      >
+        {primaryAction}
+        {renderControls()}
+      </View>
+      {openRow && <WaypointDetailsSheet row={openRow} isLast={openRow === lastRow} onClose={() => setOpenRow(null)} />}
+    </View>
+  );
+}

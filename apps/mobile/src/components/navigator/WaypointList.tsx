@@ -1,0 +1,81 @@
+import type { RoadbookRow } from "@gravelnote/domain/roadbook";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import LocateFixed from "lucide-react-native/icons/locate-fixed";
+import { useCallback, useEffect, useRef, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { useStore } from "zustand";
+
+import { Button } from "../common/Button";
+import type { NavigatorStore } from "./navigatorStore";
+import { WaypointTile } from "./WaypointTile";
+
+// Anchoring would shift the rows whenever the large tile moves.
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+type WaypointListProps = { store: NavigatorStore; onOpen(row: RoadbookRow): void };
+
+/** The roadbook's rows. The current one stays at the top until the rider scrolls by hand. */
+export function WaypointList({ store, onOpen }: WaypointListProps) {
+  const rows = useStore(store, (state) => state.rows);
+  const currentIndex = useStore(store, (state) => state.navigation.currentWaypointIndex);
+  const isTouchLocked = useStore(store, (state) => state.isTouchLocked);
+  const [initialIndex] = useState(currentIndex);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [isScrolledByHand, setIsScrolledByHand] = useState(false);
+  const listRef = useRef<FlashListRef<RoadbookRow>>(null);
+  const isAnimated = !useReducedMotion();
+  const { height } = useWindowDimensions();
+  // A locked screen cannot reach the resume button, so it always follows.
+  const isFollowing = !isScrolledByHand || isTouchLocked;
+
+  useEffect(() => {
+    if (isLoaded && isFollowing) void listRef.current?.scrollToIndex({ index: currentIndex, animated: isAnimated });
+  }, [currentIndex, isAnimated, isFollowing, isLoaded]);
+
+  const selectRow = useCallback(
+    (row: RoadbookRow) => {
+      store.getState().selectWaypoint(row.number - 1);
+      setIsScrolledByHand(false);
+    },
+    [store],
+  );
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        ref={listRef}
+        aria-label="Waypoints"
+        data={rows}
+        extraData={currentIndex}
+        keyExtractor={(row) => row.waypoint.id}
+        renderItem={({ item, index }) => (
+          <WaypointTile
+            row={item}
+            isCurrent={index === currentIndex}
+            isLast={index === rows.length - 1}
+            onOpen={onOpen}
+            onSelect={selectRow}
+          />
+        )}
+        initialScrollIndex={initialIndex}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        // The space lets the last tile reach the top.
+        ListFooterComponent={<View style={{ height: height / 2 }} />}
+        showsVerticalScrollIndicator={false}
+        onLoad={() => setIsLoaded(true)}
+        onScrollBeginDrag={() => setIsScrolledByHand(true)}
+      />
+      {!isFollowing && (
+        <Button
+          label={`Back to waypoint ${currentIndex + 1}`}
+          icon={LocateFixed}
+          variant="strong"
+          size="large"
+          className="absolute bottom-3 self-center"
+          onPress={() => setIsScrolledByHand(false)}
+        />
+      )}
+    </View>
+  );
+}
