@@ -1,0 +1,38 @@
+import { buildErrorResponse, CAPTIVE_PORTAL_PAGE, type Interceptor, type TestResponse } from "./testNetwork";
+
+export type Chooser = {
+  pickInteger(min: number, max: number): number;
+  pickItem<Item>(items: readonly Item[]): Item | undefined;
+};
+
+const FAULT_PERCENT = 25;
+
+/** Disturbs a quarter of all requests. `interleave` runs between the server's response and its delivery. */
+export function createFaultInterceptor(chooser: Chooser, interleave: () => Promise<void>): Interceptor {
+  const delayedCopies: (() => Promise<TestResponse>)[] = [];
+
+  const faults: Record<string, Interceptor> = {
+    loseRequest: () => Promise.reject(new Error("Request was lost")),
+    loseResponse: (_request, forward) => forward().then(() => Promise.reject(new Error("Response was lost"))),
+    failBeforeServer: async () => buildErrorResponse(503, "unavailable"),
+    failAfterServer: (_request, forward) => forward().then(() => buildErrorResponse(500, "internal")),
+    showCaptivePortal: async () => CAPTIVE_PORTAL_PAGE,
+    rejectToken: async () => buildErrorResponse(401, "unauthorized"),
+    duplicateRequest: (_request, forward) => forward().then(forward),
+    duplicateRequestLater(_request, forward) {
+      delayedCopies.push(forward);
+      return forward();
+    },
+    async delayResponse(_request, forward) {
+      const response = await forward();
+      await interleave();
+      return response;
+    },
+  };
+
+  return async (request, forward) => {
+    if (chooser.pickInteger(1, 10) === 1) await delayedCopies.shift()?.();
+    const fault = chooser.pickInteger(1, 100) <= FAULT_PERCENT ? chooser.pickItem(Object.values(faults)) : undefined;
+    return fault ? fault(request, forward) : forward();
+  };
+}
