@@ -1,6 +1,7 @@
 import { historyScreens } from "./historyScreens";
 import { MainTabs } from "./MainTabs";
 import { navigatorScreens } from "./navigatorScreens";
+import { rideScreens } from "./rideScreens";
 import { roadbookScreens } from "./roadbookScreens";
 import { RootStack } from "./rootStack";
 import { useStackOptions } from "./useStackOptions";
@@ -9,6 +10,7 @@ export function RootNavigator() {
   return (
     <RootStack.Navigator screenOptions={useStackOptions()}>
       <RootStack.Screen name="Tabs" component={MainTabs} options={{ headerShown: false }} />
+      {rideScreens}
       {historyScreens}
       {roadbookScreens}
       {navigatorScreens}

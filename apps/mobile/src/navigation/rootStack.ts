@@ -4,9 +4,11 @@ import { createNativeStackNavigator, type NativeStackScreenProps } from "@react-
 import type { HistoryRoutes } from "./historyScreens";
 import type { TabRoutes } from "./MainTabs";
 import type { NavigatorRoutes } from "./navigatorScreens";
+import type { RideRoutes } from "./rideScreens";
 import type { RoadbookRoutes } from "./roadbookScreens";
 
-type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & HistoryRoutes &
+type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & RideRoutes &
+  HistoryRoutes &
   NavigatorRoutes &
   RoadbookRoutes;
 
