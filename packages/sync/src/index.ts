@@ -1,3 +1,4 @@
+export * from "./batches";
 export * from "./requestError";
 export * from "./serialTask";
 export * from "./steps";

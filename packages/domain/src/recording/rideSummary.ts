@@ -20,7 +20,7 @@ export type TrackSummary = {
 const MAX_PREVIEW_POINT_COUNT = 100;
 const MAX_PREVIEW_SEGMENT_COUNT = 25;
 const PREVIEW_PRECISION = 5;
-const DRAWING_TOLERANCE_M = 2;
+export const DRAWING_TOLERANCE_M = 2;
 
 export function splitIntoSegments(points: readonly TrackPoint[]): TrackPoint[][] {
   const segments: TrackPoint[][] = [];
