@@ -3,11 +3,12 @@ import { randomUUID } from "node:crypto";
 import { test as base, expect } from "@playwright/test";
 
 import type { DeviceState } from "../../dev/preview/src/controls";
+import { type HttpSession, signUp, TEST_PASSWORD } from "../../test/httpSession";
 import { type Credentials, Phone } from "./phone";
 
 export { expect };
 
-export type TestAccount = Credentials & { id: string; token: string };
+export type TestAccount = Credentials & { id: string; session: HttpSession };
 
 export function getApiUrl(): string {
   if (!process.env.API_URL) throw new Error("API_URL is not set; startServers sets it");
@@ -15,15 +16,9 @@ export function getApiUrl(): string {
 }
 
 export async function createAccount(displayName: string | null = "Demo Rider"): Promise<TestAccount> {
-  const credentials = { email: `${randomUUID().slice(0, 8)}@example.com`, password: "ride-the-gravel" };
-  const response = await fetch(`${getApiUrl()}/auth/signup`, {
-    method: "POST",
-    headers: { "Content-Type": "application/json" },
-    body: JSON.stringify({ ...credentials, displayName }),
-  });
-  expect(response.status).toBe(201);
-  const { token, user } = await response.json();
-  return { ...credentials, id: user.id, token };
+  const credentials = { email: `${randomUUID().slice(0, 8)}@example.com`, password: TEST_PASSWORD };
+  const session = await signUp(getApiUrl(), { ...credentials, displayName });
+  return { ...credentials, id: session.user.id, session };
 }
 
 type PhoneOptions = {
