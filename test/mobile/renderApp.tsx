@@ -20,6 +20,8 @@ export async function createSignedInPhone(options?: Parameters<typeof createMemo
 
 /** Renders the whole app, with real navigation and SQLite. */
 export function renderApp(services: HeadlessServices) {
+  // SQLite, sync and timers update the tree outside act(), so tests wait with findBy queries instead.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   return render(<App services={{ ...services, MapView: FakeMap, DateTimeInput: FakeDateTimeInput }} />);
 }
 
@@ -35,4 +37,10 @@ export async function selectTab(name: string | RegExp): Promise<void> {
 /** Replaces the text of the field named `label`. */
 export async function fillField(label: string, text: string): Promise<void> {
   await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+/** For a name that several buttons have, such as a dialog's button and the row that opened the dialog. */
+export async function pressLastButton(name: string): Promise<void> {
+  const [lastButton] = (await screen.findAllByRole("button", { name })).reverse();
+  if (lastButton) await userEvent.press(lastButton);
 }
