@@ -55,15 +55,15 @@ func (q *Queries) ListEventLogs(ctx context.Context, eventID uuid.UUID, page Pag
 // ListRiderLogs returns a page of the rider's logs in the event, by checkpoint id.
 func (q *Queries) ListRiderLogs(ctx context.Context, eventID, riderID uuid.UUID, page Page) ([]RiderLog, error) {
 	return listRows[RiderLog](ctx, q, `
-		WITH manual AS (
+		WITH recorded AS (
 		    SELECT checkpoint_id, logged_at, 'accepted' AS review, reason, TRUE AS is_manual
 		    FROM manual_logs WHERE event_id = ? AND rider_id = ? AND NOT withdrawn
 		), own AS (
 		    SELECT l.checkpoint_id, l.logged_at, `+currentReview+` AS review, r.reason, FALSE AS is_manual
 		    FROM `+reviewedLogs+`
-		    WHERE l.event_id = ? AND l.rider_id = ? AND l.checkpoint_id NOT IN (SELECT checkpoint_id FROM manual)
+		    WHERE l.event_id = ? AND l.rider_id = ? AND l.checkpoint_id NOT IN (SELECT checkpoint_id FROM recorded)
 		)
-		SELECT * FROM (TABLE manual UNION ALL TABLE own) merged WHERE checkpoint_id > ? ORDER BY checkpoint_id LIMIT ?`,
+		SELECT * FROM (TABLE recorded UNION ALL TABLE own) merged WHERE checkpoint_id > ? ORDER BY checkpoint_id LIMIT ?`,
 		eventID, riderID, eventID, riderID, page.After.ID, page.Limit)
 }
 

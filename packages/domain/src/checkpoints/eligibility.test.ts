@@ -68,9 +68,9 @@ describe("findCheckpointInRange", () => {
     expect(findCheckpointInRange([farther, checkpoint], fix)).toBe(checkpoint);
   });
 
-  test("finds a checkpoint exactly when an attempt there is eligible", () => {
+  test("finds a checkpoint exactly when an attempt there is eligible", async () => {
     const offsetDeg = fc.double({ min: -0.003, max: 0.003, noNaN: true });
-    fc.assert(
+    await fc.assert(
       fc.property(offsetDeg, offsetDeg, fc.nat(200), (latOffset, lonOffset, accuracyM) => {
         const nearbyFix = { ...fix, lat: fix.lat + latOffset, lon: fix.lon + lonOffset, accuracyM };
         const { outcome } = evaluateCheckpointAttempt({ ...attempt, fix: nearbyFix });

@@ -22,8 +22,8 @@ describe("createLogReviews", () => {
     expect(reviews.map((review) => review.logIds.length)).toEqual([1000, 1000, 500]);
   });
 
-  test("the last decision applies whatever the clocks were", () => {
-    fc.assert(
+  test("the last decision applies whatever the clocks were", async () => {
+    await fc.assert(
       fc.property(fc.nat(), fc.nat(), (firstClock, secondClock) => {
         const pending = createPendingLogs(1);
         const accepted = applyLogReviews(pending, createLogReviews(pending, acceptance, firstClock));
