@@ -31,10 +31,10 @@ export function createTransferRepository(database: Database) {
       database.selectRows(
         downloadRowSchema,
         `SELECT 'track' AS kind, id, started_at FROM rides
-         WHERE id = coalesce(?1, id) AND chunk_count > (SELECT count(*) FROM track_chunks WHERE ride_id = rides.id)
+         WHERE ${parentId ? "id = ?1" : "?1 IS NULL"} AND chunk_count > (SELECT count(*) FROM track_chunks WHERE ride_id = rides.id)
          UNION ALL
          SELECT 'photo', media.id, coalesce(started_at, created_at) FROM media LEFT JOIN rides ON rides.id = parent_id
-         WHERE parent_id = coalesce(?1, parent_id) AND kind = 'photo'
+         WHERE ${parentId ? "parent_id = ?1" : "?1 IS NULL"} AND kind = 'photo'
            AND media.id NOT IN (SELECT media_id FROM photo_files)
          ORDER BY started_at DESC, kind DESC`,
         [parentId],

@@ -47,6 +47,14 @@ describe("uploads", () => {
     expect(await getSyncState(phone, id)).toBe("synced");
   });
 
+  it("shows an error for a photo whose file is missing from the phone", async () => {
+    const { phone } = await signUpPhone();
+    const { id } = await saveTestRide(phone, { photoCount: 1 });
+    phone.services.files.contents.clear();
+    await phone.sync();
+    expect(await getSyncState(phone, id)).toBe("error");
+  });
+
   it("runs the next cycle while an upload is in flight", async () => {
     const { phone } = await signUpPhone();
     await saveTestRide(phone, { photoCount: 1 });

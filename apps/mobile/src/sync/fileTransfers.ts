@@ -9,8 +9,10 @@ type Dependencies = { accountId: string; syncApi: SyncApi; files: FileService; t
 
 export function createFileTransfers({ accountId, syncApi, files, transfers }: Dependencies) {
   async function uploadPhoto(mediaId: string, signal: AbortSignal): Promise<void> {
+    const path = getPhotoPath(accountId, mediaId);
+    if (!(await files.hasFile(path))) return transfers.setUploadState(mediaId, "rejected");
     try {
-      await syncApi.uploadPhoto(mediaId, getPhotoPath(accountId, mediaId), signal);
+      await syncApi.uploadPhoto(mediaId, path, signal);
       await transfers.setUploadState(mediaId, "uploaded");
     } catch (error) {
       // The next pull resolves these two: it brings a new epoch or a tombstone.

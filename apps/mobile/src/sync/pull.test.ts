@@ -170,4 +170,12 @@ describe("deletion", () => {
     await first.sync();
     expect(await takeSnapshot(first)).toEqual(await takeSnapshot(second));
   });
+
+  it("restores a record whose deletion the server rejects", async () => {
+    const { first, second, ride } = await shareRide();
+    await first.account.rides.deleteRide(ride.id);
+    first.network.intercept("POST /sync/push", async () => buildErrorResponse(409, "conflict"));
+    await first.sync();
+    expect(await takeSnapshot(first)).toEqual(await takeSnapshot(second));
+  });
 });

@@ -10,7 +10,7 @@ export const createSyncTables = `
     parent_id TEXT,
     PRIMARY KEY (type, id)
   ) STRICT, WITHOUT ROWID;
-  CREATE INDEX record_versions_by_parent ON record_versions (parent_id, parent_type) WHERE parent_id IS NOT NULL;
+  CREATE INDEX record_versions_by_parent ON record_versions (parent_type, parent_id);
 
   -- Records whose current version the server has not acknowledged. error_code is set after a rejection.
   CREATE TABLE outbox (
@@ -20,7 +20,7 @@ export const createSyncTables = `
     error_code TEXT,
     error_message TEXT,
     UNIQUE (type, id),
-    FOREIGN KEY (type, id) REFERENCES record_versions ON DELETE CASCADE
+    FOREIGN KEY (type, id) REFERENCES record_versions
   ) STRICT;
 
   CREATE TABLE sync_progress (

@@ -1,11 +1,10 @@
-import type { OutboxEntry, PushResult, RecordKey, SyncRecord } from "@gravelnote/sync";
+import type { OutboxEntry, RecordKey, SyncRecord } from "@gravelnote/sync";
 import { z } from "zod";
 
-import type { Reader, Transaction } from "../../db/database";
+import type { Reader } from "../../db/database";
 import { booleanColumn, createJsonColumn } from "../../db/parseRows";
 import { recordDescriptors } from "../../sync/descriptors";
-import { clearOutboxEntries, formatKey, KEYS_SQL, loadVersions, serializeKeys } from "./recordTables";
-import { mergeRemoteRecords, storeRemoteRecords } from "./remoteRecords";
+import { formatKey, KEYS_SQL, serializeKeys } from "./recordTables";
 
 const entryRowSchema = z.object({ type: z.string(), id: z.string(), deleted: booleanColumn, byteCount: z.int() });
 
@@ -44,45 +43,6 @@ export async function loadPendingRecords(reader: Reader, keys: readonly RecordKe
   }
   const recordsByKey = new Map(records.map((record) => [formatKey(record), record]));
   return keys.flatMap((key) => recordsByKey.get(formatKey(key)) ?? []);
-}
-
-/** A result settles only the version that was sent. A record edited during the request stays pending. */
-export async function applyPushResults(
-  transaction: Transaction,
-  sentRecords: readonly SyncRecord[],
-  results: readonly PushResult[],
-): Promise<void> {
-  const getVersion = await loadVersions(transaction, sentRecords);
-  const unchangedKeys = new Set(
-    sentRecords.filter((sent) => getVersion(sent)?.updatedAt === sent.updatedAt).map(formatKey),
-  );
-  const settledResults = results.filter((result) => unchangedKeys.has(formatKey(result)));
-  const outdatedResults = results.filter((result) => !unchangedKeys.has(formatKey(result)));
-
-  await clearOutboxEntries(
-    transaction,
-    settledResults.filter(({ status }) => status === "applied" || status === "superseded"),
-  );
-  // The winner replaces the sent version even if it is older: of an immutable record, the first stored wins.
-  await storeRemoteRecords(transaction, listWinners(settledResults));
-  await mergeRemoteRecords(transaction, listWinners(outdatedResults));
-  // A deletion that the server overruled has already erased the record's descendants here. A full pull restores them.
-  if (listWinners(settledResults).some((winner) => !winner.deleted && getVersion(winner)?.deleted)) {
-    await transaction.runStatement("UPDATE sync_progress SET cursor = NULL");
-  }
-
-  for (const { type, id, error } of settledResults.filter(({ status }) => status === "rejected")) {
-    await transaction.runStatement("UPDATE outbox SET error_code = ?, error_message = ? WHERE type = ? AND id = ?", [
-      error?.code ?? "rejected",
-      error?.message ?? null,
-      type,
-      id,
-    ]);
-  }
-}
-
-function listWinners(results: readonly PushResult[]): SyncRecord[] {
-  return results.flatMap(({ record }) => record ?? []);
 }
 
 function getTable(type: string): string {

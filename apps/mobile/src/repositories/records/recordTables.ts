@@ -77,6 +77,11 @@ export async function clearOutboxEntries(transaction: Transaction, keys: readonl
   await transaction.runStatement(`DELETE FROM outbox WHERE (type, id) IN ${KEYS_SQL}`, [serializeKeys(keys)]);
 }
 
+export async function deleteVersions(transaction: Transaction, keys: readonly RecordKey[]): Promise<void> {
+  await clearOutboxEntries(transaction, keys);
+  await transaction.runStatement(`DELETE FROM record_versions WHERE (type, id) IN ${KEYS_SQL}`, [serializeKeys(keys)]);
+}
+
 /** Erases the data of `keys` and every trace of their descendants, which the server deletes by itself. */
 async function eraseData(transaction: Transaction, keys: readonly RecordKey[]): Promise<void> {
   if (keys.length === 0) return;
@@ -92,9 +97,6 @@ async function eraseData(transaction: Transaction, keys: readonly RecordKey[]): 
     `SELECT type, id FROM record_versions WHERE (parent_type, parent_id) IN ${KEYS_SQL}`,
     [serializeKeys(keys)],
   );
-  await clearOutboxEntries(transaction, children);
-  await transaction.runStatement(`DELETE FROM record_versions WHERE (type, id) IN ${KEYS_SQL}`, [
-    serializeKeys(children),
-  ]);
+  await deleteVersions(transaction, children);
   await eraseData(transaction, children);
 }

@@ -3,7 +3,8 @@ import { z } from "zod";
 
 import type { Database, Reader } from "../../db/database";
 import type { Clock } from "../../platform/deviceTypes";
-import { applyPushResults, listPendingEntries, loadPendingRecords } from "./outbox";
+import { listPendingEntries, loadPendingRecords } from "./outbox";
+import { applyPushResults } from "./pushResults";
 import { mergeRemoteRecords } from "./remoteRecords";
 
 const progressRowSchema = z.object({ epoch: z.string().nullable(), cursor: z.string().nullable() });
