@@ -4,7 +4,8 @@ import path from "node:path";
 
 import { RELEASE_SETTINGS, runExpo } from "./runExpo";
 
-type SourceMap = { sources: string[]; sourcesContent: (string | null)[] };
+/** An index source map, with one section for each module. */
+type SourceMap = { sections: { map: { sources: string[]; sourcesContent?: (string | null)[] } }[] };
 
 const ENTRY_SOURCE = "/apps/mobile/index.ts";
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test|e2e)\/|\.test\.tsx?$/;
@@ -22,9 +23,11 @@ export function checkBundle(platform: string, outputDirectory: string): number {
   return bundle.length;
 }
 
-function checkSources({ sources, sourcesContent }: SourceMap): void {
-  const ownSources = sources
-    .map((sourcePath, index) => ({ sourcePath, content: sourcesContent[index] ?? "" }))
+function checkSources({ sections }: SourceMap): void {
+  const ownSources = sections
+    .flatMap(({ map }) =>
+      map.sources.map((sourcePath, index) => ({ sourcePath, content: map.sourcesContent?.[index] ?? "" })),
+    )
     .filter(({ sourcePath }) => !sourcePath.includes("/node_modules/"));
   const ownPaths = ownSources.map(({ sourcePath }) => sourcePath);
   const developmentPaths = ownPaths.filter((sourcePath) => DEVELOPMENT_SOURCE_PATTERN.test(sourcePath));
