@@ -13,6 +13,8 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/google/uuid"
+
 	"gravelnote/server/internal/store"
 )
 
@@ -64,6 +66,17 @@ func Open(t testing.TB, databaseURL string) *store.Store {
 		}
 	})
 	return database
+}
+
+// CreateUser inserts a user who has no password and no records.
+func CreateUser(t testing.TB, database *store.Store) uuid.UUID {
+	t.Helper()
+	id := uuid.New()
+	user := store.User{ID: id, Email: id.String() + "@example.com", PasswordHash: []byte{}}
+	if err := database.CreateUser(t.Context(), user, func(*store.Tx) error { return nil }); err != nil {
+		t.Fatal(err)
+	}
+	return id
 }
 
 func createURL() string {
