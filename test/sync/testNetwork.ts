@@ -1,6 +1,6 @@
 import axios, { type AxiosAdapter, type InternalAxiosRequestConfig } from "axios";
 
-export type TestRequest = {
+type TestRequest = {
   /** Method and path without the query, such as `POST /sync/push`. */
   route: string;
   url: URL;

@@ -15,7 +15,7 @@ export type Transaction = Reader & {
   runStatement(sql: string, parameters?: readonly SqlValue[]): Promise<number>;
 };
 
-export type ChangeListener = (changedTables: ReadonlySet<string>) => void;
+type ChangeListener = (changedTables: ReadonlySet<string>) => void;
 
 export type Database = Transaction & {
   /** Commits if `operation` resolves and rolls back if it rejects. Using the database inside `operation` deadlocks. */

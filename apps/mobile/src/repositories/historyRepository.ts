@@ -17,8 +17,6 @@ export type HistoryMonth = RideTotals & { startsAt: number; rides: Ride[] };
 
 export type HistoryPage = { months: HistoryMonth[]; nextCursor: HistoryCursor | null };
 
-export type HistoryRepository = ReturnType<typeof createHistoryRepository>;
-
 const FIRST_CURSOR: HistoryCursor = { startedAt: Number.MAX_SAFE_INTEGER, id: "" };
 const rideRowSchema = createRecordRowSchema(rideDescriptor);
 const totalsRowSchema = z.object({ rideCount: z.int(), distanceM: z.number() });

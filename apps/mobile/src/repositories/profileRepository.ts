@@ -3,8 +3,6 @@ import { profileDescriptor } from "../sync/descriptors/profile";
 import type { RecordStore } from "./records/recordStore";
 import { mergeRemoteRecords } from "./records/remoteRecords";
 
-export type ProfileRepository = ReturnType<typeof createProfileRepository>;
-
 type Dependencies = { accountId: string; database: Database; records: RecordStore };
 
 export function createProfileRepository({ accountId, database, records }: Dependencies) {
