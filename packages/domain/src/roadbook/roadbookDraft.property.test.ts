@@ -43,8 +43,8 @@ const savedArbitrary = historyArbitrary
   .map(({ draft }) => ({ draft, roadbook: buildRoadbook(track, { ...draft, status: "draft", sourceRideId: null }) }));
 
 describe("after any sequence of add, move, reorder, delete, sort and undo", () => {
-  it("numbers distinct waypoints contiguously from 1", () => {
-    fc.assert(
+  it("numbers distinct waypoints contiguously from 1", async () => {
+    await fc.assert(
       fc.property(rowsArbitrary, (rows) => {
         expect(rows.map((row) => row.number)).toEqual(rows.map((_, index) => index + 1));
         expect(new Set(rows.map((row) => row.waypoint.id)).size).toBe(rows.length);
@@ -52,8 +52,8 @@ describe("after any sequence of add, move, reorder, delete, sort and undo", () =
     );
   });
 
-  it("gives each leg the length of the track between its waypoints", () => {
-    fc.assert(
+  it("gives each leg the length of the track between its waypoints", async () => {
+    await fc.assert(
       fc.property(rowsArbitrary, (rows) => {
         rows.forEach(({ waypoint, legM }, index) => {
           const previous = rows[index - 1]?.waypoint ?? waypoint;
@@ -64,8 +64,8 @@ describe("after any sequence of add, move, reorder, delete, sort and undo", () =
     );
   });
 
-  it("gives each total the running sum of the legs", () => {
-    fc.assert(
+  it("gives each total the running sum of the legs", async () => {
+    await fc.assert(
       fc.property(rowsArbitrary, (rows) => {
         rows.forEach(({ legM, totalM }, index) => {
           expect(totalM).toBeCloseTo((rows[index - 1]?.totalM ?? 0) + legM, 6);
@@ -74,16 +74,16 @@ describe("after any sequence of add, move, reorder, delete, sort and undo", () =
     );
   });
 
-  it("restores the draft when the next edit is undone", () => {
-    fc.assert(
+  it("restores the draft when the next edit is undone", async () => {
+    await fc.assert(
       fc.property(historyArbitrary, stepArbitrary, (history, step) => {
         expect(undoDraftEdit(recordDraftEdit(track, history, createEdit(history, step))).draft).toBe(history.draft);
       }),
     );
   });
 
-  it("keeps the totals when saved", () => {
-    fc.assert(
+  it("keeps the totals when saved", async () => {
+    await fc.assert(
       fc.property(savedArbitrary, ({ draft, roadbook }) => {
         const expectedTotalsM = buildWaypointRows(track, draft.waypoints).map((row) => row.totalM);
         expect(buildRoadbookRows(roadbook).map((row) => row.totalM)).toEqual(expectedTotalsM);
@@ -91,16 +91,16 @@ describe("after any sequence of add, move, reorder, delete, sort and undo", () =
     );
   });
 
-  it("reopens a saved roadbook at the same positions of its ride", () => {
-    fc.assert(
+  it("reopens a saved roadbook at the same positions of its ride", async () => {
+    await fc.assert(
       fc.property(savedArbitrary, ({ draft, roadbook }) => {
         expect(rebaseDraft({ ...draft, waypoints: roadbook.waypoints }, roadbook.sourceOffsetM, track)).toEqual(draft);
       }),
     );
   });
 
-  it("passes each waypoint at its total along the navigation route", () => {
-    fc.assert(
+  it("passes each waypoint at its total along the navigation route", async () => {
+    await fc.assert(
       fc.property(savedArbitrary, ({ roadbook }) => {
         const { points, waypointDistancesM } = buildNavigationRoute(roadbook);
         const line = measurePolyline(points);

@@ -59,8 +59,8 @@ describe("buildTulipShape", () => {
 });
 
 describe("layOutTulip", () => {
-  it("keeps every part inside the square", () => {
-    fc.assert(
+  it("keeps every part inside the square", async () => {
+    await fc.assert(
       fc.property(layoutArbitrary, ({ route, arrowhead, otherRoads, stopMark }) => {
         const coordinates = [route, arrowhead, stopMark, ...otherRoads].flat().flatMap(({ x, y }) => [x, y]);
         expect(Math.min(...coordinates)).toBeGreaterThanOrEqual(TULIP_DOT_RADIUS);
@@ -69,16 +69,16 @@ describe("layOutTulip", () => {
     );
   });
 
-  it("puts the dot below the rest of the route", () => {
-    fc.assert(
+  it("puts the dot below the rest of the route", async () => {
+    await fc.assert(
       fc.property(layoutArbitrary, ({ route, arrowhead }) => {
         expect(route[0]?.y).toBe(Math.max(...[...route, ...arrowhead].map(({ y }) => y)));
       }),
     );
   });
 
-  it("keeps the arrowhead clear of the approach", () => {
-    fc.assert(
+  it("keeps the arrowhead clear of the approach", async () => {
+    await fc.assert(
       fc.property(layoutArbitrary, ({ route, arrowhead }) => {
         const distances = route
           .slice(0, 8)
