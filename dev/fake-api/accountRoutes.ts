@@ -39,7 +39,7 @@ export function createAccountRoutes(state: FakeState): Hono {
       }
       if (findAccount(request.email)) throw new ApiError(409, { code: "email_taken", message: "the email is in use" });
 
-      const id = randomUUID();
+      const id = chooseUserId(state, request.previousUserId);
       const displayName = request.displayName?.trim() || null;
       const user = { id, email: normalizeEmail(request.email), displayName, createdAt: Date.now() };
       const account = { user, password: request.password };
@@ -69,6 +69,12 @@ export function createAccountRoutes(state: FakeState): Hono {
       eraseAccount(state, user.id);
       return context.body(null, 204);
     });
+}
+
+function chooseUserId(state: FakeState, previousId: string | undefined): string {
+  // The tokens of a deleted account remain.
+  const takenIds = new Set([...state.accountsById.keys(), ...state.userIdsByToken.values()]);
+  return previousId && !takenIds.has(previousId) ? previousId : randomUUID();
 }
 
 function eraseAccount(state: FakeState, userId: string): void {

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { expect, it } from "vitest";
 
 import { createHttpCaller, createTestEmail, logIn, signUp, TEST_PASSWORD } from "../httpSession";
@@ -39,6 +41,25 @@ describeContract((getTarget) => {
     const response = await sendAnonymous("/auth/signup", { email: user.email.toUpperCase(), password: TEST_PASSWORD });
 
     expect(response).toMatchObject({ status: 409, body: { code: "email_taken" } });
+  });
+
+  it("gives an account that a restored backup lost its previous id", async () => {
+    const previousUserId = randomUUID();
+
+    expect((await signUp(getTarget().url, { previousUserId })).user.id).toBe(previousUserId);
+  });
+
+  it("does not give out the id of an existing account", async () => {
+    const previousUserId = (await signUp(getTarget().url)).user.id;
+
+    expect((await signUp(getTarget().url, { previousUserId })).user.id).not.toBe(previousUserId);
+  });
+
+  it("does not give out the id of a deleted account", async () => {
+    const { user, requestJson } = await signUp(getTarget().url);
+    await requestJson("DELETE", "/account", { password: TEST_PASSWORD });
+
+    expect((await signUp(getTarget().url, { previousUserId: user.id })).user.id).not.toBe(user.id);
   });
 
   it.each([

@@ -549,6 +549,13 @@ components:
           type: string
           minLength: 8
         displayName: { type: string, nullable: true, maxLength: 120 }
+        previousUserId:
+          description: |
+            The id of the account that the phone holds for this email. An account created after a restored
+            backup is missing from the server; it gets this id back, and with it the data on its phones.
+            Ignored if the id belongs to an existing or a deleted account.
+          type: string
+          format: uuid
     LogInRequest:
       type: object
       required: [email, password]
@@ -844,13 +851,14 @@ components:
         startM: { type: number, format: double, minimum: 0 }
         endM: { type: number, format: double, minimum: 0 }
     Bounds:
+      description: "`west` never exceeds `east`: across the antimeridian, one of them lies outside [-180, 180]."
       type: object
       required: [south, west, north, east]
       properties:
         south: { $ref: "#/components/schemas/Latitude" }
-        west: { $ref: "#/components/schemas/Longitude" }
+        west: { type: number, format: double, minimum: -360, maximum: 180 }
         north: { $ref: "#/components/schemas/Latitude" }
-        east: { $ref: "#/components/schemas/Longitude" }
+        east: { type: number, format: double, minimum: -180, maximum: 360 }
     Waypoint:
       type: object
       required:

@@ -15,7 +15,9 @@ CREATE TABLE IF NOT EXISTS sessions (
     FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
 ) CHARACTER SET utf8mb4;
 
--- Lets another phone of a deleted account learn that it must erase its copy.
+-- Lets another phone of a deleted account learn that it must erase its copy, and keeps the id from being reused.
 CREATE TABLE IF NOT EXISTS deleted_account_tokens (
-    token_hash BINARY(32) NOT NULL PRIMARY KEY
+    token_hash BINARY(32) NOT NULL PRIMARY KEY,
+    user_id    CHAR(36) CHARACTER SET ascii NOT NULL,
+    KEY deleted_account_tokens_by_user (user_id)
 ) CHARACTER SET utf8mb4;

@@ -43,8 +43,12 @@ func (s *Service) SignUp(ctx context.Context, request api.SignUpRequest) (api.Se
 	if err != nil {
 		return api.Session{}, err
 	}
+	userID, err := s.chooseUserID(ctx, request.PreviousUserID)
+	if err != nil {
+		return api.Session{}, err
+	}
 	user := store.User{
-		ID:           uuid.New(),
+		ID:           userID,
 		Email:        email,
 		PasswordHash: passwordHash,
 		DisplayName:  normalizeDisplayName(request.DisplayName),
@@ -59,6 +63,18 @@ func (s *Service) SignUp(ctx context.Context, request api.SignUpRequest) (api.Se
 		return err
 	})
 	return session, err
+}
+
+// chooseUserID gives an account that a restored backup lost its previous id, under which its phones hold its data.
+func (s *Service) chooseUserID(ctx context.Context, previousID *uuid.UUID) (uuid.UUID, error) {
+	if previousID == nil || *previousID == uuid.Nil {
+		return uuid.New(), nil
+	}
+	isTaken, err := s.database.IsUserIDTaken(ctx, *previousID)
+	if err != nil || isTaken {
+		return uuid.New(), err
+	}
+	return *previousID, nil
 }
 
 // Delete erases the user's account after checking the password.

@@ -31,6 +31,12 @@ func TestRoadbookAtItsLimitsIsStored(t *testing.T) {
 	requireSameJSON(t, []any{roadbook}, phone.pullRecords(record.TypeRoadbook))
 }
 
+func TestRoadbookAcrossTheAntimeridianIsStored(t *testing.T) {
+	roadbook := editRecord(newRoadbook(), func(data *api.RoadbookData) { data.Bounds.West, data.Bounds.East = 179.9, 180.1 })
+
+	requirePushStatus(t, api.PushStatusApplied, newTestServer(t).signUp().pushRecord(roadbook))
+}
+
 func TestRoadbookIsNotDeferredForAMissingSourceRide(t *testing.T) {
 	roadbook := editRecord(newRoadbook(), func(data *api.RoadbookData) { data.SourceRideID = new(uuid.New()) })
 

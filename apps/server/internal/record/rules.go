@@ -26,7 +26,7 @@ type Route string
 // RouteSyncPush is POST /sync/push, the default.
 const RouteSyncPush Route = ""
 
-// ErrStoredVersionWins, returned by ValidateWrite or ValidateDelete for a stored record, supersedes the pushed version.
+// ErrStoredVersionWins supersedes the pushed version. ValidateWrite and ValidateDelete may return it for a stored record.
 var ErrStoredVersionWins = errors.New("the stored version wins")
 
 // Rules is what a feature declares about a pushed record type whose data has the generated type T.

@@ -30,6 +30,12 @@ func (q *Queries) FindUserByEmail(ctx context.Context, email string) (*User, err
 	return findRow[User](ctx, q, selectUsers+` WHERE email = ?`, email)
 }
 
+// IsUserIDTaken reports whether the id belongs to an existing or a deleted account.
+func (q *Queries) IsUserIDTaken(ctx context.Context, id uuid.UUID) (bool, error) {
+	return getRow[bool](ctx, q,
+		`SELECT EXISTS (SELECT 1 FROM users WHERE id = ?) OR EXISTS (SELECT 1 FROM deleted_account_tokens WHERE user_id = ?)`, id, id)
+}
+
 // CreateUser inserts the user and runs initialize in the same transaction. It fails with email_taken.
 func (s *Store) CreateUser(ctx context.Context, user User, initialize func(*Tx) error) error {
 	return s.withWriteTx(ctx, func(q *Queries) error {
@@ -63,10 +69,10 @@ func (tx *Tx) ReplacePassword(ctx context.Context, passwordHash []byte) error {
 	return tx.runStatement(ctx, `DELETE FROM sessions WHERE user_id = ?`, tx.UserID)
 }
 
-// DeleteUser erases the user and, by cascade, every row that the user owns. Only the token hashes remain.
+// DeleteUser erases the user and, by cascade, every row that the user owns. Only the id and the token hashes remain.
 func (tx *Tx) DeleteUser(ctx context.Context) error {
 	err := tx.runStatement(ctx,
-		`INSERT INTO deleted_account_tokens (token_hash) SELECT token_hash FROM sessions WHERE user_id = ?`, tx.UserID)
+		`INSERT INTO deleted_account_tokens (token_hash, user_id) SELECT token_hash, user_id FROM sessions WHERE user_id = ?`, tx.UserID)
 	if err != nil {
 		return err
 	}
