@@ -5,6 +5,7 @@ import { type Context, Hono } from "hono";
 
 import type { Schemas } from "../../apps/mobile/src/api/schemas";
 import { ApiError, createInvalidFieldError } from "./errors";
+import { releaseOrganisedEvents } from "./eventModel";
 import type { Account, FakeState } from "./state";
 import { parseValue, readJson } from "./validation";
 
@@ -79,6 +80,7 @@ function chooseUserId(state: FakeState, previousId: string | undefined): string 
 
 function eraseAccount(state: FakeState, userId: string): void {
   state.accountsById.delete(userId);
+  releaseOrganisedEvents(state, userId);
   for (const { record } of state.listRecords().filter(({ ownerId }) => ownerId === userId)) {
     state.removeRecord(record);
     if (record.type === "media") state.photosById.delete(record.id);

@@ -15,3 +15,7 @@ export class ApiError extends Error {
 export function createInvalidFieldError(field: string, reason: string): ApiError {
   return new ApiError(400, { code: "invalid_request", message: `${field}: ${reason}`, field: field || undefined });
 }
+
+export function createConflictError(code: Schemas["ErrorCode"]): ApiError {
+  return new ApiError(409, { code, message: code.replaceAll("_", " ") });
+}

@@ -2,6 +2,7 @@ import { Hono } from "hono";
 
 import { authenticate } from "./accountRoutes";
 import { ApiError } from "./errors";
+import { findEntry, listEvents } from "./eventModel";
 import type { FakeState } from "./state";
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
@@ -28,5 +29,9 @@ export function createMediaRoutes(state: FakeState): Hono {
 }
 
 function authorizeDownload(state: FakeState, userId: string, id: string): void {
-  state.getOwnedRecord(userId, { type: "media", id });
+  const roadbookId = state.listData("media").find((media) => media.id === id)?.roadbookId;
+  const isShared = listEvents(state).some(
+    (event) => findEntry(event, userId) && event.visibleTracks.some((track) => track.roadbookId === roadbookId),
+  );
+  if (!isShared) state.getOwnedRecord(userId, { type: "media", id });
 }

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import type { Schemas } from "../../apps/mobile/src/api/schemas";
 import { ApiError, createInvalidFieldError } from "./errors";
+import { eventRules } from "./eventRules";
 import { coreRules, type RecordRules } from "./recordRules";
 import type { FakeState, RecordKey, RecordType, StoredRecord, SyncRecord } from "./state";
 import { parseValue } from "./validation";
@@ -12,7 +13,7 @@ export const SYNC_PUSH_ROUTE = "/sync/push";
 type Rules = RecordRules<RecordType>;
 type Push = { state: FakeState; userId: string; route: string };
 
-const rulesByType = new Map<string, Rules>(Object.entries({ ...coreRules }));
+const rulesByType = new Map<string, Rules>(Object.entries({ ...coreRules, ...eventRules }));
 const bodySchema = z.object({ records: z.array(z.unknown()).max(MAX_BATCH_RECORD_COUNT) });
 const keySchema = z.object({ type: z.string().catch(""), id: z.string().catch("") }).catch({ type: "", id: "" });
 
@@ -62,6 +63,9 @@ function applyRecord(push: Push, rules: Rules, record: SyncRecord): SyncRecord |
     if (order < 0 || stored.record.deleted || rules.isImmutable) return stored.record;
   }
 
+  if (rules.deriveId && rules.deriveId(record.data, userId) !== record.id) {
+    throw createInvalidFieldError("id", `must be derived from the natural key of the ${record.type}`);
+  }
   const parent = rules.getParent?.(record.data) ?? null;
   const storedParent = parent && findOwnRecord(push, parent);
   if (parent && !storedParent) throw new ApiError(400, { code: "parent_missing", message: `no ${parent.type} yet` });

@@ -1,5 +1,5 @@
 import type { Schemas } from "../../apps/mobile/src/api/schemas";
-import { createInvalidFieldError } from "./errors";
+import { createConflictError, createInvalidFieldError } from "./errors";
 import type { DataOfType, FakeState, RecordKey, RecordOfType, RecordType } from "./state";
 
 export type WriteContext = { state: FakeState; userId: string; id: string };
@@ -11,6 +11,7 @@ export type RecordRules<Type extends RecordType> = {
   route?: string;
   isImmutable?: boolean;
   isDeletable?: boolean;
+  deriveId?(data: DataOfType<Type>, ownerId: string): string;
   getParent?(data: DataOfType<Type>): RecordKey;
   /** Returns true if the stored version supersedes the pushed one, whatever their `updatedAt`. */
   isStoredVersionFinal?(stored: RecordOfType<Type>, pushed: RecordOfType<Type>): boolean;
@@ -47,5 +48,13 @@ export const coreRules: RulesByType = {
       throw createInvalidFieldError("data.rideId", "exactly one of rideId and roadbookId must be set");
     },
   },
-  roadbook: { schemaName: "RoadbookRecord", isDeletable: true },
+  roadbook: {
+    schemaName: "RoadbookRecord",
+    isDeletable: true,
+    validateDelete({ state, id }) {
+      if (state.listData("eventTrack").some((track) => track.roadbookId === id && !track.archived)) {
+        throw createConflictError("roadbook_attached");
+      }
+    },
+  },
 };

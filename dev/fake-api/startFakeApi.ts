@@ -10,6 +10,7 @@ import { cors } from "hono/cors";
 import { createAccountRoutes } from "./accountRoutes";
 import { type Conditions, conditionsSchema, injectConditions } from "./conditions";
 import { ApiError, createInvalidFieldError } from "./errors";
+import { createEventRoutes } from "./eventRoutes";
 import { createMediaRoutes } from "./mediaRoutes";
 import { createFakeState } from "./state";
 import { createSyncRoutes } from "./syncRoutes";
@@ -47,6 +48,7 @@ export async function startFakeApi({
     .route("/", createAccountRoutes(state))
     .route("/", createSyncRoutes(state))
     .route("/", createMediaRoutes(state))
+    .route("/", createEventRoutes(state))
     .notFound((context) => context.json({ code: "not_found", message: "no route has this path" }, 404))
     .onError((error, context) => {
       if (error instanceof ApiError) return context.json(error.body, error.status);

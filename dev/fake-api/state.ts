@@ -8,6 +8,7 @@ export type RecordType = SyncRecord["type"];
 export type RecordKey = { type: RecordType; id: string };
 export type RecordOfType<Type extends RecordType> = Extract<SyncRecord, { type: Type }>;
 export type DataOfType<Type extends RecordType> = NonNullable<RecordOfType<Type>["data"]>;
+export type OwnedData<Type extends RecordType> = DataOfType<Type> & { id: string; ownerId: string };
 
 export type StoredRecord = { record: SyncRecord; ownerId: string; revision: number; parent: RecordKey | null };
 export type Account = { user: Schemas["User"]; password: string };
@@ -27,6 +28,13 @@ export function createFakeState() {
     return [...records.values()];
   }
 
+  /** Returns the data of every live record of a type, with its id and owner. */
+  function listData<Type extends RecordType>(type: Type): OwnedData<Type>[] {
+    const liveRecords = listRecords().filter(({ record }) => record.type === type && !record.deleted);
+    // TypeScript does not narrow a union by a generic discriminant.
+    return liveRecords.map(({ record, ownerId }) => ({ ...record.data, id: record.id, ownerId }) as OwnedData<Type>);
+  }
+
   function removeRecord({ type, id }: RecordKey): void {
     records.delete(`${type}/${id}`);
   }
@@ -36,8 +44,12 @@ export function createFakeState() {
     accountsById: new Map<string, Account>(),
     userIdsByToken: new Map<string, string>(),
     photosById: new Map<string, ArrayBuffer>(),
+    /** For participations and checkpoint logs. */
+    receiveTimesById: new Map<string, number>(),
+    resultsByEventId: new Map<string, { publishedAt: number; riderResults: Required<Schemas["RiderResult"]>[] }>(),
     findRecord,
     listRecords,
+    listData,
     removeRecord,
     saveRecord(stored: Omit<StoredRecord, "revision">): void {
       // A Map keeps insertion order, which must be revision order.

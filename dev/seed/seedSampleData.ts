@@ -1,5 +1,6 @@
 import { createHttpCaller, signUp } from "../../test/httpSession";
 import { seedHistory } from "./seedHistory";
+import { seedSampleEvents } from "./seedSampleEvents";
 import { ORGANISER_LOGIN, RIDER_LOGIN } from "./testLogins";
 
 async function hasTestLogins(apiUrl: string): Promise<boolean> {
@@ -11,8 +12,9 @@ async function hasTestLogins(apiUrl: string): Promise<boolean> {
 export async function seedSampleData(apiUrl: string): Promise<void> {
   if (!(await hasTestLogins(apiUrl))) {
     const rider = await signUp(apiUrl, RIDER_LOGIN);
-    await signUp(apiUrl, ORGANISER_LOGIN);
+    const organiser = await signUp(apiUrl, ORGANISER_LOGIN);
     await seedHistory(rider);
+    await seedSampleEvents(apiUrl, { organiser, rider });
   }
   for (const { email, password } of [RIDER_LOGIN, ORGANISER_LOGIN]) console.log(`  Login    ${email} / ${password}`);
 }
