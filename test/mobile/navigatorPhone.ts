@@ -1,7 +1,8 @@
 import { buildNavigationRoute, buildRoadbookFromTrack, type Roadbook } from "@gravelnote/domain/roadbook";
 import { INITIAL_NAVIGATION_STATE, indexRoute } from "@gravelnote/domain/routeMatching";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
 
+import { HOLD_DELAY_MS } from "../../apps/mobile/src/components/navigator/HoldPressable";
 import { createNavigationProgressRepository } from "../../apps/mobile/src/repositories/navigationProgressRepository";
 import { roadbookDescriptor } from "../../apps/mobile/src/sync/descriptors/roadbook";
 import { convertToTrackPoints } from "../../dev/sample-rides";
@@ -57,5 +58,5 @@ export async function createNavigatorPhone(roadbook: Roadbook) {
 }
 
 export function holdButton(name: string | RegExp): Promise<void> {
-  return fireEvent(screen.getByRole("button", { name }), "longPress");
+  return userEvent.longPress(screen.getByRole("button", { name }), { duration: HOLD_DELAY_MS + 1 });
 }

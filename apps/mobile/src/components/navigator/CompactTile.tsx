@@ -36,7 +36,7 @@ export function CompactTile({ row, isLast }: { row: RoadbookRow; isLast: boolean
             numberOfLines={2}
             className="text-[19px] uppercase leading-[22px]"
           >
-            {formatDirections(row, isLast)}
+            {formatDirections(row)}
           </Text>
           {waypoint.note !== null && (
             <Text variant="captionStrong" color="navigator-text" numberOfLines={1} maxFontSizeMultiplier={1.3}>

@@ -44,7 +44,7 @@ export function CurrentTile({ row, isLast }: { row: RoadbookRow; isLast: boolean
       >
         <View className="flex-1">
           <Text variant="heading" color="navigator-text" className="uppercase">
-            {formatDirections(row, isLast)}
+            {formatDirections(row)}
           </Text>
           {waypoint.note !== null && (
             <Text

@@ -5,7 +5,7 @@ import { Pressable } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
 
 /** Longer than the platform's default, because a glove on a vibrating bike lingers. */
-const HOLD_DELAY_MS = 700;
+export const HOLD_DELAY_MS = 700;
 
 type HoldPressableProps = {
   label: string;

@@ -44,7 +44,6 @@ export function NavigatorView({
   const isTouchLocked = useStore(store, (state) => state.isTouchLocked);
   const [isMapShown, setIsMapShown] = useState(false);
   const [openRow, setOpenRow] = useState<RoadbookRow | null>(null);
-  const lastRow = rows.at(-1);
 
   // A tile without a note, a photo or hazard text already shows everything, so a stray tap covers nothing.
   const openDetails = useCallback((row: RoadbookRow) => {
@@ -77,7 +76,7 @@ export function NavigatorView({
               row={currentRow}
               isCurrent
               isCompact
-              isLast={currentRow === lastRow}
+              isLast={currentRow === rows.at(-1)}
               onOpen={openDetails}
               onSelect={(row) => selectWaypoint(row.number - 1)}
             />
@@ -94,7 +93,7 @@ export function NavigatorView({
         {primaryAction}
         {renderControls()}
       </View>
-      {openRow && <WaypointDetailsSheet row={openRow} isLast={openRow === lastRow} onClose={() => setOpenRow(null)} />}
+      {openRow && <WaypointDetailsSheet row={openRow} onClose={() => setOpenRow(null)} />}
     </View>
   );
 }

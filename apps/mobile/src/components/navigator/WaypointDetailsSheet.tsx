@@ -8,10 +8,10 @@ import { Text } from "../common/Text";
 import { formatRoadbookKm } from "../roadbook/waypointLabels";
 import { formatDirections, formatHazard } from "./waypointText";
 
-type WaypointDetailsSheetProps = { row: RoadbookRow; isLast: boolean; onClose(): void };
+type WaypointDetailsSheetProps = { row: RoadbookRow; onClose(): void };
 
 /** The photo at full width, and the text that a tile truncates. */
-export function WaypointDetailsSheet({ row, isLast, onClose }: WaypointDetailsSheetProps) {
+export function WaypointDetailsSheet({ row, onClose }: WaypointDetailsSheetProps) {
   const { note, photoId } = row.waypoint;
   const hazard = formatHazard(row.waypoint);
   return (
@@ -34,7 +34,7 @@ export function WaypointDetailsSheet({ row, isLast, onClose }: WaypointDetailsSh
           </Text>
         )}
         <Text variant="heading" className="uppercase">
-          {formatDirections(row, isLast)}
+          {formatDirections(row)}
         </Text>
         {note !== null && <Text variant="subheading">{note}</Text>}
       </View>

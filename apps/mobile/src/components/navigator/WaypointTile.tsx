@@ -27,7 +27,7 @@ export const WaypointTile = memo(function WaypointTile({
   const Tile = isCurrent && !isCompact ? CurrentTile : CompactTile;
   return (
     <HoldPressable
-      label={`${isCurrent ? "Current: " : ""}${describeWaypoint(row, isLast)}`}
+      label={`${isCurrent ? "Current: " : ""}${describeWaypoint(row)}`}
       holdLabel="Make current"
       onPress={() => onOpen(row)}
       onHold={() => onSelect(row)}

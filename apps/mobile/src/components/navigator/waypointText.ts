@@ -8,19 +8,18 @@ export function formatHazard({ hazardLevel, hazardText }: Waypoint): string | nu
 }
 
 /** "Fork right · Dirt", followed by "Gap" if part of the leg was not recorded. */
-export function formatDirections({ number, waypoint, hasGap }: RoadbookRow, isLast: boolean): string {
-  const endLabel = number === 1 ? "Start" : isLast && "Finish";
+export function formatDirections({ waypoint, hasGap }: RoadbookRow): string {
   const surface = waypoint.surface !== "unknown" && SURFACE_LABELS[waypoint.surface];
-  return [endLabel || INSTRUCTION_LABELS[waypoint.instruction], surface, hasGap && "Gap"].filter(Boolean).join(" · ");
+  return [INSTRUCTION_LABELS[waypoint.instruction], surface, hasGap && "Gap"].filter(Boolean).join(" · ");
 }
 
 /** Everything on a tile, as one sentence for a screen reader. */
-export function describeWaypoint(row: RoadbookRow, isLast: boolean): string {
+export function describeWaypoint(row: RoadbookRow): string {
   const { hazardLevel, hazardText, note } = row.waypoint;
   return [
     `Waypoint ${row.number}`,
     `${formatRoadbookKm(row.totalM)} km`,
-    formatDirections(row, isLast),
+    formatDirections(row),
     hazardLevel > 0 && `Hazard level ${hazardLevel}`,
     hazardLevel > 0 && hazardText,
     note,
