@@ -7,7 +7,7 @@ export type Chooser = {
 
 const FAULT_PERCENT = 25;
 
-/** Disturbs a quarter of all requests. `interleave` runs between the server's response and its delivery. */
+/** Disturbs a quarter of all requests. `interleave` runs while half of the push and pull responses are in flight. */
 export function createFaultInterceptor(chooser: Chooser, interleave: () => Promise<void>): Interceptor {
   const delayedCopies: (() => Promise<TestResponse>)[] = [];
 
@@ -23,16 +23,13 @@ export function createFaultInterceptor(chooser: Chooser, interleave: () => Promi
       delayedCopies.push(forward);
       return forward();
     },
-    async delayResponse(_request, forward) {
-      const response = await forward();
-      await interleave();
-      return response;
-    },
   };
 
   return async (request, forward) => {
     if (chooser.pickInteger(1, 10) === 1) await delayedCopies.shift()?.();
     const fault = chooser.pickInteger(1, 100) <= FAULT_PERCENT ? chooser.pickItem(Object.values(faults)) : undefined;
-    return fault ? fault(request, forward) : forward();
+    const response = await (fault ? fault(request, forward) : forward());
+    if (request.route.includes("/sync/") && chooser.pickInteger(1, 2) === 1) await interleave();
+    return response;
   };
 }

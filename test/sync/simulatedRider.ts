@@ -20,6 +20,8 @@ export function listTexts({ database }: Account) {
   );
 }
 
+export type SimulatedRider = ReturnType<typeof createSimulatedRider>;
+
 /** Makes random changes on phones and remembers them, so it can say what every phone must hold in the end. */
 export function createSimulatedRider(chooser: Chooser) {
   const savedRides: NewRide[] = [];
@@ -33,14 +35,16 @@ export function createSimulatedRider(chooser: Chooser) {
     }
   }
 
+  /** Prefers unsent and recent records, because races need two changes to the same one. */
   async function pickId({ database }: Account, table: "rides" | "media"): Promise<string | undefined> {
-    return chooser.pickItem(await database.selectRows(idRowSchema, `SELECT id FROM ${table} ORDER BY rowid`))?.id;
+    const sql = `SELECT id FROM ${table} ORDER BY id IN (SELECT id FROM outbox) DESC, rowid DESC LIMIT 3`;
+    return chooser.pickItem(await database.selectRows(idRowSchema, sql))?.id;
   }
 
   async function saveRide(phone: TestPhone): Promise<void> {
     const ride = await saveTestRide(phone, {
       startedAt: phone.services.clock.now(),
-      pointCount: chooser.pickItem([2, 50, 1_001, 5_000]),
+      pointCount: chooser.pickItem([2, 2, 10, 10, 50, 50, 1_001, 4_000]),
       notes: Array(chooser.pickInteger(0, 2)).fill("Gate"),
       photoCount: chooser.pickInteger(0, 2),
     });
@@ -66,7 +70,7 @@ export function createSimulatedRider(chooser: Chooser) {
     async makeRandomChange(phone: TestPhone): Promise<void> {
       const table = chooser.pickInteger(0, 2) === 0 ? "media" : "rides";
       const percentile = chooser.pickInteger(1, 100);
-      if (percentile <= 25) await saveRide(phone);
+      if (percentile <= 20) await saveRide(phone);
       else if (percentile <= 88) await editText(phone, table);
       else await deleteRecord(phone, table);
     },
