@@ -12,7 +12,7 @@ import type { MapViewProps } from "../viewTypes";
 import { convertFromCoordinates } from "./geoJson";
 
 /** Mapbox reports every frame of a movement. Markers are laid out again once it has rested for this long. */
-export const CAMERA_DEBOUNCE_MS = 120;
+const CAMERA_DEBOUNCE_MS = 120;
 
 /** Connects the shared viewport to Mapbox's camera: the viewport drives it until a gesture, and then follows it. */
 export function useMapboxCamera({ onPress, onUserMove }: MapViewProps, control: MapViewportControl) {
