@@ -118,7 +118,7 @@ export type LinkService = {
   openUrl(url: string): Promise<void>;
 };
 
-export type MapPackProgress = { fraction: number; byteCount: number };
+type MapPackProgress = { fraction: number; byteCount: number };
 
 export type MapPackRequest = {
   name: string;

@@ -26,7 +26,7 @@ export type MapPosition = LatLon & { accuracyM: number; headingDeg: number | nul
 /** "fit" frames every line, marker and circle. "follow" centres on `position`. */
 export type MapCamera = { mode: "fit" } | { mode: "follow" } | { mode: "center"; center: LatLon } | { mode: "free" };
 
-export type MapPadding = { top: number; right: number; bottom: number; left: number };
+type MapPadding = { top: number; right: number; bottom: number; left: number };
 
 /** The map fills its parent. */
 export type MapViewProps = {
