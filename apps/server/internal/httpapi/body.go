@@ -23,10 +23,26 @@ const (
 	maxJSONValueCount = 100_000
 	// Twice the app's usual batch. Reading further takes a slot, which bounds the bytes in flight.
 	smallBodyBytes = 128 << 10
+
+	largeBodyReadSlotCount = 8
+	// Decoding a body at both limits takes about 50 MB.
+	largeBodyDecodeSlotCount = 2
 )
 
+// largeBodyThrottles are separate, so that a body that arrives slowly holds none of the few decode slots.
+type largeBodyThrottles struct {
+	read, decode *throttle.Throttle
+}
+
+func newLargeBodyThrottles() largeBodyThrottles {
+	return largeBodyThrottles{
+		read:   throttle.New(largeBodyReadSlotCount, throttle.DefaultBacklogTimeout),
+		decode: throttle.New(largeBodyDecodeSlotCount, throttle.DefaultBacklogTimeout),
+	}
+}
+
 // readJSONBody replaces the body with its decompressed copy in memory, checked against every limit before parsing.
-func (s *Server) readJSONBody(maxBytes int64, largeBodies *throttle.Throttle) func(http.Handler) http.Handler {
+func (s *Server) readJSONBody(maxBytes int64, largeBodies largeBodyThrottles) func(http.Handler) http.Handler {
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 			if r.ContentLength == 0 {
@@ -34,37 +50,43 @@ func (s *Server) readJSONBody(maxBytes int64, largeBodies *throttle.Throttle) fu
 				return
 			}
 			body, release, err := bufferBody(w, r, maxBytes, largeBodies)
-			defer release()
-			if err == nil {
-				err = validateJSON(body.Bytes())
-			}
 			if err != nil {
 				s.writeError(w, r, err)
 				return
 			}
+			defer release()
+			if err := validateJSON(body); err != nil {
+				s.writeError(w, r, err)
+				return
+			}
 			r.Header.Del("Content-Encoding")
-			r.Body, r.ContentLength = io.NopCloser(body), int64(body.Len())
+			r.Body, r.ContentLength = io.NopCloser(bytes.NewReader(body)), int64(len(body))
 			next.ServeHTTP(w, r)
 		})
 	}
 }
 
-// bufferBody reads the whole body. The caller must call release, after an error too.
-func bufferBody(w http.ResponseWriter, r *http.Request, maxBytes int64, largeBodies *throttle.Throttle) (body *bytes.Buffer, release func(), err error) {
-	body, release = &bytes.Buffer{}, func() {}
+// bufferBody reads the whole body. Unless it fails, the caller must call release once the body is decoded.
+func bufferBody(w http.ResponseWriter, r *http.Request, maxBytes int64, largeBodies largeBodyThrottles) (body []byte, release func(), err error) {
 	reader, err := openJSONBody(w, r, maxBytes)
 	if err != nil {
-		return nil, release, err
+		return nil, nil, err
 	}
-	if _, err := body.ReadFrom(io.LimitReader(reader, smallBodyBytes)); err != nil || body.Len() < smallBodyBytes {
-		return body, release, err
+	body, err = io.ReadAll(io.LimitReader(reader, smallBodyBytes))
+	if err != nil || len(body) < smallBodyBytes {
+		return body, func() {}, err
 	}
-	releaseSlot, err := largeBodies.Acquire(r.Context())
+
+	releaseReadSlot, err := largeBodies.read.Acquire(r.Context())
 	if err != nil {
-		return nil, release, err
+		return nil, nil, err
 	}
-	_, err = body.ReadFrom(reader)
-	return body, releaseSlot, err
+	defer releaseReadSlot()
+	if body, err = io.ReadAll(io.MultiReader(bytes.NewReader(body), reader)); err != nil {
+		return nil, nil, err
+	}
+	release, err = largeBodies.decode.Acquire(r.Context())
+	return body, release, err
 }
 
 func openJSONBody(w http.ResponseWriter, r *http.Request, maxBytes int64) (io.Reader, error) {

@@ -65,7 +65,7 @@ func TestBodiesOf4MBReleaseTheirSlots(t *testing.T) {
 	phone := newTestServer(t).signUp().withHeader("Content-Encoding", "gzip")
 	body := compressBody(t, padPushBody(maxBodyBytes))
 
-	for range largeBodySlotCount + 1 {
+	for range largeBodyReadSlotCount + 1 {
 		phone.sendRequest(http.MethodPost, "/sync/push", strings.NewReader(body)).requireStatus(http.StatusOK)
 	}
 }

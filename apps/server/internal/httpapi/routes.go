@@ -18,7 +18,6 @@ import (
 
 const (
 	requestSlotCount     = 32
-	largeBodySlotCount   = 8
 	photoUploadSlotCount = 128
 	gzipLevel            = 5
 )
@@ -30,7 +29,7 @@ func (s *Server) newRouteMiddleware() (api.MiddlewareFunc, error) {
 	if err != nil {
 		return nil, err
 	}
-	largeBodies := throttle.New(largeBodySlotCount, throttle.DefaultBacklogTimeout)
+	largeBodies := newLargeBodyThrottles()
 	readBody := s.readJSONBody(maxBodyBytes, largeBodies)
 	readCredentials := s.readJSONBody(maxCredentialsBytes, largeBodies)
 	limitRequests := s.limitConcurrency(throttle.New(requestSlotCount, throttle.DefaultBacklogTimeout))
