@@ -15,7 +15,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: "en-AU",
     timezoneId: "Australia/Melbourne",
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ["--disable-gpu"] },
   },
   projects: [
     { name: "acceptance", testMatch: "*.spec.ts" },
