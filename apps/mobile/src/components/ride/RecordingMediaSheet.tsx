@@ -8,6 +8,7 @@ import { Button } from "../common/Button";
 import { ConfirmDialog } from "../common/ConfirmDialog";
 import { TextEditSheet } from "../common/TextEditSheet";
 import { useAsyncAction } from "../common/useAsyncAction";
+import { RecordingPhoto } from "./RecordingPhoto";
 import { formatMediaTitle } from "./useRecordingMedia";
 
 /** Edits the text of a photo or note of the active recording, or deletes it. */
@@ -19,7 +20,7 @@ export function RecordingMediaSheet({ media, onClose }: { media: RecordingMedia;
   return (
     <TextEditSheet
       title={formatMediaTitle(media)}
-      label={media.kind === "photo" ? "Caption" : "Note"}
+      label={media.kind === "photo" ? "Caption" : "Note text"}
       placeholder="What should you remember here?"
       initialText={media.text ?? ""}
       schema={noteSchema}
@@ -27,6 +28,7 @@ export function RecordingMediaSheet({ media, onClose }: { media: RecordingMedia;
       onSave={(text) => recorder.updateMediaText(media.id, text)}
       onClose={onClose}
     >
+      {media.kind === "photo" && <RecordingPhoto mediaId={media.id} />}
       <Button
         label={`Delete ${media.kind}`}
         icon={Trash}

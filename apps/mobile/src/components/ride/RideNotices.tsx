@@ -28,7 +28,7 @@ type RideNoticesProps = {
 export function RideNotices({ blocker, isSignalLost, isCameraDenied, isRecovered, hasSavedAtLimit }: RideNoticesProps) {
   const { links } = useServices();
   const { access, requestPermission } = useLocationAccess();
-  const { lowBatteryLevel, isStorageLow, hasWriteFailed } = useDeviceResources();
+  const { lowBatteryLevel, isStorageLow, isStorageFull } = useDeviceResources();
   const [dismissedNotices, setDismissedNotices] = useState<DismissibleNotice[]>([]);
   const settingsAction = { label: "Settings", onPress: links.openSettings };
 
@@ -51,15 +51,15 @@ export function RideNotices({ blocker, isSignalLost, isCameraDenied, isRecovered
           }
         />
       )}
-      {hasWriteFailed && (
+      {isStorageFull && (
         <Banner
           tone="danger"
           icon={HardDrive}
           title="Storage is full"
-          message="Your ride so far is safe. Free up space without closing Gravelnote, and the rest is added."
+          message="Free up space without closing Gravelnote, and nothing is lost."
         />
       )}
-      {isStorageLow && !hasWriteFailed && (
+      {isStorageLow && !isStorageFull && (
         <Banner
           icon={HardDrive}
           title="Storage is almost full"

@@ -7,6 +7,7 @@ import { useRecorder } from "../../hooks/useRecorder";
 
 const LOW_BATTERY_LEVEL = 0.15;
 const LOW_STORAGE_BYTES = 50_000_000;
+const FULL_STORAGE_BYTES = 1_000_000;
 /** Android's battery listener fires only at the system's own thresholds, so the level is polled. */
 const POLL_INTERVAL_MS = 10_000;
 
@@ -23,9 +24,10 @@ export function useDeviceResources() {
     queryKey: ["availableBytes"],
     queryFn: () => files.getAvailableBytes(),
   });
+  const hasWriteFailed = useStore(useRecorder().writeStatus, (status) => status.hasFailed);
   return {
     lowBatteryLevel: level !== null && level < LOW_BATTERY_LEVEL ? level : null,
     isStorageLow: availableBytes < LOW_STORAGE_BYTES,
-    hasWriteFailed: useStore(useRecorder().writeStatus, (status) => status.hasFailed),
+    isStorageFull: hasWriteFailed || availableBytes < FULL_STORAGE_BYTES,
   };
 }
