@@ -1,26 +1,25 @@
 import type { RoadbookRow } from "@gravelnote/domain/roadbook";
 import { clsx } from "clsx";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { StoredPhoto } from "../common/StoredPhoto";
 import { Text } from "../common/Text";
 import { DistanceCell } from "./DistanceCell";
 import { HeadingTag } from "./HeadingTag";
 import { NavigatorTulip } from "./NavigatorTulip";
+import { useIsCompactLayout } from "./useIsCompactLayout";
 import { formatDirections, formatHazard } from "./waypointText";
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 export function CurrentTile({ row, isLast }: { row: RoadbookRow; isLast: boolean }) {
   const { waypoint } = row;
   const hazard = formatHazard(waypoint);
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isCompactLayout = useIsCompactLayout();
   return (
     <View className="border-[5px] border-navigator-text">
       <View className="flex-row">
         <DistanceCell row={row} size="large" />
-        <View className="flex-1 items-center justify-center py-1 pr-6">
-          <NavigatorTulip shape={row.tulip} size={isShortWindow ? 132 : 180} />
+        <View className="flex-1 items-center justify-center py-1 pr-16">
+          <NavigatorTulip shape={row.tulip} size={isCompactLayout ? 132 : 172} />
           {!isLast && <HeadingTag headingDeg={row.exitHeadingDeg} isLarge className="absolute right-1.5 bottom-2" />}
         </View>
       </View>
@@ -50,7 +49,7 @@ export function CurrentTile({ row, isLast }: { row: RoadbookRow; isLast: boolean
             <Text
               variant="subheading"
               color="navigator-text"
-              numberOfLines={isShortWindow ? 2 : 3}
+              numberOfLines={isCompactLayout ? 2 : 3}
               maxFontSizeMultiplier={1.3}
             >
               {waypoint.note}

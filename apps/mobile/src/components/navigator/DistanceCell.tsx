@@ -4,34 +4,29 @@ import { View } from "react-native";
 
 import { Text } from "../common/Text";
 import { formatRoadbookKm } from "../roadbook/waypointLabels";
+import { useIsCompactLayout } from "./useIsCompactLayout";
 
-// A total of 100 km or more has a sixth character, and takes the smaller size.
-const SIZE_CLASSES = {
-  large: {
-    cell: "w-[36%] p-2",
-    total: "text-[50px] leading-[62px]",
-    longTotal: "text-[41px] leading-[62px]",
-    leg: "text-[22px] leading-[28px]",
-  },
-  compact: {
-    cell: "w-[29%] p-1.5",
-    total: "text-[36px] leading-[42px]",
-    longTotal: "text-[32px] leading-[42px]",
-    leg: "text-[18px] leading-[22px]",
-  },
+const SIZES = {
+  large: { cell: "w-[36%] p-2", leg: "text-[22px] leading-[28px]", totalFontSize: 50, compactTotalFontSize: 37 },
+  compact: { cell: "w-[29%] p-1.5", leg: "text-[18px] leading-[22px]", totalFontSize: 37, compactTotalFontSize: 30 },
 };
+/** The font sizes fit "99.99", and a longer total shrinks in proportion. */
+const FITTED_CHARACTER_COUNT = 5;
+const LINE_HEIGHT_RATIO = 1.2;
 
-type DistanceCellProps = { row: RoadbookRow; size: keyof typeof SIZE_CLASSES };
+type DistanceCellProps = { row: RoadbookRow; size: keyof typeof SIZES };
 
 /** The left cell of a roadbook row: the total, the boxed leg and the waypoint's number. */
 export function DistanceCell({ row, size }: DistanceCellProps) {
-  const classes = SIZE_CLASSES[size];
+  const { cell, leg, totalFontSize, compactTotalFontSize } = SIZES[size];
   const total = formatRoadbookKm(row.totalM);
+  const fullFontSize = useIsCompactLayout() ? compactTotalFontSize : totalFontSize;
+  const fontSize = fullFontSize * Math.min(1, FITTED_CHARACTER_COUNT / total.length);
   return (
     <View
       className={clsx(
         "justify-between gap-1 border-navigator-text border-r-2",
-        classes.cell,
+        cell,
         row.isShortLeg && "bg-navigator-short-leg",
       )}
     >
@@ -40,13 +35,14 @@ export function DistanceCell({ row, size }: DistanceCellProps) {
         color="navigator-text"
         numberOfLines={1}
         adjustsFontSizeToFit
-        className={clsx("text-center", total.length > 5 ? classes.longTotal : classes.total)}
+        className="text-center"
+        style={{ fontSize, lineHeight: fullFontSize * LINE_HEIGHT_RATIO }}
       >
         {total}
       </Text>
       <View className="flex-row flex-wrap items-end justify-between gap-1">
         <View className="border-2 border-navigator-text px-1.5">
-          <Text variant="display" color="navigator-text" className={classes.leg}>
+          <Text variant="display" color="navigator-text" className={leg}>
             {formatRoadbookKm(row.legM)}
           </Text>
         </View>

@@ -1,4 +1,5 @@
 import type { NavigationPhase } from "@gravelnote/domain/routeMatching";
+import { clsx } from "clsx";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
@@ -8,6 +9,7 @@ import { Figure } from "../common/Figure";
 import { ProgressBar } from "../common/ProgressBar";
 import { formatRoadbookKm } from "../roadbook/waypointLabels";
 import type { NavigatorState, NavigatorStore } from "./navigatorStore";
+import { useIsCompactLayout } from "./useIsCompactLayout";
 
 const TARGET_LABELS: Record<NavigationPhase, string> = {
   beforeStart: "To start",
@@ -18,7 +20,8 @@ const TARGET_LABELS: Record<NavigationPhase, string> = {
 };
 /** A finer figure would only flicker. */
 const TARGET_RESOLUTION_M = 10;
-const MAX_HERO_CHARACTER_COUNT = 9;
+const MAX_FITTED_CHARACTER_COUNT = 10;
+const FIGURE_SIZES = { regular: { short: "hero", long: "huge" }, compact: { short: "huge", long: "large" } } as const;
 
 function selectInstruments({ navigation: { phase }, readout, signalStatus }: NavigatorState) {
   const guidanceM = signalStatus === "good" ? readout.guidance?.distanceM : undefined;
@@ -39,11 +42,15 @@ function getTargetQuantity(targetM: number | undefined) {
 
 export function Instruments({ store }: { store: NavigatorStore }) {
   const { trip, targetLabel, value, unit, legPercent } = useStore(store, useShallow(selectInstruments));
-  const size = trip.length + value.length > MAX_HERO_CHARACTER_COUNT ? "huge" : "hero";
+  const isCompactLayout = useIsCompactLayout();
+  const sizes = FIGURE_SIZES[isCompactLayout ? "compact" : "regular"];
+  const size = trip.length + value.length + unit.length > MAX_FITTED_CHARACTER_COUNT ? sizes.long : sizes.short;
   const figureProps = { size, color: "navigator-text", detailColor: "navigator-text", className: "shrink" } as const;
   return (
     <View>
-      <View className="min-h-[102px] flex-row justify-between gap-3 px-3.5">
+      <View
+        className={clsx("flex-row justify-between gap-2 px-3.5", isCompactLayout ? "min-h-[84px]" : "min-h-[102px]")}
+      >
         <Figure label="Trip km" value={trip} {...figureProps} />
         <Figure label={targetLabel} value={value} unit={unit || undefined} align="end" {...figureProps} />
       </View>

@@ -1,5 +1,5 @@
 import { wrapAngleDeg } from "@gravelnote/domain/geometry";
-import ArrowBigUp from "lucide-react-native/icons/arrow-big-up";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Flag from "lucide-react-native/icons/flag";
 import SatelliteDish from "lucide-react-native/icons/satellite-dish";
 import { useStore } from "zustand";
@@ -69,7 +69,7 @@ export function NavigatorStatus({ store }: { store: NavigatorStore }) {
   return (
     <StatusBand
       {...GUIDANCE_BANDS[phase]}
-      icon={ArrowBigUp}
+      icon={ArrowUp}
       iconRotationDeg={arrowDeg}
       message={`Head ${compassPoint} · ${formatHeading(bearingDeg)}`}
     />

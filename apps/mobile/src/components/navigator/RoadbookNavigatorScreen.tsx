@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useAccount } from "../../contexts/AccountContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
+import { useDownloadOnOpen } from "../../hooks/useDownloadOnOpen";
 import type { RootScreenProps } from "../../navigation/rootStack";
 import { EmptyState } from "../common/EmptyState";
 import { ErrorState } from "../common/ErrorState";
@@ -32,6 +33,7 @@ function useRoadbookSession(roadbookId: string) {
 
 export function RoadbookNavigatorScreen({ route }: RootScreenProps<"RoadbookNavigator">) {
   const query = useRoadbookSession(route.params.roadbookId);
+  useDownloadOnOpen(route.params.roadbookId);
   if (query.data) return <RoadbookNavigator {...query.data} />;
   return (
     <View className="flex-1 bg-navigator-background">

@@ -1,13 +1,13 @@
 import type { RoadbookRow } from "@gravelnote/domain/roadbook";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { FlashList } from "@shopify/flash-list";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 import { useStore } from "zustand";
 
 import { Button } from "../common/Button";
 import type { NavigatorStore } from "./navigatorStore";
+import { usePinnedRow } from "./usePinnedRow";
 import { WaypointTile } from "./WaypointTile";
 
 // Anchoring would shift the rows whenever the large tile moves.
@@ -21,17 +21,11 @@ export function WaypointList({ store, onOpen }: WaypointListProps) {
   const currentIndex = useStore(store, (state) => state.navigation.currentWaypointIndex);
   const isTouchLocked = useStore(store, (state) => state.isTouchLocked);
   const [initialIndex] = useState(currentIndex);
-  const [isLoaded, setIsLoaded] = useState(false);
   const [isScrolledByHand, setIsScrolledByHand] = useState(false);
-  const listRef = useRef<FlashListRef<RoadbookRow>>(null);
-  const isAnimated = !useReducedMotion();
   const { height } = useWindowDimensions();
   // A locked screen cannot reach the resume button, so it always follows.
   const isFollowing = !isScrolledByHand || isTouchLocked;
-
-  useEffect(() => {
-    if (isLoaded && isFollowing) void listRef.current?.scrollToIndex({ index: currentIndex, animated: isAnimated });
-  }, [currentIndex, isAnimated, isFollowing, isLoaded]);
+  const pinnedRowProps = usePinnedRow<RoadbookRow>(isFollowing ? currentIndex : null);
 
   const selectRow = useCallback(
     (row: RoadbookRow) => {
@@ -44,7 +38,7 @@ export function WaypointList({ store, onOpen }: WaypointListProps) {
   return (
     <View className="flex-1">
       <FlashList
-        ref={listRef}
+        {...pinnedRowProps}
         aria-label="Waypoints"
         data={rows}
         extraData={currentIndex}
@@ -63,7 +57,6 @@ export function WaypointList({ store, onOpen }: WaypointListProps) {
         // The space lets the last tile reach the top.
         ListFooterComponent={<View style={{ height: height / 2 }} />}
         showsVerticalScrollIndicator={false}
-        onLoad={() => setIsLoaded(true)}
         onScrollBeginDrag={() => setIsScrolledByHand(true)}
       />
       {!isFollowing && (
