@@ -1,5 +1,5 @@
 import type { DeviceState } from "../dev/preview/src/controls";
-import { generateSampleRoute } from "../dev/sample-rides";
+import { generateSampleRoute, type RoutePoint, simulateFixes } from "../dev/sample-rides";
 import { captureScreen } from "./support/captureScreen";
 import { expect, test } from "./support/fixtures";
 import type { Phone } from "./support/phone";
@@ -11,6 +11,12 @@ const route = generateSampleRoute({ seed: 14, lengthM: 9000, roadKind: "mountain
 async function changeInSettings(phone: Phone, change: Partial<DeviceState>): Promise<void> {
   await phone.setDeviceState({ isAppActive: false, ...change });
   await phone.setDeviceState({ isAppActive: true });
+}
+
+/** Returns at once, with the bike still moving. */
+function rideInRealTime(phone: Phone, remainingRoute: RoutePoint[]): Promise<void> {
+  const fixes = simulateFixes(remainingRoute, { speedMs: 16, startedAt: 0, noiseSigmaM: 3 });
+  return phone.page.evaluate((value) => void window.previewControls.replayFixes(value, 1), fixes);
 }
 
 async function captureState(phone: Phone, name: string, text: string | RegExp): Promise<void> {
@@ -46,7 +52,8 @@ test("ride: recording and saving", async ({ phone }) => {
   await addPhoto(phone);
   await rideAlong(phone, route.slice(500, 1200));
   await addNote(phone, "Gate is shut but not locked. Close it behind you.");
-  await rideAlong(phone, route.slice(1200));
+  await rideAlong(phone, route.slice(1200, 1500));
+  await rideInRealTime(phone, route.slice(1500));
   await expect(phone.page.getByText("Note placed")).toBeHidden();
   await captureState(phone, "recording", /^Recording$/);
   await phone.pressButton("Show whole ride");

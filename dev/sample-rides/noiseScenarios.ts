@@ -1,5 +1,5 @@
 import { offsetPosition } from "@gravelnote/domain/geometry";
-import type { Fix } from "@gravelnote/domain/recording";
+import { computeTrackDistanceM, type Fix, recordLog } from "@gravelnote/domain/recording";
 
 import { generateSampleRoute, SAMPLE_START } from "./sampleRoute";
 import { type SimulationOptions, simulateFixes, simulateParkedFixes } from "./simulateFixes";
@@ -56,3 +56,16 @@ export const parkedHalfHour: NoiseScenario = {
   lengthM: 0,
   simulate: (noise) => simulateParkedFixes(SAMPLE_START, { ...noise, durationS: 30 * 60, startedAt: 0 }),
 };
+
+/** Returns the recorded distance minus the true length for each of `runCount` seeds, counted from `noise.seed`. */
+export function measureErrorsM(scenario: NoiseScenario, noise: NoiseOptions, runCount: number): number[] {
+  return Array.from({ length: runCount }, (_, runIndex) => {
+    const points = recordLog(scenario.simulate({ ...noise, seed: noise.seed + runIndex }));
+    return computeTrackDistanceM(points) - scenario.lengthM;
+  });
+}
+
+/** Returns the fraction of `errorsM` whose magnitude is at most `toleranceM`. */
+export function computePassRate(errorsM: number[], toleranceM: number): number {
+  return errorsM.filter((errorM) => Math.abs(errorM) <= toleranceM).length / errorsM.length;
+}

@@ -4,16 +4,18 @@ import StickyNote from "lucide-react-native/icons/sticky-note";
 import { View } from "react-native";
 
 import { Button } from "../common/Button";
+import { useIsCompactWindow } from "./useIsCompactWindow";
 import type { useMediaCapture } from "./useMediaCapture";
 
 type MediaButtonsProps = { position: LatLon | null; capture: ReturnType<typeof useMediaCapture> };
 
 export function MediaButtons({ position, capture }: MediaButtonsProps) {
+  const isCompact = useIsCompactWindow();
   return (
     <View className="flex-row gap-2">
       <Button
         label="Photo"
-        icon={Camera}
+        icon={isCompact ? undefined : Camera}
         variant="secondary"
         isDisabled={!position || capture.isCameraDenied}
         isLoading={capture.isAddingPhoto}
@@ -21,7 +23,7 @@ export function MediaButtons({ position, capture }: MediaButtonsProps) {
       />
       <Button
         label="Note"
-        icon={StickyNote}
+        icon={isCompact ? undefined : StickyNote}
         variant="secondary"
         isDisabled={!position}
         onPress={() => position && capture.addNote(position)}

@@ -44,6 +44,8 @@ export function RideDashboard({ recording, blocker }: RideDashboardProps) {
         }
         notices={
           <RideNotices
+            // A notice dismissed on one ride shows again on the next.
+            key={recording?.rideId}
             blocker={blocker}
             isSignalLost={signal === "lost" && recording?.status === "recording"}
             isCameraDenied={capture.isCameraDenied && recording !== null}

@@ -12,6 +12,9 @@ import { useLiveTrack } from "./useLiveTrack";
 /** The height of the panel's rounded corners, under which the map continues. */
 const PANEL_OVERLAP = 24;
 const PILL_ROW_HEIGHT = 48;
+/** Keeps a fitted track clear of the camera button. */
+const SIDE_PADDING = 36;
+const FOLLOW_CAMERA: MapCamera = { mode: "follow" };
 
 type RideMapProps = {
   position: MapPosition | null;
@@ -26,9 +29,10 @@ export function RideMap({ position, markers, hasTrack, onMarkerPress, pills, not
   const { MapView } = useServices();
   const { top: topInset } = useSafeAreaInsets();
   const lines = useLiveTrack();
-  const [camera, setCamera] = useState<MapCamera>({ mode: "follow" });
+  const [selectedCamera, setCamera] = useState(FOLLOW_CAMERA);
+  const camera = selectedCamera.mode === "fit" && !hasTrack ? FOLLOW_CAMERA : selectedCamera;
   const padding = useMemo(
-    () => ({ top: topInset + PILL_ROW_HEIGHT, right: 0, bottom: PANEL_OVERLAP, left: 0 }),
+    () => ({ top: topInset + PILL_ROW_HEIGHT, right: SIDE_PADDING, bottom: PANEL_OVERLAP, left: SIDE_PADDING }),
     [topInset],
   );
 
@@ -59,7 +63,7 @@ export function RideMap({ position, markers, hasTrack, onMarkerPress, pills, not
             icon={LocateFixed}
             label="Follow my position"
             variant="floating"
-            onPress={() => setCamera({ mode: "follow" })}
+            onPress={() => setCamera(FOLLOW_CAMERA)}
           />
         )}
       </View>

@@ -76,7 +76,7 @@ export function RideNotices({ blocker, isSignalLost, isCameraDenied, isRecovered
       {lowBatteryLevel !== null && !dismissedNotices.includes("battery") && (
         <Banner
           icon={BatteryLow}
-          title={`Battery at ${Math.min(14, Math.round(lowBatteryLevel * 100))}%`}
+          title={`Battery at ${Math.round(lowBatteryLevel * 100)}%`}
           message="Plug in if you can. A flat battery won't lose your ride."
           action={createDismissAction("battery")}
         />
@@ -93,7 +93,7 @@ export function RideNotices({ blocker, isSignalLost, isCameraDenied, isRecovered
       {!blocker && access?.background === "denied" && (
         <Banner
           icon={LockKeyhole}
-          message="Recording will stop when you leave the app. Allow location all the time to keep it going."
+          message="Recording will stop when you leave the app. Allow location all the time."
           action={settingsAction}
         />
       )}

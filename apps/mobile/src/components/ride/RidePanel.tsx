@@ -1,15 +1,13 @@
 import { computeDurationS, finishTrack } from "@gravelnote/domain/recording";
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { formatElapsedTime, getDistanceQuantity, getSpeedQuantity } from "../../formatting/quantities";
 import type { Recording } from "../../recording/recordingRepository";
 import { FLOATING_SHADOW } from "../../theme/shadows";
 import { Divider } from "../common/Divider";
 import { Figure } from "../common/Figure";
-
-/** Below this window height, smaller numerals leave room for the map. */
-const COMPACT_WINDOW_HEIGHT = 720;
+import { useIsCompactWindow } from "./useIsCompactWindow";
 
 type RidePanelProps = {
   recording: Recording | null;
@@ -27,7 +25,7 @@ function getDisplayedDistanceM({ status, trackState }: Recording): number {
 }
 
 export function RidePanel({ recording, speedMs, now, accessory, children }: RidePanelProps) {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactWindow();
   const distanceM = recording ? getDisplayedDistanceM(recording) : 0;
   const durationS = recording ? computeDurationS(recording.intervals, now) : 0;
   return (
@@ -39,7 +37,13 @@ export function RidePanel({ recording, speedMs, now, accessory, children }: Ride
           size={isCompact ? "large" : "hero"}
           className="shrink"
         />
-        <Figure label="Speed" {...getSpeedQuantity(speedMs)} size="large" align="end" />
+        <Figure
+          label="Speed"
+          {...getSpeedQuantity(speedMs)}
+          size="large"
+          align="end"
+          className={isCompact ? undefined : "pb-1.5"}
+        />
       </View>
       <Divider />
       <View className="min-h-14 flex-row items-center justify-between gap-2">

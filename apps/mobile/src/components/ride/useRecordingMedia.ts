@@ -11,6 +11,11 @@ export function formatMediaTitle({ kind, createdAt }: RecordingMedia): string {
   return `${kind === "photo" ? "Photo" : "Note"} at ${formatTime(createdAt)}`;
 }
 
+function buildMarker(media: RecordingMedia): MapMarker {
+  const { id, kind, lat, lon } = media;
+  return { id, kind, lat, lon, accessibilityLabel: formatMediaTitle(media) };
+}
+
 /** Returns the active recording's photos and notes, and their map markers. */
 export function useRecordingMedia(): { media: RecordingMedia[]; markers: MapMarker[] } {
   const { database } = useAccount();
@@ -19,11 +24,5 @@ export function useRecordingMedia(): { media: RecordingMedia[]; markers: MapMark
     tables: ["recording_media"],
     queryFn: () => listRecordingMedia(database),
   });
-  return useMemo(() => {
-    const media = data ?? [];
-    return {
-      media,
-      markers: media.map((item) => ({ ...item, text: undefined, accessibilityLabel: formatMediaTitle(item) })),
-    };
-  }, [data]);
+  return useMemo(() => ({ media: data ?? [], markers: (data ?? []).map(buildMarker) }), [data]);
 }

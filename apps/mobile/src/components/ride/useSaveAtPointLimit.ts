@@ -6,7 +6,7 @@ import type { Recording } from "../../recording/recordingRepository";
 import { useAsyncAction } from "../common/useAsyncAction";
 import { formatDefaultRideTitle } from "./rideTitle";
 
-/** Saves a recording that the point limit stopped. Returns whether it has saved one. */
+/** Saves a recording that the point limit stopped. Returns true from then until the next ride starts. */
 export function useSaveAtPointLimit(recording: Recording | null): boolean {
   const recorder = useRecorder();
   const [hasSaved, setHasSaved] = useState(false);
@@ -20,5 +20,6 @@ export function useSaveAtPointLimit(recording: Recording | null): boolean {
     if (fullRideStartedAt !== null) save(formatDefaultRideTitle(fullRideStartedAt));
   }, [fullRideStartedAt, save]);
 
+  if (hasSaved && recording && fullRideStartedAt === null) setHasSaved(false);
   return hasSaved;
 }

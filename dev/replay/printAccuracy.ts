@@ -1,0 +1,52 @@
+import {
+  computePassRate,
+  highwayWithTunnel,
+  measureErrorsM,
+  type NoiseOptions,
+  type NoiseScenario,
+  parkedHalfHour,
+  shortRide,
+  shortRideWithBadFirstFix,
+  twistyTrail,
+} from "../sample-rides/noiseScenarios";
+
+const RUN_COUNT = 300;
+/** The tests use seeds below this. */
+const FIRST_SEED = 1000;
+
+const NOISE_MODELS = [
+  { noiseSigmaM: 3, correlationTimeS: 60 },
+  { noiseSigmaM: 5, correlationTimeS: 60 },
+  { noiseSigmaM: 8, correlationTimeS: 60 },
+  { noiseSigmaM: 8, correlationTimeS: 20 },
+];
+
+type Row = [name: string, scenario: NoiseScenario, speedReport: NoiseOptions["speedReport"], tolerance: number];
+
+const ROWS: Row[] = [
+  ["1 km, within 5%", shortRide, "measured", 0.05],
+  ["1 km, first fix 500 m off, within 5%", shortRideWithBadFirstFix, "measured", 0.05],
+  ["Trail, within 3%", twistyTrail, "measured", 0.03],
+  ["Trail, speed null", twistyTrail, "null", 0.03],
+  ["Trail, speed 0", twistyTrail, "zero", 0.03],
+  ["Highway with tunnel, within 3%", highwayWithTunnel, "measured", 0.03],
+  ["Highway, speed null", highwayWithTunnel, "null", 0.03],
+  ["Highway, speed 0", highwayWithTunnel, "zero", 0.03],
+  ["Parked for 30 minutes", parkedHalfHour, "measured", 0],
+];
+
+function formatCell([, scenario, speedReport, tolerance]: Row, noise: (typeof NOISE_MODELS)[number]): string {
+  const errorsM = measureErrorsM(scenario, { ...noise, speedReport, seed: FIRST_SEED }, RUN_COUNT);
+  const meanErrorM = errorsM.reduce((sum, errorM) => sum + errorM) / RUN_COUNT;
+  if (scenario.lengthM === 0) return `${meanErrorM.toFixed(1)} m`;
+  const passPercent = 100 * computePassRate(errorsM, tolerance * scenario.lengthM);
+  return `${passPercent.toFixed(1)}% (${((100 * meanErrorM) / scenario.lengthM).toFixed(1)}%)`;
+}
+
+function printRow(cells: string[]): void {
+  console.log(`| ${cells.join(" | ")} |`);
+}
+
+printRow(["Scenario", ...NOISE_MODELS.map((noise) => `σ ${noise.noiseSigmaM} m, τ ${noise.correlationTimeS} s`)]);
+printRow(["---", ...NOISE_MODELS.map(() => "---")]);
+for (const row of ROWS) printRow([row[0], ...NOISE_MODELS.map((noise) => formatCell(row, noise))]);
