@@ -1,14 +1,18 @@
 import { type Credentials, createApiClient } from "./api/apiClient";
 import type { Services } from "./platform/services";
+import { createRiderRepositories } from "./repositories/events/createRiderRepositories";
 import { createHistoryRepository } from "./repositories/historyRepository";
 import { createMediaRepository } from "./repositories/mediaRepository";
 import { createProfileRepository } from "./repositories/profileRepository";
 import { createRecordStore } from "./repositories/records/recordStore";
+import { createResponseCache } from "./repositories/responseCache";
 import { createRideRepository } from "./repositories/rideRepository";
 import { createRoadbookDraftRepository } from "./repositories/roadbooks/roadbookDraftRepository";
 import { createRoadbookRepository } from "./repositories/roadbooks/roadbookRepository";
 import { createSyncStateRepository } from "./repositories/syncStateRepository";
 import { createAccountSync } from "./sync/accountSync";
+import { createEventPushRoutes } from "./sync/eventPushRoutes";
+import { createEventRefresh } from "./sync/eventRefresh";
 
 /** The services that work without a screen. */
 export type HeadlessServices = Omit<Services, "MapView" | "DateTimeInput">;
@@ -25,8 +29,18 @@ export async function openAccount(
   const database = await services.databases.openAccountDatabase(accountId);
   const api = createApiClient(services, credentials);
   const records = createRecordStore({ clock });
-  const sync = createAccountSync({ services, accountId, database, api, priorityRoutes: [], refreshSteps: [] });
-  const syncStates = createSyncStateRepository({ database, isSyncEnabled: () => sync.getStatus().isEnabled });
+  const cache = createResponseCache({ database, api });
+  const syncStates = createSyncStateRepository({ database, isSyncEnabled: (): boolean => sync.getStatus().isEnabled });
+  const rider = createRiderRepositories({ accountId, database, records, cache, syncStates, clock, files });
+  const { refreshEvents, refreshEvent } = createEventRefresh({ ...rider, cache, clock });
+  const sync = createAccountSync({
+    services,
+    accountId,
+    database,
+    api,
+    priorityRoutes: createEventPushRoutes(api),
+    refreshSteps: [refreshEvents],
+  });
   const media = createMediaRepository({ accountId, database, records, files });
   const drafts = createRoadbookDraftRepository({ accountId, database, files, clock });
 
@@ -58,6 +72,9 @@ export async function openAccount(
       drafts,
       listAttachments: async () => [],
     }),
+    cache,
+    ...rider,
+    refreshEvent,
     profile: createProfileRepository({ accountId, database, records }),
   };
 }

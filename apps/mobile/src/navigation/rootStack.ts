@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import { createNativeStackNavigator, type NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { EventRoutes } from "./eventScreens";
 import type { HistoryRoutes } from "./historyScreens";
 import type { TabRoutes } from "./MainTabs";
 import type { NavigatorRoutes } from "./navigatorScreens";
@@ -8,6 +9,7 @@ import type { RideRoutes } from "./rideScreens";
 import type { RoadbookRoutes } from "./roadbookScreens";
 
 type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & RideRoutes &
+  EventRoutes &
   HistoryRoutes &
   NavigatorRoutes &
   RoadbookRoutes;

@@ -6,3 +6,12 @@ export function getAccountDirectory(accountId: string): string {
 export function getPhotoPath(accountId: string, mediaId: string): string {
   return `${getAccountDirectory(accountId)}/photos/${mediaId}.jpg`;
 }
+
+/** Holds the downloaded photos of one event, and is erased with the download. */
+export function getEventDirectory(accountId: string, eventId: string): string {
+  return `${getAccountDirectory(accountId)}/events/${eventId}`;
+}
+
+export function getEventPhotoPath(accountId: string, eventId: string, mediaId: string): string {
+  return `${getEventDirectory(accountId, eventId)}/${mediaId}.jpg`;
+}

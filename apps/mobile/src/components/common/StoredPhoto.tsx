@@ -1,15 +1,16 @@
 import { useAccount } from "../../contexts/AccountContext";
 import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
+import { DOWNLOAD_TABLES } from "../../repositories/events/downloadRepository";
 import { MEDIA_TABLES } from "../../repositories/mediaRepository";
 import { Photo, type PhotoProps } from "./Photo";
 
-/** Shows the photo of one of the account's media records, as soon as its file is on this phone. */
+/** Shows one of the account's photos, or one from a downloaded event, as soon as its file is on this phone. */
 export function StoredPhoto({ mediaId, ...photoProps }: Omit<PhotoProps, "uri"> & { mediaId: string }) {
-  const { media } = useAccount();
+  const { media, downloads } = useAccount();
   const { data } = useDatabaseQuery({
     queryKey: ["storedPhoto", mediaId],
-    tables: MEDIA_TABLES,
-    queryFn: () => media.getMedia(mediaId),
+    tables: [...MEDIA_TABLES, ...DOWNLOAD_TABLES],
+    queryFn: async () => (await media.getMedia(mediaId))?.photoUri ?? downloads.getPhotoUri(mediaId),
   });
-  return <Photo uri={data?.photoUri ?? null} {...photoProps} />;
+  return <Photo uri={data ?? null} {...photoProps} />;
 }

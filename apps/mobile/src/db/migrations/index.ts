@@ -1,4 +1,5 @@
 import { createCurrentAccountTable } from "./device";
+import { createRiderEventTables } from "./events";
 import { createNavigationProgressTable } from "./navigation";
 import { createRecordingTables } from "./recording";
 import { createRideTables } from "./rides";
@@ -16,4 +17,5 @@ export const accountMigrations = [
   createRoadbookTables,
   createRecordingTables,
   createNavigationProgressTable,
+  createRiderEventTables,
 ];

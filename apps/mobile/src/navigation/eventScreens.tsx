@@ -1,0 +1,1 @@
+export type EventRoutes = { EventDetail: { eventId: string } };

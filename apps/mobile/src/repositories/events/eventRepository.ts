@@ -1,0 +1,46 @@
+import { RESPONSE_CACHE_TABLES, type ResponseCache } from "../responseCache";
+import { COMMUNITY_UPDATES, getEventResources, JOINED_EVENTS, UPCOMING_EVENTS } from "./eventResources";
+import { PARTICIPATION_TABLES, type ParticipationRepository } from "./participationRepository";
+import { type EventDetail, type RiderEvent, toRiderEvent } from "./riderEvent";
+
+export const EVENT_TABLES = [...RESPONSE_CACHE_TABLES, ...PARTICIPATION_TABLES];
+
+export type EventRepository = ReturnType<typeof createEventRepository>;
+
+type Dependencies = { cache: ResponseCache; participations: ParticipationRepository };
+
+/** Reads events from the response cache and the account's own records. It never makes a request. */
+export function createEventRepository({ cache, participations }: Dependencies) {
+  async function readListedEvents(): Promise<Map<string, EventDetail>> {
+    const upcoming = (await cache.readItems(UPCOMING_EVENTS)) ?? [];
+    const joined = (await cache.readItems(JOINED_EVENTS)) ?? [];
+    return new Map([...upcoming, ...joined].map((event) => [event.id, event]));
+  }
+
+  async function readEvents(eventIds: readonly string[] | null): Promise<RiderEvent[]> {
+    const listedEvents = await readListedEvents();
+    const participationsByEventId = new Map(
+      (await participations.listParticipations()).map((participation) => [participation.eventId, participation]),
+    );
+    const events: RiderEvent[] = [];
+    for (const id of eventIds ?? new Set([...listedEvents.keys(), ...participationsByEventId.keys()])) {
+      const detail = listedEvents.get(id) ?? (await cache.readBody(getEventResources(id).detail));
+      if (detail) events.push(toRiderEvent(detail, participationsByEventId.get(id)));
+    }
+    return events;
+  }
+
+  return {
+    /** Lists upcoming events, and those that the rider joined or tried to join, in no order. */
+    listEvents: () => readEvents(null),
+    getEvent: async (eventId: string): Promise<RiderEvent | null> => (await readEvents([eventId]))[0] ?? null,
+    isEventListed: async (eventId: string) => (await readListedEvents()).has(eventId),
+    hasFetchedEvents: async () => (await cache.readBody(UPCOMING_EVENTS)) !== null,
+
+    // These return null until the first fetch.
+    listUpdates: (eventId: string) => cache.readItems(getEventResources(eventId).updates),
+    listCommunityUpdates: () => cache.readItems(COMMUNITY_UPDATES),
+    listResults: (eventId: string) => cache.readItems(getEventResources(eventId).results),
+    getRiderResult: (eventId: string) => cache.readBody(getEventResources(eventId).riderResult),
+  };
+}

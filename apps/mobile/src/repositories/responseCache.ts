@@ -1,0 +1,108 @@
+import { isRefusal } from "@gravelnote/sync";
+import { z } from "zod";
+
+import type { ApiClient } from "../api/apiClient";
+import { parseJsonBody } from "../api/responses";
+import type { Database } from "../db/database";
+
+export const RESPONSE_CACHE_TABLES = ["cached_pages"];
+
+/** A GET route that sends an ETag. `expectedField` is a field that each of its responses has. */
+export type Resource<Body> = { url: string; expectedField: keyof Body; maxPageCount?: number };
+
+type Page<Item> = { items: Item[]; nextCursor: string | null };
+
+export function definePagedResource<Item>(url: string, maxPageCount?: number): Resource<Page<Item>> {
+  return { url, expectedField: "items", maxPageCount };
+}
+
+const pageHeaderSchema = z.object({
+  cursor: z.string().nullable(),
+  nextCursor: z.string().nullable(),
+  etag: z.string().nullable(),
+});
+const bodyRowSchema = z.object({ body: z.string() });
+
+type PageHeader = z.output<typeof pageHeaderSchema>;
+
+/** `body` is null if the stored page is still current. */
+type FetchedPage = PageHeader & { body: string | null };
+
+export type ResponseCache = ReturnType<typeof createResponseCache>;
+
+/** Keeps the last response of routes that serve other accounts' data, so that they can be read offline. */
+export function createResponseCache({ database, api }: { database: Database; api: ApiClient }) {
+  async function fetchPage<Body>(
+    { url, expectedField }: Resource<Body>,
+    cursor: string | null,
+    stored: PageHeader | undefined,
+    signal?: AbortSignal,
+  ): Promise<FetchedPage> {
+    const headers = stored?.etag && stored.cursor === cursor ? { "If-None-Match": stored.etag } : undefined;
+    const response = await api.sendRequest({ method: "GET", url, params: { cursor }, headers, signal });
+    if (stored && response.status === 304) return { ...stored, body: null };
+    const body = parseJsonBody<Body & Partial<Page<unknown>>>(response, expectedField);
+    return { cursor, nextCursor: body.nextCursor ?? null, etag: response.etag ?? null, body: response.body };
+  }
+
+  async function fetchPages<Body>(resource: Resource<Body>, storedPages: PageHeader[], signal?: AbortSignal) {
+    const pages: FetchedPage[] = [];
+    let cursor: string | null = null;
+    try {
+      do {
+        const page: FetchedPage = await fetchPage(resource, cursor, storedPages[pages.length], signal);
+        pages.push(page);
+        cursor = page.nextCursor;
+      } while (cursor !== null && pages.length !== resource.maxPageCount);
+      return pages;
+    } catch (error) {
+      // 403 or 404: the account may no longer read the resource.
+      if (isRefusal(error)) return [];
+      throw error;
+    }
+  }
+
+  function storePages(url: string, pages: FetchedPage[]): Promise<void> {
+    return database.runTransaction(async (transaction) => {
+      await transaction.runStatement("DELETE FROM cached_pages WHERE url = ? AND page_index >= ?", [url, pages.length]);
+      for (const [pageIndex, { cursor, nextCursor, etag, body }] of pages.entries()) {
+        if (body === null) continue;
+        await transaction.runStatement(
+          `INSERT INTO cached_pages (url, page_index, cursor, next_cursor, etag, body) VALUES (?, ?, ?, ?, ?, ?)
+           ON CONFLICT DO UPDATE SET cursor = excluded.cursor, next_cursor = excluded.next_cursor,
+             etag = excluded.etag, body = excluded.body`,
+          [url, pageIndex, cursor, nextCursor, etag, body],
+        );
+      }
+    });
+  }
+
+  async function readPages<Body>({ url, expectedField }: Resource<Body>): Promise<Body[]> {
+    const sql = "SELECT body FROM cached_pages WHERE url = ? ORDER BY page_index";
+    const rows = await database.selectRows(bodyRowSchema, sql, [url]);
+    return rows.map(({ body }) => parseJsonBody<Body>({ status: 200, body }, expectedField));
+  }
+
+  return {
+    /** Revalidates every page and replaces the set atomically. An unchanged resource causes no write. */
+    async refreshResource<Body>(resource: Resource<Body>, signal?: AbortSignal): Promise<void> {
+      const storedPages = await database.selectRows(
+        pageHeaderSchema,
+        "SELECT cursor, next_cursor, etag FROM cached_pages WHERE url = ? ORDER BY page_index",
+        [resource.url],
+      );
+      const pages = await fetchPages(resource, storedPages, signal);
+      const hasChanged = pages.length !== storedPages.length || pages.some(({ body }) => body !== null);
+      if (hasChanged) await storePages(resource.url, pages);
+    },
+
+    /** Returns null if the resource has not been fetched. */
+    readBody: async <Body>(resource: Resource<Body>): Promise<Body | null> => (await readPages(resource))[0] ?? null,
+
+    /** Returns the items of all pages, or null if the resource has not been fetched. */
+    async readItems<Item>(resource: Resource<Page<Item>>): Promise<Item[] | null> {
+      const pages = await readPages(resource);
+      return pages.length > 0 ? pages.flatMap(({ items }) => items) : null;
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import type { Clock } from "../platform/deviceTypes";
+import type { EventRepository } from "../repositories/events/eventRepository";
+import {
+  COMMUNITY_UPDATES,
+  getEventResources,
+  JOINED_EVENTS,
+  UPCOMING_EVENTS,
+} from "../repositories/events/eventResources";
+import type { ParticipationRepository } from "../repositories/events/participationRepository";
+import type { RiderEvent } from "../repositories/events/riderEvent";
+import type { ResponseCache } from "../repositories/responseCache";
+
+/** After this time past `endsAt`, an event is refreshed only when opened, so a cycle's cost does not grow with history. */
+const ACTIVE_PERIOD_MS = 14 * 24 * 60 * 60 * 1000;
+
+export function isEventActive({ endsAt }: { endsAt: number | null }, now: number): boolean {
+  return endsAt !== null && now - endsAt < ACTIVE_PERIOD_MS;
+}
+
+type Dependencies = {
+  cache: ResponseCache;
+  events: EventRepository;
+  participations: ParticipationRepository;
+  clock: Clock;
+};
+
+export function createEventRefresh({ cache, events, participations, clock }: Dependencies) {
+  async function refreshLists(signal?: AbortSignal): Promise<void> {
+    await cache.refreshResource(JOINED_EVENTS, signal);
+    await cache.refreshResource(UPCOMING_EVENTS, signal);
+  }
+
+  async function refreshUnlistedEvent(eventId: string, signal?: AbortSignal): Promise<void> {
+    if (!(await events.isEventListed(eventId))) await cache.refreshResource(getEventResources(eventId).detail, signal);
+  }
+
+  async function refreshContent(event: RiderEvent, signal?: AbortSignal): Promise<void> {
+    const resources = getEventResources(event.id);
+    const isJoined = event.joinedCategoryId !== null;
+    await cache.refreshResource(resources.updates, signal);
+    if (isJoined) await cache.refreshResource(resources.riderLogs, signal);
+    if (event.resultsPublishedAt === null) return;
+    await cache.refreshResource(resources.results, signal);
+    if (isJoined) await cache.refreshResource(resources.riderResult, signal);
+  }
+
+  return {
+    /** The sync cycle's step. */
+    async refreshEvents(signal: AbortSignal): Promise<void> {
+      await refreshLists(signal);
+      // An event that rejected a join is in neither list, and the rider must still see the reason.
+      for (const { eventId, rejectionCode } of await participations.listParticipations()) {
+        if (rejectionCode !== null) await refreshUnlistedEvent(eventId, signal);
+      }
+      await cache.refreshResource(COMMUNITY_UPDATES, signal);
+      for (const event of await events.listEvents()) {
+        if (event.joinedCategoryId !== null && isEventActive(event, clock.now())) await refreshContent(event, signal);
+      }
+    },
+
+    /** Refreshes all that Event Detail shows of one event. */
+    async refreshEvent(eventId: string, signal?: AbortSignal): Promise<void> {
+      await refreshLists(signal);
+      await refreshUnlistedEvent(eventId, signal);
+      const event = await events.getEvent(eventId);
+      if (event) await refreshContent(event, signal);
+    },
+  };
+}
