@@ -8,8 +8,24 @@ import (
 
 	"github.com/google/uuid"
 
+	"gravelnote/server/internal/api"
 	"gravelnote/server/internal/store"
 )
+
+// selectScoringLogs returns the accepted logs of checkpoints that are not archived, with their points.
+func selectScoringLogs(outcomes []store.LogOutcome, checkpoints map[uuid.UUID]store.Checkpoint) (logs []store.ScoringLog, pendingLogCount int) {
+	for _, outcome := range outcomes {
+		checkpoint := checkpoints[outcome.CheckpointID]
+		if outcome.Review == api.ReviewPending {
+			pendingLogCount++
+		}
+		if outcome.Review == api.ReviewAccepted && !checkpoint.Archived {
+			outcome.Points = checkpoint.Points
+			logs = append(logs, outcome.ScoringLog)
+		}
+	}
+	return logs, pendingLogCount
+}
 
 // computeResults scores each entrant's result in place, and sorts the results by category and rank.
 func computeResults(results []store.Result, logs []store.ScoringLog) {

@@ -13,15 +13,14 @@ import (
 // PreviewResults returns a page of the results that PublishResults would store now.
 func (s *Service) PreviewResults(ctx context.Context, userID, eventID uuid.UUID, cursor *string) (page api.ResultPreviewPage, err error) {
 	err = s.readEvent(ctx, userID, eventID, roleOrganiser, func(queries *store.Queries, event store.Event) error {
-		results, nextCursor, err := loadPage(cursor, previewPageSize, getResultKey, func(page store.Page) ([]store.Result, error) {
-			results, err := computeEventResults(ctx, queries, event)
-			return results[min(page.After.Position, int64(len(results))):], err
-		})
+		allResults, pendingLogCount, err := computeEventResults(ctx, queries, event)
 		if err != nil {
 			return err
 		}
-		page.Items, page.NextCursor = mapRows(results, toResultPreview), nextCursor
-		page.PendingLogCount, err = queries.CountPendingLogs(ctx, eventID)
+		results, nextCursor, err := loadPage(cursor, previewPageSize, getResultKey, func(page store.Page) ([]store.Result, error) {
+			return allResults[min(page.After.Position, int64(len(allResults))):], nil
+		})
+		page = api.ResultPreviewPage{PendingLogCount: pendingLogCount, Items: mapRows(results, toResultPreview), NextCursor: nextCursor}
 		return err
 	})
 	return page, err
@@ -41,17 +40,13 @@ func (s *Service) PublishResults(ctx context.Context, userID, eventID uuid.UUID)
 		if err := tx.LockEntrants(ctx, eventID); err != nil {
 			return err
 		}
-		results, err := computeEventResults(ctx, &tx.Queries, *event)
+		results, pendingLogCount, err := computeEventResults(ctx, &tx.Queries, *event)
 		if err != nil {
 			return err
 		}
 		publishedAt := store.NewInstant(s.now())
-		if err := tx.ReplaceResults(ctx, eventID, results, publishedAt); err != nil {
-			return err
-		}
-		publication.PublishedAt, publication.ResultCount = int64(publishedAt), len(results)
-		publication.PendingLogCount, err = tx.CountPendingLogs(ctx, eventID)
-		return err
+		publication = api.ResultPublication{PublishedAt: int64(publishedAt), ResultCount: len(results), PendingLogCount: pendingLogCount}
+		return tx.ReplaceResults(ctx, eventID, results, publishedAt)
 	})
 	return publication, err
 }
@@ -86,23 +81,28 @@ func (s *Service) GetRiderResult(ctx context.Context, userID, eventID uuid.UUID)
 	return riderResult, err
 }
 
-func computeEventResults(ctx context.Context, queries *store.Queries, event store.Event) ([]store.Result, error) {
+func computeEventResults(ctx context.Context, queries *store.Queries, event store.Event) (results []store.Result, pendingLogCount int, err error) {
 	if !event.IsListed {
-		return nil, apperror.New(api.ErrorCodeEventNotPublished, "event %s is not published", event.ID)
+		return nil, 0, apperror.New(api.ErrorCodeEventNotPublished, "event %s is not published", event.ID)
 	}
 	if event.Publication == api.PublicationCancelled {
-		return nil, newCancelledError(event.ID)
+		return nil, 0, newCancelledError(event.ID)
 	}
-	results, err := queries.ListUnscoredResults(ctx, event.ID)
+	results, err = queries.ListUnscoredResults(ctx, event.ID)
 	if err != nil {
-		return nil, err
+		return nil, 0, err
 	}
-	logs, err := queries.ListScoringLogs(ctx, event.ID)
+	checkpoints, err := loadCheckpointsByID(ctx, queries, event.ID)
 	if err != nil {
-		return nil, err
+		return nil, 0, err
 	}
-	computeResults(results, logs)
-	return results, nil
+	outcomes, err := queries.ListLogOutcomes(ctx, event.ID)
+	if err != nil {
+		return nil, 0, err
+	}
+	scoringLogs, pendingLogCount := selectScoringLogs(outcomes, checkpoints)
+	computeResults(results, scoringLogs)
+	return results, pendingLogCount, nil
 }
 
 func getResultKey(result store.Result) store.PageKey {

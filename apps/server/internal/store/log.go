@@ -67,11 +67,6 @@ func (q *Queries) ListRiderLogs(ctx context.Context, eventID, riderID uuid.UUID,
 		eventID, riderID, eventID, riderID, page.After.ID, page.Limit)
 }
 
-// CountPendingLogs counts the event's logs that await a review.
-func (q *Queries) CountPendingLogs(ctx context.Context, eventID uuid.UUID) (int, error) {
-	return getRow[int](ctx, q, `SELECT COUNT(*) FROM `+reviewedLogs+` WHERE l.event_id = ? AND `+currentReview+` = 'pending'`, eventID)
-}
-
 // HasLogOnTrack reports whether the transaction's user logged one of the track's checkpoints, or the organiser
 // recorded one for them.
 func (tx *Tx) HasLogOnTrack(ctx context.Context, eventID, trackID uuid.UUID) (bool, error) {

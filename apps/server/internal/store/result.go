@@ -34,9 +34,15 @@ type Result struct {
 type ScoringLog struct {
 	RiderID      uuid.UUID `db:"rider_id" json:"-"`
 	CheckpointID uuid.UUID `db:"checkpoint_id" json:"checkpointId"`
-	Points       int       `db:"points" json:"points"`
+	Points       int       `db:"-" json:"points"`
 	LoggedAt     Instant   `db:"logged_at" json:"loggedAt"`
 	IsManual     bool      `db:"is_manual" json:"isManual"`
+}
+
+// LogOutcome is a log, without Points, and its review.
+type LogOutcome struct {
+	ScoringLog
+	Review api.Review `db:"review"`
 }
 
 const (
@@ -71,17 +77,15 @@ func (q *Queries) ListUnscoredResults(ctx context.Context, eventID uuid.UUID) ([
 		WHERE p.event_id = ?`, eventID)
 }
 
-// ListScoringLogs returns the event's scoring logs. A rider's checkpoint appears twice if it has both kinds.
-func (q *Queries) ListScoringLogs(ctx context.Context, eventID uuid.UUID) ([]ScoringLog, error) {
-	const joinActiveCheckpoint = `
-		JOIN checkpoints c ON c.id = l.checkpoint_id AND NOT c.archived
-		JOIN event_tracks t ON t.id = c.track_id AND NOT t.archived`
-	return listRows[ScoringLog](ctx, q, `
-		SELECT l.rider_id, l.checkpoint_id, c.points, l.logged_at, FALSE AS is_manual
-		FROM `+reviewedLogs+joinActiveCheckpoint+` WHERE l.event_id = ? AND `+currentReview+` = 'accepted'
+// ListLogOutcomes returns the event's logs and its manual logs, which count as accepted.
+// It leaves checkpoints to the caller: given that join, MySQL reads all the logs once for each checkpoint.
+func (q *Queries) ListLogOutcomes(ctx context.Context, eventID uuid.UUID) ([]LogOutcome, error) {
+	return listRows[LogOutcome](ctx, q, `
+		SELECT l.rider_id, l.checkpoint_id, l.logged_at, `+currentReview+` AS review, FALSE AS is_manual
+		FROM `+reviewedLogs+` WHERE l.event_id = ?
 		UNION ALL
-		SELECT l.rider_id, l.checkpoint_id, c.points, l.logged_at, TRUE
-		FROM manual_logs l`+joinActiveCheckpoint+` WHERE l.event_id = ? AND NOT l.withdrawn`, eventID, eventID)
+		SELECT rider_id, checkpoint_id, logged_at, 'accepted', TRUE FROM manual_logs WHERE event_id = ? AND NOT withdrawn`,
+		eventID, eventID)
 }
 
 // ReplaceResults publishes the event's results.
