@@ -58,6 +58,7 @@ test("ride: recording and saving", async ({ phone }) => {
   await captureState(phone, "recording", /^Recording$/);
   await phone.pressButton("Show whole ride");
   await captureState(phone, "whole-ride", /^Recording$/);
+  await phone.page.evaluate(() => window.previewControls.stopReplay());
   await phone.pressButton(/^Photo at/);
   await captureState(phone, "photo", "Delete photo");
   await phone.page.keyboard.press("Escape");

@@ -1,5 +1,5 @@
 import { generateSampleRoute } from "../dev/sample-rides";
-import { expect, getApiUrl, type TestAccount, test } from "./support/fixtures";
+import { expect, type TestAccount, test } from "./support/fixtures";
 import type { Phone } from "./support/phone";
 import { addNote, addPhoto, rideAlong, saveRide, startRide } from "./support/ride";
 
@@ -20,10 +20,9 @@ async function recordRideOffline(phone: Phone): Promise<void> {
   await saveRide(phone, "Creek road");
 }
 
-async function listServerRides({ token }: TestAccount): Promise<{ distanceM: number }[]> {
-  const response = await fetch(`${getApiUrl()}/sync/pull`, { headers: { Authorization: `Bearer ${token}` } });
-  const { records }: { records: { type: string; data: { distanceM: number } }[] } = await response.json();
-  return records.filter(({ type }) => type === "ride").map(({ data }) => data);
+async function listServerRides({ session }: TestAccount) {
+  const { records } = await session.pullPage();
+  return records.flatMap((record) => (record.type === "ride" ? [record.data] : []));
 }
 
 function getDistanceFigure({ page }: Phone, kilometres: string) {

@@ -9,8 +9,10 @@ const MAX_PROFILE_SAMPLE_COUNT = 200;
 const SAMPLE_SPACING_M = 25;
 /** The moving average spans this many samples on each side. */
 const SMOOTHING_RADIUS = 6;
-/** A rise or descent smaller than this is GPS altitude drift. */
-const CLIMB_HYSTERESIS_M = 12;
+// Altitude drifts for minutes, which smoothing cannot remove. A rise within this hysteresis counts as drift.
+const MIN_HYSTERESIS_M = 10;
+const MAX_HYSTERESIS_M = 50;
+const HYSTERESIS_PER_ACCURACY = 4;
 
 /** Returns smoothed altitude by distance, one array per segment. A parked bike's repeated points add no samples. */
 function smoothAltitudes(points: readonly TrackPoint[]): ElevationSample[][] {
@@ -42,17 +44,17 @@ function applyMovingAverage(samples: ElevationSample[]): ElevationSample[] {
 }
 
 /** Sums each ascent from a valley to the next peak, ignoring reversals smaller than the hysteresis. */
-function sumAscentsM(samples: ElevationSample[]): number {
+function sumAscentsM(samples: ElevationSample[], hysteresisM: number): number {
   let climbM = 0;
   let isAscending = false;
   let extremeAltM = Infinity;
   for (const { altM } of samples) {
     const riseM = altM - extremeAltM;
-    if (isAscending ? riseM > 0 : riseM >= CLIMB_HYSTERESIS_M) {
+    if (isAscending ? riseM > 0 : riseM >= hysteresisM) {
       climbM += riseM;
       extremeAltM = altM;
       isAscending = true;
-    } else if (isAscending ? riseM <= -CLIMB_HYSTERESIS_M : riseM < 0) {
+    } else if (isAscending ? riseM <= -hysteresisM : riseM < 0) {
       extremeAltM = altM;
       isAscending = false;
     }
@@ -64,7 +66,9 @@ function sumAscentsM(samples: ElevationSample[]): number {
 export function computeClimbM(points: readonly TrackPoint[]): number | null {
   const segments = smoothAltitudes(points);
   if (segments.every((samples) => samples.length === 0)) return null;
-  return Math.round(segments.reduce((climbM, samples) => climbM + sumAscentsM(samples), 0));
+  const meanAccuracyM = points.reduce((sum, point) => sum + point.accuracyM, 0) / points.length;
+  const hysteresisM = Math.min(MAX_HYSTERESIS_M, Math.max(MIN_HYSTERESIS_M, HYSTERESIS_PER_ACCURACY * meanAccuracyM));
+  return Math.round(segments.reduce((climbM, samples) => climbM + sumAscentsM(samples, hysteresisM), 0));
 }
 
 /** Returns at most 200 samples of smoothed altitude, or null if there are too few altitudes to draw. */

@@ -48,9 +48,9 @@ describe("elevation", () => {
     expect(Math.abs((computeClimbM(hillTrack) ?? 0) - 300)).toBeLessThan(15);
   });
 
-  it("reports almost no climb for 20 km of flat road with noisy altitude", () => {
+  it.each([3, 5, 8])("reports almost no climb for 20 km of flat road with noise of sigma %d m", (noiseSigmaM) => {
     const route = [0, 20_000].map((northM) => ({ ...getGridPosition(northM), altM: 100 }));
-    const points = convertToTrackPoints(simulateFixes(route, { speedMs: 20, startedAt: 0, noiseSigmaM: 3 }));
+    const points = convertToTrackPoints(simulateFixes(route, { speedMs: 20, startedAt: 0, noiseSigmaM }));
     expect(computeClimbM(points)).toBeLessThan(30);
   });
 

@@ -67,17 +67,13 @@ export function RideNotices({ blocker, isSignalLost, isCameraDenied, isRecovered
         />
       )}
       {isSignalLost && !blocker && (
-        <Banner
-          icon={SatelliteDish}
-          title="GPS signal lost"
-          message="Keep riding. The gap is joined with a straight line."
-        />
+        <Banner icon={SatelliteDish} title="GPS signal lost" message="Keep riding. The gap still counts." />
       )}
       {lowBatteryLevel !== null && !dismissedNotices.includes("battery") && (
         <Banner
           icon={BatteryLow}
           title={`Battery at ${Math.round(lowBatteryLevel * 100)}%`}
-          message="Plug in if you can. A flat battery won't lose your ride."
+          message="Plug in if you can. Your ride is safe."
           action={createDismissAction("battery")}
         />
       )}
@@ -109,7 +105,7 @@ export function RideNotices({ blocker, isSignalLost, isCameraDenied, isRecovered
           tone="success"
           icon={CircleCheck}
           title="Ride recovered"
-          message="Gravelnote was closed. Everything it recorded is still here."
+          message="Everything recorded is still here."
           action={createDismissAction("recovered")}
         />
       )}
