@@ -25,8 +25,10 @@ const TEXT_PAIRS: [Token, Token][] = [
   ...NEUTRAL_FOREGROUNDS.flatMap((foreground) =>
     NEUTRAL_BACKGROUNDS.map((background): [Token, Token] => [foreground, background]),
   ),
-  ["text", "surface-selected"],
-  ["danger", "surface-selected"],
+  ["text", "surface-raised"],
+  ["danger", "surface-raised"],
+  ["warning", "surface-raised"],
+  ["text-muted", "surface-raised"],
   ["text-inverse", "text"],
   ["text-inverse", "danger"],
   ["on-accent", "accent"],

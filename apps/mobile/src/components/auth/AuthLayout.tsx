@@ -20,8 +20,8 @@ export function AuthLayout({ title, subtitle, children }: AuthLayoutProps) {
       <StatusBar style="light" />
       <ScrollView bounces={false} contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
         <View
-          className="max-h-[420px] grow justify-end overflow-hidden px-6 pb-6"
-          style={{ paddingTop: insets.top + 24 }}
+          className="max-h-[390px] grow justify-end overflow-hidden px-6 pb-6"
+          style={{ paddingTop: insets.top + 40 }}
         >
           <ContourBackground seed="hero" regionSize={420} backgroundColor="hero" lineColor="hero-contour" />
           <View aria-hidden className="absolute right-0" style={{ top: insets.top + 8 }}>
@@ -36,7 +36,9 @@ export function AuthLayout({ title, subtitle, children }: AuthLayoutProps) {
               />
             </Svg>
           </View>
-          <Logo size={56} />
+          <View>
+            <Logo size={56} />
+          </View>
           <Text role="heading" variant="display" color="on-hero" className="mt-2.5 text-[48px] leading-[58px]">
             {title}
           </Text>

@@ -18,7 +18,7 @@ type ConfirmDialogProps = {
   children?: ReactNode;
 };
 
-/** Open while it is mounted. Over a sheet, render it inside that sheet: iOS presents only nested modals together. */
+/** Open while it is mounted. Over a sheet, render it inside that sheet, so that both share one native modal. */
 export function ConfirmDialog(props: ConfirmDialogProps) {
   const { title, message, confirmLabel, cancelLabel = "Cancel", isDestructive, isLoading, onConfirm, onCancel } = props;
   return (

@@ -7,7 +7,7 @@ import { Icon, type IconGlyph } from "./Icon";
 
 const VARIANT_CLASSES = {
   plain: "rounded-full",
-  floating: "rounded-full bg-surface",
+  floating: "rounded-full bg-surface-raised",
   filled: "rounded-2xl bg-surface-muted",
 };
 

@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, Pressable, StyleSheet } from "react-native";
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { ToastOutlet } from "./ToastOutlet";
+import { ModalLayer } from "./ModalLayer";
 
 const ENTRANCE_DURATION_MS = 200;
 const ENTRANCE_OFFSET = 48;
@@ -15,10 +15,7 @@ type OverlayProps = {
   children: ReactNode;
 };
 
-/**
- * The modal layer under sheets and dialogs. The native modal is not animated, because iOS cannot present one while
- * another is animating out, as when a menu opens a dialog.
- */
+/** The scrim, entrance and keyboard avoidance that sheets and dialogs share. */
 export function Overlay({ accessibilityLabel, placement, onClose, children }: OverlayProps) {
   const insets = useSafeAreaInsets();
   const progress = useSharedValue(0);
@@ -31,13 +28,7 @@ export function Overlay({ accessibilityLabel, placement, onClose, children }: Ov
   }));
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={accessibilityLabel}
-      onRequestClose={onClose}
-    >
+    <ModalLayer accessibilityLabel={accessibilityLabel} onClose={onClose}>
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
         <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} className="flex-1 bg-scrim/50" />
       </Animated.View>
@@ -50,7 +41,6 @@ export function Overlay({ accessibilityLabel, placement, onClose, children }: Ov
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
-      <ToastOutlet />
-    </Modal>
+    </ModalLayer>
   );
 }

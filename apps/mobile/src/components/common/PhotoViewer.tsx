@@ -4,14 +4,13 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import CloudDownload from "lucide-react-native/icons/cloud-download";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
-import { Modal, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
+import { ModalLayer } from "./ModalLayer";
 import { Text } from "./Text";
-import { ToastOutlet } from "./ToastOutlet";
 import { ZoomablePhoto } from "./ZoomablePhoto";
 
 type PhotoViewerProps = {
@@ -32,62 +31,57 @@ export function PhotoViewer({ photos, initialIndex = 0, renderActions, onClose }
   if (!photo) return null;
   const title = photos.length > 1 ? `Photo ${index + 1} of ${photos.length}` : "Photo";
   return (
-    <Modal
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Photo viewer"
-      onRequestClose={onClose}
-    >
+    <ModalLayer accessibilityLabel="Photo viewer" onClose={onClose}>
       <StatusBar style="light" />
-      {/* Android's modal is a separate window, which the app's gesture root does not cover. */}
-      <GestureHandlerRootView style={{ flex: 1 }}>
-        <View className="flex-1 bg-scrim" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-          <View className="flex-row items-center gap-1 p-2">
-            <IconButton icon={X} label="Close" color="on-hero" onPress={onClose} />
-            <Text role="heading" variant="subheading" color="on-hero" className="flex-1">
-              {title}
-            </Text>
-            {renderActions?.(index)}
-          </View>
-          <View className="flex-1 items-center justify-center gap-3 overflow-hidden px-8">
-            {photo.uri ? (
-              <ZoomablePhoto key={photo.uri} uri={photo.uri} accessibilityLabel={title} />
-            ) : (
-              <>
-                <Icon icon={CloudDownload} size={40} color="on-hero-muted" />
-                <Text color="on-hero-muted" className="text-center">
-                  This photo isn't on this phone yet. It downloads when you're online.
-                </Text>
-              </>
-            )}
-          </View>
-          <View className="min-h-16 flex-row items-center gap-2 p-2">
-            {photos.length > 1 && (
-              <IconButton
-                icon={ChevronLeft}
-                label="Previous photo"
-                color="on-hero"
-                isDisabled={index === 0}
-                onPress={() => setIndex(index - 1)}
-              />
-            )}
-            <Text color="on-hero" numberOfLines={4} className="flex-1 text-center">
-              {photo.caption}
-            </Text>
-            {photos.length > 1 && (
-              <IconButton
-                icon={ChevronRight}
-                label="Next photo"
-                color="on-hero"
-                isDisabled={index === photos.length - 1}
-                onPress={() => setIndex(index + 1)}
-              />
-            )}
-          </View>
+      <View className="flex-1 bg-scrim" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+        <View className="flex-row items-center gap-1 p-2">
+          <IconButton icon={X} label="Close" color="on-hero" onPress={onClose} />
+          <Text role="heading" variant="subheading" color="on-hero" className="flex-1">
+            {title}
+          </Text>
+          {renderActions?.(index)}
         </View>
-      </GestureHandlerRootView>
-      <ToastOutlet />
-    </Modal>
+        <View className="flex-1 items-center justify-center gap-3 overflow-hidden px-8">
+          {photo.uri ? (
+            <ZoomablePhoto
+              key={photo.uri}
+              uri={photo.uri}
+              accessibilityLabel={title}
+              onSwipe={(step) => setIndex(Math.max(0, index + step))}
+            />
+          ) : (
+            <>
+              <Icon icon={CloudDownload} size={40} color="on-hero-muted" />
+              <Text color="on-hero-muted" className="text-center">
+                This photo isn't on this phone yet. It downloads when you're online.
+              </Text>
+            </>
+          )}
+        </View>
+        <View className="min-h-16 flex-row items-center gap-2 p-2">
+          {photos.length > 1 && (
+            <IconButton
+              icon={ChevronLeft}
+              label="Previous photo"
+              color="on-hero"
+              isDisabled={index === 0}
+              onPress={() => setIndex(index - 1)}
+            />
+          )}
+          <Text color="on-hero" numberOfLines={4} className="flex-1 text-center">
+            {photo.caption}
+          </Text>
+          {photos.length > 1 && (
+            <IconButton
+              icon={ChevronRight}
+              label="Next photo"
+              color="on-hero"
+              isDisabled={index === photos.length - 1}
+              onPress={() => setIndex(index + 1)}
+            />
+          )}
+        </View>
+      </View>
+    </ModalLayer>
   );
 }

@@ -37,7 +37,7 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
               style={isSelected ? SUBTLE_SHADOW : undefined}
               className={clsx(
                 "grow items-center justify-center rounded-[11px] px-1",
-                isSelected ? "bg-surface-selected" : "bg-transparent",
+                isSelected ? "bg-surface-raised" : "bg-transparent",
               )}
             >
               <Text

@@ -12,13 +12,15 @@ import { useToastStore } from "./ToastProvider";
 const CONFIRMATION_DURATION_MS = 3_000;
 const LONG_DURATION_MS = 7_000;
 
-export function ToastOutlet() {
+/** Draws the toast. A native modal covers the app's own outlet, so each has one more. */
+export function ToastOutlet({ isInModal = false }: { isInModal?: boolean }) {
   const outletId = useId();
   const insets = useSafeAreaInsets();
   const { toast, outletIds, dismissToast, registerOutlet } = useStore(useToastStore());
-  const visibleToast = outletIds.at(-1) === outletId ? toast : null;
+  const isTopOutlet = isInModal ? outletIds.at(-1) === outletId : outletIds.length === 0;
+  const visibleToast = isTopOutlet ? toast : null;
 
-  useEffect(() => registerOutlet(outletId), [registerOutlet, outletId]);
+  useEffect(() => (isInModal ? registerOutlet(outletId) : undefined), [isInModal, registerOutlet, outletId]);
 
   useEffect(() => {
     if (!visibleToast) return;

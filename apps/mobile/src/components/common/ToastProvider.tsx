@@ -7,7 +7,7 @@ type Toast = { message: string; tone?: "success" | "danger"; action?: BannerActi
 
 type ToastState = {
   toast: Toast | null;
-  /** The mounted outlets, in order. The last is in the top modal, and only it draws the toast. */
+  /** The outlets of the open modals, in order. Only the last draws the toast. */
   outletIds: string[];
   showToast(toast: Toast): void;
   dismissToast(): void;

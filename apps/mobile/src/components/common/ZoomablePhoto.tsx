@@ -3,9 +3,17 @@ import { GestureDetector, usePanGesture, usePinchGesture, useSimultaneousGesture
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
 const MAX_SCALE = 5;
+const MIN_SWIPE_DISTANCE = 60;
+
+type ZoomablePhotoProps = {
+  uri: string;
+  accessibilityLabel: string;
+  /** A one-finger swipe: 1 for the next photo, -1 for the previous. */
+  onSwipe(step: 1 | -1): void;
+};
 
 /** Fills its parent. Two fingers zoom and move the photo, which returns to fit when they lift. */
-export function ZoomablePhoto({ uri, accessibilityLabel }: { uri: string; accessibilityLabel: string }) {
+export function ZoomablePhoto({ uri, accessibilityLabel, onSwipe }: ZoomablePhotoProps) {
   const scale = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
   const pinch = usePinchGesture({
@@ -17,11 +25,18 @@ export function ZoomablePhoto({ uri, accessibilityLabel }: { uri: string; access
     onUpdate: (event) => offset.set({ x: event.translationX, y: event.translationY }),
     onFinalize: () => offset.set(withTiming({ x: 0, y: 0 })),
   });
+  const swipe = usePanGesture({
+    maxPointers: 1,
+    runOnJS: true,
+    onDeactivate({ translationX, canceled }) {
+      if (!canceled && Math.abs(translationX) >= MIN_SWIPE_DISTANCE) onSwipe(translationX < 0 ? 1 : -1);
+    },
+  });
   const zoomStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get().x }, { translateY: offset.get().y }, { scale: scale.get() }],
   }));
   return (
-    <GestureDetector gesture={useSimultaneousGestures(pinch, pan)}>
+    <GestureDetector gesture={useSimultaneousGestures(pinch, pan, swipe)}>
       <Animated.View accessible role="img" aria-label={accessibilityLabel} style={[StyleSheet.absoluteFill, zoomStyle]}>
         <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
       </Animated.View>

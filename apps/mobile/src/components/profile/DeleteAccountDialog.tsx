@@ -19,7 +19,7 @@ export function DeleteAccountDialog({ onClose }: { onClose(): void }) {
   return (
     <ConfirmDialog
       title="Delete your account?"
-      message="This erases your rides, roadbooks, photos and event results, here and on our servers. Events you organised that others joined stay, closed. It can't be undone."
+      message="This erases your rides, roadbooks, photos and results for good. Your events that others joined stay, closed."
       confirmLabel="Delete account"
       isDestructive
       isLoading={form.formState.isSubmitting}
