@@ -1,3 +1,5 @@
+const path = require("node:path");
+
 const mobileConfig = require("@gravelnote/mobile/tailwind.config");
 
-module.exports = mobileConfig;
+module.exports = { ...mobileConfig, content: [...mobileConfig.content, path.join(__dirname, "src/**/*.tsx")] };

@@ -33,9 +33,10 @@ export function createGpsReceiver({ device, clock, onRecordingFixes }: Dependenc
     const timeShiftMs = clock.now() + FIX_INTERVAL_MS - (fixes[0]?.t ?? 0);
     const shiftedFixes = fixes.map((fix) => ({ ...fix, t: fix.t + timeShiftMs }));
     const batchSize = Math.min(MAX_BATCH_SIZE, Math.ceil((speedFactor * BATCH_INTERVAL_MS) / FIX_INTERVAL_MS));
+    const startedAt = Date.now();
     for (let index = 0; index < fixes.length && activeReplay === replay; index += batchSize) {
       await deliverFixes(shiftedFixes.slice(index, index + batchSize));
-      await waitForDelay((batchSize * FIX_INTERVAL_MS) / speedFactor);
+      await waitForDelay(startedAt + ((index + batchSize) * FIX_INTERVAL_MS) / speedFactor - Date.now());
     }
     if (activeReplay === replay) activeReplay = null;
   }
