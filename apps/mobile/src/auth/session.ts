@@ -57,8 +57,13 @@ export function createSession(services: HeadlessServices) {
   const actions = {
     signIn: async (input: SignInInput) => enterSession(await authApi.logIn(input)),
 
-    signUp: async ({ displayName, ...input }: SignUpInput) =>
-      enterSession(await authApi.signUp({ ...input, displayName: displayName || null })),
+    async signUp({ email, password, displayName }: SignUpInput): Promise<void> {
+      // A restored backup can lack the expired account. Recreating it under its old id keeps this phone's data.
+      const stored = await storage.getAccount();
+      const isSameAccount = stored?.status === "expired" && stored.email === email.toLowerCase();
+      const previousUserId = isSameAccount ? stored.id : undefined;
+      await enterSession(await authApi.signUp({ email, password, displayName: displayName || null, previousUserId }));
+    },
 
     /** Works offline. The account's data stays on this phone for its next sign-in. */
     signOut: () =>

@@ -93,3 +93,17 @@ it("starts the resend by itself when a push reveals the new epoch", async () => 
   await phone.waitUntilIdle();
   expect(await getTitle(await addPhone(), id)).toBe("Lost with the backup");
 });
+
+it("resends the rides of an account that a restored backup lacks, after a new sign-up", async () => {
+  const restoreBackup = await takeBackup();
+  const { phone, credentials, addPhone } = await signUpPhone();
+  await saveTestRide(phone, { photoCount: 1 });
+  await phone.sync();
+  const saved = await takeSnapshot(phone);
+  await restoreBackup();
+  await phone.sync();
+  await phone.session.actions.signUp({ ...credentials, email: credentials.email.toUpperCase() });
+  await phone.waitUntilIdle();
+  await phone.sync();
+  expect(await takeSnapshot(await addPhone())).toEqual(saved);
+});
