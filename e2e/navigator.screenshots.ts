@@ -40,6 +40,7 @@ test("navigator", async ({ account, openPhone }) => {
 
   await rider.rideRoute(0, approachM);
   await expect(getCurrentTile(phone, 11)).toBeInViewport({ ratio: 0.99 });
+  await expect(page.getByLabel("Photo of waypoint 11", { exact: true })).toBeVisible();
   await captureScreen(page, "navigator-riding");
 
   await getCurrentTile(phone, 11).click();

@@ -7,11 +7,11 @@ import { formatRoadbookKm } from "../roadbook/waypointLabels";
 import { useIsCompactLayout } from "./useIsCompactLayout";
 
 const SIZES = {
-  large: { cell: "w-[36%] p-2", leg: "text-[22px] leading-[28px]", totalFontSize: 50, compactTotalFontSize: 37 },
+  large: { cell: "w-[36%] p-2", leg: "text-[22px] leading-[28px]", totalFontSize: 50, compactTotalFontSize: 36 },
   compact: { cell: "w-[29%] p-1.5", leg: "text-[18px] leading-[22px]", totalFontSize: 37, compactTotalFontSize: 30 },
 };
 /** The font sizes fit "99.99", and a longer total shrinks in proportion. */
-const FITTED_CHARACTER_COUNT = 5;
+const FITTED_DIGIT_COUNT = 4;
 const LINE_HEIGHT_RATIO = 1.2;
 
 type DistanceCellProps = { row: RoadbookRow; size: keyof typeof SIZES };
@@ -21,7 +21,7 @@ export function DistanceCell({ row, size }: DistanceCellProps) {
   const { cell, leg, totalFontSize, compactTotalFontSize } = SIZES[size];
   const total = formatRoadbookKm(row.totalM);
   const fullFontSize = useIsCompactLayout() ? compactTotalFontSize : totalFontSize;
-  const fontSize = fullFontSize * Math.min(1, FITTED_CHARACTER_COUNT / total.length);
+  const fontSize = fullFontSize * Math.min(1, FITTED_DIGIT_COUNT / total.replace(".", "").length);
   return (
     <View
       className={clsx(

@@ -20,12 +20,12 @@ const TARGET_LABELS: Record<NavigationPhase, string> = {
 };
 /** A finer figure would only flicker. */
 const TARGET_RESOLUTION_M = 10;
-const MAX_FITTED_CHARACTER_COUNT = 10;
+const MAX_FITTED_CHARACTER_COUNT = 9;
 const FIGURE_SIZES = { regular: { short: "hero", long: "huge" }, compact: { short: "huge", long: "large" } } as const;
 
 function selectInstruments({ navigation: { phase }, readout, signalStatus }: NavigatorState) {
   const guidanceM = signalStatus === "good" ? readout.guidance?.distanceM : undefined;
-  const targetM = phase === "onRoute" ? readout.remainingM : guidanceM;
+  const targetM = phase === "onRoute" || phase === "finished" ? readout.remainingM : guidanceM;
   return {
     trip: formatRoadbookKm(readout.tripM),
     targetLabel: TARGET_LABELS[phase],
@@ -35,7 +35,7 @@ function selectInstruments({ navigation: { phase }, readout, signalStatus }: Nav
 }
 
 function getTargetQuantity(targetM: number | undefined) {
-  if (targetM === undefined) return { value: "–", unit: "" };
+  if (targetM === undefined) return { value: "–", unit: "km" };
   if (targetM >= 100_000) return getDistanceQuantity(targetM, 0);
   return getProximityQuantity(Math.round(targetM / TARGET_RESOLUTION_M) * TARGET_RESOLUTION_M);
 }
@@ -52,7 +52,7 @@ export function Instruments({ store }: { store: NavigatorStore }) {
         className={clsx("flex-row justify-between gap-2 px-3.5", isCompactLayout ? "min-h-[84px]" : "min-h-[102px]")}
       >
         <Figure label="Trip km" value={trip} {...figureProps} />
-        <Figure label={targetLabel} value={value} unit={unit || undefined} align="end" {...figureProps} />
+        <Figure label={targetLabel} value={value} unit={unit} align="end" {...figureProps} />
       </View>
       <ProgressBar fraction={legPercent / 100} accessibilityLabel="Progress to the next waypoint" isSquare />
     </View>

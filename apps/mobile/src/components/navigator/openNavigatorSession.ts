@@ -28,6 +28,8 @@ export async function openNavigatorSession({
   const repository = createNavigationProgressRepository(database);
   const route = indexRoute(buildNavigationRoute(roadbook));
   const initialNavigation = (await repository.getProgress(progressId, route)) ?? INITIAL_NAVIGATION_STATE;
+  // Marks the run as open before it is shown. A failure must not block navigation: the next save reports it.
+  await repository.saveProgress(progressId, route, initialNavigation).catch(() => undefined);
   const store = createNavigatorStore({ route, rows: buildRoadbookRows(roadbook), initialNavigation, clock });
   return { progressId, store, repository };
 }

@@ -18,6 +18,7 @@ export function createProgressSaver({ progressId, store, repository, onSaveError
   let savedNavigation: NavigationState | null = null;
   let isFailing = false;
   let isEnded = false;
+  let isSaving = false;
 
   async function runWrite(write: Promise<unknown>): Promise<void> {
     try {
@@ -35,14 +36,19 @@ export function createProgressSaver({ progressId, store, repository, onSaveError
     return repository.saveProgress(progressId, route, navigation);
   }
 
-  function saveChanges(): void {
-    if (isEnded || (savedNavigation && !hasChanged(savedNavigation, store.getState().navigation))) return;
-    void runWrite(saveProgress());
+  // One write at a time, of the latest state, so that a burst of fixes cannot fill the database's queue.
+  async function saveChanges(): Promise<void> {
+    if (isSaving) return;
+    isSaving = true;
+    while (!isEnded && (!savedNavigation || hasChanged(savedNavigation, store.getState().navigation))) {
+      await runWrite(saveProgress());
+    }
+    isSaving = false;
   }
 
   return {
     startSaving() {
-      saveChanges();
+      void saveChanges();
       return store.subscribe(saveChanges);
     },
     /** Keeps the progress for the next time that the rider opens this roadbook. */
