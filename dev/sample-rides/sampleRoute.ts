@@ -11,7 +11,7 @@ import { createRandom, type Random } from "./random";
 
 export type RoutePoint = LatLon & { altM: number };
 
-export type RoadKind = "highway" | "gravel" | "mountain" | "trail";
+type RoadKind = "highway" | "gravel" | "mountain" | "trail";
 
 export type SampleRouteOptions = {
   seed: number;
