@@ -2,10 +2,11 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Svg, { Path } from "react-native-svg";
+import Svg from "react-native-svg";
 
 import { useThemeColors } from "../../theme/colors";
 import { ContourBackground } from "../common/ContourBackground";
+import { DottedTrail } from "../common/DottedTrail";
 import { Text } from "../common/Text";
 import { Logo } from "./Logo";
 
@@ -26,14 +27,7 @@ export function AuthLayout({ title, subtitle, children }: AuthLayoutProps) {
           <ContourBackground seed="hero" regionSize={420} backgroundColor="hero" lineColor="hero-contour" />
           <View aria-hidden className="absolute right-0" style={{ top: insets.top + 8 }}>
             <Svg width={236} height={96}>
-              <Path
-                d="M6 88C44 88 24 62 36 44S76 12 90 42S160 78 182 42S216 6 240 8"
-                fill="none"
-                stroke={colors.accent}
-                strokeWidth={3.5}
-                strokeLinecap="round"
-                strokeDasharray="1.5 9"
-              />
+              <DottedTrail path="M6 88C44 88 24 62 36 44S76 12 90 42S160 78 182 42S216 6 240 8" color={colors.accent} />
             </Svg>
           </View>
           <View>

@@ -9,7 +9,7 @@ import { FormTextField } from "../common/FormTextField";
 import { AuthLayout } from "./AuthLayout";
 import { AuthSwitchLink } from "./AuthSwitchLink";
 import { FormErrorBanner } from "./FormErrorBanner";
-import { EMAIL_INPUT_PROPS } from "./inputProps";
+import { CURRENT_PASSWORD_INPUT_PROPS, EMAIL_INPUT_PROPS } from "./inputProps";
 import { useSignInForm } from "./useSignInForm";
 
 export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">) {
@@ -37,11 +37,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">) {
       <FormTextField
         control={form.control}
         name="password"
-        label="Password"
-        placeholder="Your password"
-        isPassword
-        autoComplete="current-password"
-        enterKeyHint="go"
+        {...CURRENT_PASSWORD_INPUT_PROPS}
         onSubmitEditing={submitForm}
       />
       <FormErrorBanner message={form.formState.errors.root?.message} />

@@ -1,12 +1,10 @@
-import { MIN_PASSWORD_LENGTH } from "@gravelnote/domain/limits";
-
 import type { AuthScreenProps } from "../../navigation/AuthNavigator";
 import { Button } from "../common/Button";
 import { FormTextField } from "../common/FormTextField";
 import { AuthLayout } from "./AuthLayout";
 import { AuthSwitchLink } from "./AuthSwitchLink";
 import { FormErrorBanner } from "./FormErrorBanner";
-import { EMAIL_INPUT_PROPS } from "./inputProps";
+import { EMAIL_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from "./inputProps";
 import { useSignUpForm } from "./useSignUpForm";
 
 export function SignUpScreen({ navigation, route }: AuthScreenProps<"SignUp">) {
@@ -33,11 +31,7 @@ export function SignUpScreen({ navigation, route }: AuthScreenProps<"SignUp">) {
       <FormTextField
         control={form.control}
         name="password"
-        label="Password"
-        placeholder={`At least ${MIN_PASSWORD_LENGTH} characters`}
-        isPassword
-        autoComplete="new-password"
-        enterKeyHint="go"
+        {...NEW_PASSWORD_INPUT_PROPS}
         onSubmitEditing={submitForm}
       />
       <FormErrorBanner message={form.formState.errors.root?.message} />

@@ -1,3 +1,5 @@
+import { MIN_PASSWORD_LENGTH } from "@gravelnote/domain/limits";
+
 import type { TextFieldProps } from "../common/TextField";
 
 export const EMAIL_INPUT_PROPS = {
@@ -11,4 +13,18 @@ export const EMAIL_INPUT_PROPS = {
   autoCorrect: false,
   enterKeyHint: "next",
   submitBehavior: "submit",
+} satisfies TextFieldProps;
+
+export const CURRENT_PASSWORD_INPUT_PROPS = {
+  label: "Password",
+  placeholder: "Your password",
+  isPassword: true,
+  autoComplete: "current-password",
+  enterKeyHint: "go",
+} satisfies TextFieldProps;
+
+export const NEW_PASSWORD_INPUT_PROPS = {
+  ...CURRENT_PASSWORD_INPUT_PROPS,
+  placeholder: `At least ${MIN_PASSWORD_LENGTH} characters`,
+  autoComplete: "new-password",
 } satisfies TextFieldProps;

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import Svg from "react-native-svg";
 
 import { useThemeColors } from "../../theme/colors";
 import { FLOATING_SHADOW } from "../../theme/shadows";
 import { ContourBackground } from "./ContourBackground";
+import { DottedTrail } from "./DottedTrail";
 import { Icon, type IconGlyph } from "./Icon";
 
 type StateIllustrationProps = { icon: IconGlyph; seed: string; isCompact: boolean };
@@ -21,14 +22,7 @@ export function StateIllustration({ icon, seed, isCompact }: StateIllustrationPr
     <View aria-hidden className="h-[168px] w-[168px] items-center justify-center overflow-hidden rounded-full">
       <ContourBackground seed={seed} regionSize={190} />
       <Svg viewBox="0 0 168 168" style={StyleSheet.absoluteFill}>
-        <Path
-          d="M22 139C50 134 46 104 84 84S122 38 152 35"
-          fill="none"
-          stroke={colors.track}
-          strokeWidth={3.5}
-          strokeLinecap="round"
-          strokeDasharray="1.5 8"
-        />
+        <DottedTrail path="M22 139C50 134 46 104 84 84S122 38 152 35" color={colors.track} />
       </Svg>
       {iconDisc}
     </View>

@@ -5,6 +5,7 @@ import { z } from "zod";
 
 import { describeError } from "../../api/describeError";
 import { useSession } from "../../contexts/SessionContext";
+import { CURRENT_PASSWORD_INPUT_PROPS } from "../auth/inputProps";
 import { ConfirmDialog } from "../common/ConfirmDialog";
 import { FormTextField } from "../common/FormTextField";
 
@@ -26,14 +27,7 @@ export function DeleteAccountDialog({ onClose }: { onClose(): void }) {
       onConfirm={submitForm}
       onCancel={onClose}
     >
-      <FormTextField
-        control={form.control}
-        name="password"
-        label="Password"
-        placeholder="Your password"
-        isPassword
-        autoComplete="current-password"
-      />
+      <FormTextField control={form.control} name="password" {...CURRENT_PASSWORD_INPUT_PROPS} enterKeyHint="done" />
     </ConfirmDialog>
   );
 }
