@@ -16,6 +16,8 @@ const ROAD_LENGTH = 36;
 const ARROW_LENGTH = 23;
 const ARROW_HALF_WIDTH = 14;
 const STOP_MARK_RADIUS = 17;
+/** Lengthens the lines that leave a stop mark, which covers their start. */
+const STOP_MARK_CLEARANCE = 10;
 const CORNER_RADIUS = 10;
 /** Beyond this angle the exit would touch the approach, so the corner becomes a wide hook. */
 const MAX_CORNER_ANGLE_DEG = 112;
@@ -42,28 +44,33 @@ type Curve = { length: number; headingDeg: number; bendDeg: number };
 export function layOutTulip(shape: TulipShape): TulipLayout {
   const junction = { x: 0, y: 0 };
   const isHook = Math.abs(shape.angleDeg) > MAX_CORNER_ANGLE_DEG;
+  const clearance = shape.hasStopMark ? STOP_MARK_CLEARANCE : 0;
   const approach = traceCurve(junction, {
-    length: shape.hasExit ? APPROACH_LENGTH : APPROACH_LENGTH + EXIT_LENGTH / 2,
+    length: APPROACH_LENGTH + clearance,
     headingDeg: 180,
     bendDeg: isHook ? 0 : -shape.approachBendDeg,
   }).reverse();
-  const exit = shape.hasExit ? traceExit(junction, shape, isHook) : [];
+  const exit = shape.hasExit ? traceExit(junction, shape, isHook, clearance) : [];
   const arrowBase = exit.at(-1);
   return fitToSquare({
     route: [...approach, junction, ...exit],
     arrowhead: arrowBase ? traceArrowhead(arrowBase, shape.angleDeg + shape.exitBendDeg) : [],
-    otherRoads: shape.otherRoadAnglesDeg.map((roadDeg) => [junction, movePoint(junction, roadDeg, ROAD_LENGTH)]),
+    otherRoads: shape.otherRoadAnglesDeg.map((roadDeg) => [
+      junction,
+      movePoint(junction, roadDeg, ROAD_LENGTH + clearance),
+    ]),
     stopMark: shape.hasStopMark ? traceOctagon(junction) : [],
   });
 }
 
-function traceExit(junction: TulipPoint, shape: TulipShape, isHook: boolean): TulipPoint[] {
+function traceExit(junction: TulipPoint, shape: TulipShape, isHook: boolean, clearance: number): TulipPoint[] {
   const isJunctionMarked = shape.otherRoadAnglesDeg.length > 0 || shape.hasStopMark;
   const cornerRadius = isJunctionMarked ? 0 : CORNER_RADIUS;
-  const cornerLength = (isHook ? HOOK_RADIUS : cornerRadius) * Math.abs(shape.angleDeg) * RADIANS_PER_DEGREE;
+  const cornerLength =
+    (isHook ? HOOK_RADIUS + clearance : cornerRadius) * Math.abs(shape.angleDeg) * RADIANS_PER_DEGREE;
   const corner = traceCurve(junction, { length: cornerLength, headingDeg: 0, bendDeg: shape.angleDeg });
   const exit = traceCurve(corner.at(-1) ?? junction, {
-    length: isHook ? HOOK_EXIT_LENGTH : Math.max(EXIT_LENGTH - cornerLength / 2, HOOK_EXIT_LENGTH),
+    length: isHook ? HOOK_EXIT_LENGTH : EXIT_LENGTH + clearance - cornerLength / 2,
     headingDeg: shape.angleDeg,
     bendDeg: shape.exitBendDeg,
   });

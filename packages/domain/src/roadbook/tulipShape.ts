@@ -32,7 +32,7 @@ const INSTRUCTION_ANGLES: Record<Instruction, InstructionAngles> = {
   fork_left: { consistentDeg: [-70, -15], drawnDeg: [-55, -30], standardDeg: -35 },
   fork_right: { consistentDeg: [15, 70], drawnDeg: [30, 55], standardDeg: 35 },
   u_turn: { consistentDeg: [135, 170], drawnDeg: [180, 180], standardDeg: -180 },
-  stop: { consistentDeg: [-180, 180], drawnDeg: [-110, 110], standardDeg: 0 },
+  stop: { consistentDeg: [-180, 180], drawnDeg: [-180, 180], standardDeg: 0 },
 };
 
 /** A smaller angle is indistinguishable from GPS noise. */
@@ -48,7 +48,7 @@ export function buildTulipShape(turn: TurnGeometry, details: TulipDetails, isLas
   const { consistentDeg, drawnDeg, standardDeg } = INSTRUCTION_ANGLES[instruction];
   const isConsistent = turn.angleDeg >= consistentDeg[0] && turn.angleDeg <= consistentDeg[1];
   const angleDeg = isConsistent ? clampAngle(suppressNoise(turn.angleDeg), drawnDeg) : standardDeg;
-  const hasBends = isConsistent && instruction !== "u_turn";
+  const hasBends = isConsistent && instruction !== "u_turn" && instruction !== "stop";
   const exitDeg = hasBends ? clampAngle(angleDeg + limitBend(turn.exitBendDeg), drawnDeg) : angleDeg;
   return {
     angleDeg,

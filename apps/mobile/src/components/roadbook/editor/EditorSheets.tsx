@@ -29,16 +29,20 @@ export function EditorSheets({
     return (
       <ConfirmDialog
         title="Save your changes?"
-        message="This roadbook has changes that aren't saved."
-        confirmLabel="Discard changes"
+        message="Your edits aren't in the roadbook yet."
+        confirmLabel="Save and leave"
         cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={exits.discardAndLeave}
+        isLoading={exits.isSaving}
+        onConfirm={exits.saveAndLeave}
         onCancel={exits.cancelLeave}
       >
-        {editing.hasEnoughWaypoints && (
-          <Button label="Save and leave" isLoading={exits.isSaving} onPress={exits.saveAndLeave} className="-mb-3" />
-        )}
+        <Button
+          label="Discard changes"
+          variant="danger"
+          isDisabled={exits.isSaving}
+          onPress={exits.discardAndLeave}
+          className="-mb-3"
+        />
       </ConfirmDialog>
     );
   }

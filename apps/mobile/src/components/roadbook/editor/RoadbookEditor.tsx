@@ -1,14 +1,17 @@
+import { useNavigation } from "@react-navigation/native";
 import Check from "lucide-react-native/icons/check";
 import MapPinPlus from "lucide-react-native/icons/map-pin-plus";
 import Navigation from "lucide-react-native/icons/navigation";
 import Ruler from "lucide-react-native/icons/ruler";
 import Undo2 from "lucide-react-native/icons/undo-2";
+import { useLayoutEffect } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import type { EditorSession } from "../../../repositories/roadbooks/openEditorSession";
 import { Button } from "../../common/Button";
 import { IconButton } from "../../common/IconButton";
 import { StackScreen } from "../../common/StackScreen";
+import { Text } from "../../common/Text";
 import { EditorMap } from "./EditorMap";
 import { EditorSheets } from "./EditorSheets";
 import { EditorSummary } from "./EditorSummary";
@@ -19,12 +22,31 @@ import { type EditorView, useEditorView } from "./useEditorView";
 import { WaypointList } from "./WaypointList";
 
 const MAP_HEIGHT_RATIO = 0.27;
+/** Back, Undo and Save, which a long title must not cover. */
+const HEADER_CONTROLS_WIDTH = 200;
 
 export function RoadbookEditor({ session }: { session: EditorSession }) {
   const editing = useDraftEditing(session);
   const view = useEditorView(editing);
   const exits = useEditorExits(editing);
-  const { height } = useWindowDimensions();
+  const navigation = useNavigation();
+  const { width, height } = useWindowDimensions();
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerTitle: ({ children }: { children: string }) => (
+        <Text
+          role="heading"
+          variant="heavy"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          className="text-[18px]"
+          style={{ maxWidth: width - HEADER_CONTROLS_WIDTH }}
+        >
+          {children}
+        </Text>
+      ),
+    });
+  }, [navigation, width]);
   const isSaved = !editing.hasChanges && !editing.isNew;
 
   const headerActions = (

@@ -32,7 +32,7 @@ function listBadges({ waypoint, isDoublingBack, hasGap }: RoadbookRow): RowBadge
   return badges.filter((badge) => badge !== false);
 }
 
-/** One line of badges. Their labels truncate, because every row has the same height. */
+/** One line of badges. Every row has the same height, so the hazard text truncates. */
 export function WaypointBadges({ row }: { row: RoadbookRow }) {
   const badges = listBadges(row);
   if (badges.length === 0) return null;
@@ -42,7 +42,8 @@ export function WaypointBadges({ row }: { row: RoadbookRow }) {
         <View
           key={key}
           className={clsx(
-            "min-h-6 min-w-6 shrink flex-row items-center gap-1 rounded-lg px-1.5",
+            "min-h-6 min-w-7 flex-row items-center gap-1 rounded-lg px-1.5",
+            key === "hazard" ? "shrink" : "shrink-0",
             TONES[tone].background,
           )}
         >

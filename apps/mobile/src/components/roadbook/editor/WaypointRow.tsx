@@ -61,13 +61,11 @@ function WaypointRowContent({ row, isSelected, isLast, onOpen, onReorder }: Wayp
       >
         <View
           className={clsx(
-            "mr-2 w-[76px] items-start justify-center gap-0.5 self-stretch pl-3",
+            "mr-1.5 min-w-[78px] items-start justify-center gap-0.5 self-stretch pr-1 pl-3",
             row.isShortLeg ? "bg-navigator-short-leg" : "bg-transparent",
           )}
         >
-          <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
-            {formatRoadbookKm(row.totalM)}
-          </Text>
+          <Text variant="heading">{formatRoadbookKm(row.totalM)}</Text>
           <View className="rounded border border-text-muted px-1">
             <Text variant="display" numberOfLines={1} className="text-[14px] leading-[18px]">
               {formatRoadbookKm(row.legM)}
@@ -76,15 +74,10 @@ function WaypointRowContent({ row, isSelected, isLast, onOpen, onReorder }: Wayp
         </View>
         <TulipTile shape={row.tulip} />
         <View className="ml-2.5 flex-1 gap-0.5">
-          <View className="flex-row items-center gap-1">
-            <Text variant="subheading" numberOfLines={1} className="flex-1">
-              <Text variant="subheading" color="text-muted">{`${number} `}</Text>
-              {INSTRUCTION_LABELS[waypoint.instruction]}
-            </Text>
-            <Text variant="display" color="text-muted" className="text-[14px] leading-[18px]">
-              {formatHeading(row.exitHeadingDeg)}
-            </Text>
-          </View>
+          <Text variant="subheading" numberOfLines={1}>
+            <Text variant="subheading" color="text-muted">{`${number} `}</Text>
+            {INSTRUCTION_LABELS[waypoint.instruction]}
+          </Text>
           <WaypointBadges row={row} />
           {waypoint.note !== null && (
             <Text variant="caption" color="text-muted" numberOfLines={1}>
@@ -93,7 +86,15 @@ function WaypointRowContent({ row, isSelected, isLast, onOpen, onReorder }: Wayp
           )}
         </View>
       </Pressable>
-      <View aria-hidden className="w-9 items-center justify-center">
+      <View aria-hidden className="w-10 items-center justify-center">
+        <Text
+          variant="display"
+          color="text-muted"
+          maxFontSizeMultiplier={1.2}
+          className="absolute top-1.5 text-[13px] leading-[17px]"
+        >
+          {formatHeading(row.exitHeadingDeg)}
+        </Text>
         <Icon icon={GripVertical} size={20} color="text-muted" />
       </View>
       {/* The border is an overlay, so that selecting a row does not shift its content. */}
