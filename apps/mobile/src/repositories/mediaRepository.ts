@@ -42,7 +42,7 @@ export function createMediaRepository({ accountId, database, records, files }: D
   async function selectMedia(column: "id" | "parent_id", value: string): Promise<Media[]> {
     const rows = await database.selectRows(
       mediaRowSchema,
-      `SELECT id, data, media_id IS NOT NULL AS has_file FROM media LEFT JOIN photo_files ON media_id = id
+      `SELECT id, data, coalesce(upload_state <> 'downloading', false) AS has_file FROM media LEFT JOIN photo_files ON media_id = id
        WHERE ${column} = ? ORDER BY created_at, id`,
       [value],
     );

@@ -51,7 +51,7 @@ const SUMMARY_SQL = `
     FROM outbox CROSS JOIN record_versions USING (type, id)
   ), unsent_photos AS (
     SELECT upload_state, (SELECT rides.id FROM rides WHERE rides.id = parent_id) AS ride_id
-    FROM photo_files JOIN media ON media.id = media_id WHERE upload_state <> 'uploaded'
+    FROM photo_files JOIN media ON media.id = media_id WHERE upload_state IN ('pending', 'rejected')
   )
   SELECT
     (SELECT count(ride_id) FROM (SELECT ride_id FROM unsent_records UNION SELECT ride_id FROM unsent_photos))

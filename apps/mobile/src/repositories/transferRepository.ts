@@ -35,7 +35,7 @@ export function createTransferRepository(database: Database) {
          UNION ALL
          SELECT 'photo', media.id, coalesce(started_at, created_at) FROM media LEFT JOIN rides ON rides.id = parent_id
          WHERE ${parentId ? "parent_id = ?1" : "?1 IS NULL"} AND kind = 'photo'
-           AND media.id NOT IN (SELECT media_id FROM photo_files)
+           AND media.id NOT IN (SELECT media_id FROM photo_files WHERE upload_state <> 'downloading')
          ORDER BY started_at DESC, kind DESC`,
         [parentId],
       ),
@@ -49,6 +49,12 @@ export function createTransferRepository(database: Database) {
 
     storeChunks: (chunks: readonly SyncRecord[]) =>
       database.runTransaction((transaction) => mergeRemoteRecords(transaction, chunks)),
+
+    /** Precedes the download, so that the cleanup knows the file even if a kill follows its arrival. */
+    async registerDownload(mediaId: string): Promise<void> {
+      const sql = "INSERT INTO photo_files (media_id, upload_state) VALUES (?, 'downloading') ON CONFLICT DO NOTHING";
+      await database.runStatement(sql, [mediaId]);
+    },
 
     async setUploadState(mediaId: string, uploadState: "uploaded" | "rejected"): Promise<void> {
       await database.runStatement(

@@ -123,6 +123,19 @@ describe("downloads", () => {
     expect(await second.account.media.listMedia(ids[0])).toMatchObject([{ photoUri: null }]);
   });
 
+  it("deletes a photo that arrived just before a kill, once its ride is deleted", async () => {
+    const { first, second, ids } = await uploadRides([1_000], { photoCount: 1 });
+    second.network.interceptOnce("GET /media", (_request, forward) =>
+      forward().finally(() => second.killAfterSteps(0)),
+    );
+    await second.sync();
+    expect(second.services.files.contents.size).toBe(1);
+    await first.account.rides.deleteRide(ids[0]);
+    await first.sync();
+    await second.relaunch();
+    expect(second.services.files.contents.size).toBe(0);
+  });
+
   it.each([TRACK_DOWNLOAD, "GET /media"])("keeps nothing from %s for a ride deleted meanwhile", async (route) => {
     const { second, ids } = await uploadRides([1_000], { photoCount: 1 });
     second.network.interceptOnce(route, async (_request, forward) => {

@@ -24,6 +24,7 @@ export function createFileTransfers({ accountId, syncApi, files, transfers }: De
 
   async function downloadPhoto(mediaId: string, signal: AbortSignal): Promise<void> {
     const path = getPhotoPath(accountId, mediaId);
+    await transfers.registerDownload(mediaId);
     if (!(await files.hasFile(path))) await syncApi.downloadPhoto(mediaId, path, signal);
     await transfers.setUploadState(mediaId, "uploaded");
   }

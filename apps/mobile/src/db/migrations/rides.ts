@@ -29,9 +29,9 @@ export const createRideTables = `
   ) STRICT;
   CREATE INDEX media_by_parent ON media (parent_id, created_at);
 
-  -- The photo files on this phone. A row outlives its media row until the file is deleted.
+  -- The photo files on this phone. A row precedes a download, and outlives its media row until the file is deleted.
   CREATE TABLE photo_files (
     media_id TEXT PRIMARY KEY,
-    upload_state TEXT NOT NULL CHECK (upload_state IN ('pending', 'uploaded', 'rejected'))
+    upload_state TEXT NOT NULL CHECK (upload_state IN ('downloading', 'pending', 'uploaded', 'rejected'))
   ) STRICT, WITHOUT ROWID;
 `;

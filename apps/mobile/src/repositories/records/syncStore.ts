@@ -37,7 +37,9 @@ export function createSyncStore({ database, clock }: { database: Database; clock
         if (!storedEpoch) return;
         await transaction.runStatement("DELETE FROM outbox");
         await transaction.runStatement("INSERT INTO outbox (type, id) SELECT type, id FROM record_versions");
-        await transaction.runStatement("UPDATE photo_files SET upload_state = 'pending'");
+        await transaction.runStatement(
+          "UPDATE photo_files SET upload_state = 'pending' WHERE upload_state <> 'downloading'",
+        );
       }),
 
     subscribeToWrites(listener) {
