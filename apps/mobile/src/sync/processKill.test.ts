@@ -1,9 +1,12 @@
-import { expect, it } from "vitest";
+import { expect, it, vi } from "vitest";
 
 import { saveTestRide } from "../../../../test/memory/testRides";
 import { getSyncState, takeSnapshot } from "../../../../test/sync/phoneSnapshot";
 import { setUpSyncSuite } from "../../../../test/sync/syncSuite";
 import type { TestPhone } from "../../../../test/sync/testPhone";
+
+// Each test repeats its scenario once for every step, and the steps grow with the number of record types.
+vi.setConfig({ testTimeout: 300_000 });
 
 const { signUpPhone } = setUpSyncSuite();
 const RIDE_OPTIONS = { pointCount: 1_001, notes: ["Gate"], photoCount: 1 };
