@@ -1,4 +1,5 @@
 import { type Credentials, createApiClient } from "./api/apiClient";
+import { createEventDownloader } from "./downloads/eventDownloader";
 import type { Services } from "./platform/services";
 import { createRiderRepositories } from "./repositories/events/createRiderRepositories";
 import { createHistoryRepository } from "./repositories/historyRepository";
@@ -11,6 +12,7 @@ import { createRoadbookDraftRepository } from "./repositories/roadbooks/roadbook
 import { createRoadbookRepository } from "./repositories/roadbooks/roadbookRepository";
 import { createSyncStateRepository } from "./repositories/syncStateRepository";
 import { createAccountSync } from "./sync/accountSync";
+import { participationDescriptor } from "./sync/descriptors/participation";
 import { createEventPushRoutes } from "./sync/eventPushRoutes";
 import { createEventRefresh } from "./sync/eventRefresh";
 
@@ -25,7 +27,7 @@ export async function openAccount(
   { id: accountId, email }: { id: string; email: string },
   credentials: Credentials,
 ) {
-  const { clock, files } = services;
+  const { clock, files, offlineMaps } = services;
   const database = await services.databases.openAccountDatabase(accountId);
   const api = createApiClient(services, credentials);
   const records = createRecordStore({ clock });
@@ -75,6 +77,15 @@ export async function openAccount(
     cache,
     ...rider,
     refreshEvent,
+    downloader: createEventDownloader({
+      accountId,
+      database,
+      api,
+      files,
+      offlineMaps,
+      downloads: rider.downloads,
+      flushJoins: () => sync.flushOutbox([participationDescriptor.type]),
+    }),
     profile: createProfileRepository({ accountId, database, records }),
   };
 }

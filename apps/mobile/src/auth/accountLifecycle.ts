@@ -3,6 +3,7 @@ import { Mutex } from "async-mutex";
 import { createStore } from "zustand/vanilla";
 
 import type { Credentials } from "../api/apiClient";
+import { deleteAccountMapPacks } from "../downloads/mapPacks";
 import { type Account, type HeadlessServices, openAccount } from "../openAccount";
 import { hasActiveRecording } from "../recording/hasActiveRecording";
 import { getAccountDirectory } from "../repositories/photoPaths";
@@ -63,7 +64,7 @@ export function createAccountLifecycle(services: HeadlessServices) {
     const { current } = store.getState();
     stopWatchingRecording();
     store.setState({ current: null });
-    await current?.account.sync.close();
+    await Promise.all([current?.account.sync.close(), current?.account.downloader.close()]);
   }
 
   async function invalidateToken(status: "expired" | "deleted"): Promise<void> {
@@ -89,6 +90,7 @@ export function createAccountLifecycle(services: HeadlessServices) {
   async function eraseAccount(accountId: string): Promise<void> {
     store.setState({ wasAccountDeleted: true });
     await closeCurrent();
+    await deleteAccountMapPacks(services, accountId);
     await services.files.deleteDirectory(getAccountDirectory(accountId));
     await services.databases.deleteAccountDatabase(accountId);
     await storage.clearAccount();

@@ -1,3 +1,4 @@
+import { eventScreens } from "./eventScreens";
 import { historyScreens } from "./historyScreens";
 import { MainTabs } from "./MainTabs";
 import { navigatorScreens } from "./navigatorScreens";
@@ -11,6 +12,7 @@ export function RootNavigator() {
     <RootStack.Navigator screenOptions={useStackOptions()}>
       <RootStack.Screen name="Tabs" component={MainTabs} options={{ headerShown: false }} />
       {rideScreens}
+      {eventScreens}
       {historyScreens}
       {roadbookScreens}
       {navigatorScreens}

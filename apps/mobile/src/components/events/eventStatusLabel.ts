@@ -6,6 +6,9 @@ import { countDaysUntil } from "../../formatting/eventHours";
 
 export type ZonedSchedule = EventSchedule & { timezone: string };
 
+/** How often a screen reads the clock again, so that an event turns live and ends without a sync. */
+export const STATUS_REFRESH_INTERVAL_MS = 30_000;
+
 export const STATUS_LABELS: Record<EventStatus, string> = {
   draft: "Draft",
   published: "Coming up",

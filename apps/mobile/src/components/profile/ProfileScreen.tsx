@@ -3,6 +3,7 @@ import { LoadingState } from "../common/LoadingState";
 import { ScrollContent } from "../common/ScrollContent";
 import { TabScreen } from "../common/TabScreen";
 import { AccountCard } from "./AccountCard";
+import { CommunityUpdates } from "./CommunityUpdates";
 import { ProfileHeader } from "./ProfileHeader";
 import { StatisticsCard } from "./StatisticsCard";
 import { SyncCard } from "./SyncCard";
@@ -22,6 +23,7 @@ export function ProfileScreen() {
           </>
         )}
         <SyncCard />
+        <CommunityUpdates />
         <AccountCard />
       </ScrollContent>
     </TabScreen>

@@ -1,9 +1,5 @@
 export const createRiderEventTables = `
-  CREATE TABLE participations (
-    id TEXT PRIMARY KEY,
-    event_id TEXT AS (data ->> 'eventId') STORED,
-    data TEXT NOT NULL
-  ) STRICT;
+  CREATE TABLE participations (id TEXT PRIMARY KEY, data TEXT NOT NULL) STRICT;
 
   CREATE TABLE checkpoint_logs (
     id TEXT PRIMARY KEY,
@@ -12,12 +8,7 @@ export const createRiderEventTables = `
   ) STRICT;
   CREATE INDEX checkpoint_logs_by_event ON checkpoint_logs (event_id);
 
-  CREATE TABLE track_completions (
-    id TEXT PRIMARY KEY,
-    track_id TEXT AS (data ->> 'trackId') STORED,
-    ride_id TEXT AS (data ->> 'rideId') STORED,
-    data TEXT NOT NULL
-  ) STRICT;
+  CREATE TABLE track_completions (id TEXT PRIMARY KEY, data TEXT NOT NULL) STRICT;
 
   -- Read-only copies of GET responses. cursor requested the page, and is null for the first.
   CREATE TABLE cached_pages (

@@ -50,7 +50,8 @@ export function createCheckpointLogRepository(dependencies: Dependencies) {
       logsByCheckpointId.set(checkpointId, { checkpointId, loggedAt, syncState, ...UNREVIEWED });
     }
     for (const log of (await cache.readItems(getEventResources(eventId).riderLogs)) ?? []) {
-      logsByCheckpointId.set(log.checkpointId, { ...log, syncState: "synced" });
+      const isManual = log.isManual && !logsByCheckpointId.has(log.checkpointId);
+      logsByCheckpointId.set(log.checkpointId, { ...log, isManual, syncState: "synced" });
     }
     return [...logsByCheckpointId.values()].sort((first, second) => first.loggedAt - second.loggedAt);
   }

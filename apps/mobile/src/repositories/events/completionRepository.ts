@@ -10,6 +10,7 @@ export const COMPLETION_TABLES = ["track_completions"];
 
 const completionRowSchema = createRecordRowSchema(trackCompletionDescriptor);
 
+/** `loggedCheckpointCount` excludes manual logs: the server accepts a completion only with a log from the rider. */
 type FinishedRun = { eventId: string; trackId: string; rideId: string; loggedCheckpointCount: number };
 
 type Dependencies = { accountId: string; database: Database; records: RecordStore; clock: Clock };
@@ -17,11 +18,6 @@ type Dependencies = { accountId: string; database: Database; records: RecordStor
 export function createCompletionRepository({ accountId, database, records, clock }: Dependencies) {
   return {
     listCompletions: () => database.selectRows(completionRowSchema, "SELECT id, data FROM track_completions"),
-
-    async hasCompletionForRide(rideId: string): Promise<boolean> {
-      const sql = "SELECT id, data FROM track_completions WHERE ride_id = ?";
-      return (await database.selectFirstRow(completionRowSchema, sql, [rideId])) !== null;
-    },
 
     /** Stores the completion if one is due. It takes a transaction, so that it commits together with the ride. */
     async completeTrack(transaction: Transaction, run: FinishedRun): Promise<FinishOutcome> {

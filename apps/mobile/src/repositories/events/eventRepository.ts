@@ -37,6 +37,15 @@ export function createEventRepository({ cache, participations }: Dependencies) {
     isEventListed: async (eventId: string) => (await readListedEvents()).has(eventId),
     hasFetchedEvents: async () => (await cache.readBody(UPCOMING_EVENTS)) !== null,
 
+    /** A participation counts even before its event is cached, unless the server rejected the join. */
+    async countJoinedEvents(): Promise<number> {
+      const acceptedIds = (await participations.listParticipations())
+        .filter(({ rejectionCode }) => rejectionCode === null)
+        .map(({ eventId }) => eventId);
+      const listedIds = ((await cache.readItems(JOINED_EVENTS)) ?? []).map(({ id }) => id);
+      return new Set([...acceptedIds, ...listedIds]).size;
+    },
+
     // These return null until the first fetch.
     listUpdates: (eventId: string) => cache.readItems(getEventResources(eventId).updates),
     listCommunityUpdates: () => cache.readItems(COMMUNITY_UPDATES),

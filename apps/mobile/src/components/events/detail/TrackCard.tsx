@@ -1,0 +1,65 @@
+import Check from "lucide-react-native/icons/check";
+import Route from "lucide-react-native/icons/route";
+import { View } from "react-native";
+
+import type { Schemas } from "../../../api/schemas";
+import { formatCount, formatQuantity, getTotalDistanceQuantity } from "../../../formatting/quantities";
+import { Badge } from "../../common/Badge";
+import { Button } from "../../common/Button";
+import { Card } from "../../common/Card";
+import { Icon } from "../../common/Icon";
+import { RouteThumbnail } from "../../common/RouteThumbnail";
+import { Text } from "../../common/Text";
+import { DifficultyMeter } from "../DifficultyMeter";
+import { decodeTrackPreview } from "../EventArtwork";
+
+const THUMBNAIL_SIZE = 56;
+
+type TrackCardProps = {
+  track: Schemas["TrackSummary"];
+  isCompleted: boolean;
+  isRunning: boolean;
+  /** The one track whose button is the screen's accent. */
+  isSuggested: boolean;
+  /** Null if the track cannot be ridden. */
+  onStart: (() => void) | null;
+};
+
+export function TrackCard({ track, isCompleted, isRunning, isSuggested, onStart }: TrackCardProps) {
+  const startLabel = isCompleted ? "Ride again" : "Start track";
+  const buttonLabel = isRunning ? "Resume" : startLabel;
+  const distance = track.hasRoadbook ? formatQuantity(getTotalDistanceQuantity(track.distanceM)) : "No roadbook";
+  return (
+    <Card padding="compact" className="flex-row flex-wrap items-center gap-3">
+      {track.previewLine ? (
+        <RouteThumbnail segments={decodeTrackPreview(track.previewLine)} size={THUMBNAIL_SIZE} />
+      ) : (
+        <View className="h-14 w-14 items-center justify-center rounded-xl bg-surface-muted">
+          <Icon icon={Route} size={24} color="text-muted" />
+        </View>
+      )}
+      <View className="min-w-[140px] flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="subheading" className="shrink">
+            {track.name}
+          </Text>
+          {isCompleted && <Badge label="Done" tone="success" icon={Check} className="py-0.5" />}
+        </View>
+        <DifficultyMeter difficulty={track.difficulty} />
+        <Text variant="caption" color="text-muted">
+          {`${distance} · ${formatCount(track.checkpointCount, "checkpoint")}`}
+        </Text>
+      </View>
+      {onStart && (
+        <Button
+          label={buttonLabel}
+          accessibilityLabel={`${buttonLabel}, ${track.name}`}
+          variant={isSuggested ? "primary" : "secondary"}
+          size="small"
+          onPress={onStart}
+          className="ml-auto"
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,38 @@
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import Flag from "lucide-react-native/icons/flag";
+
+import { describeError } from "../../../api/describeError";
+import { useIsOnline } from "../../../hooks/useIsOnline";
+import { useSyncStatus } from "../../../hooks/useSyncStatus";
+import { EmptyState } from "../../common/EmptyState";
+import { ErrorState } from "../../common/ErrorState";
+import { LoadingState } from "../../common/LoadingState";
+
+type EmptyEventListProps = { hasFetched: boolean; onCreate(): void; onRetry(): void };
+
+/** Tells "there are no events" apart from "this phone has not received the list yet". */
+export function EmptyEventList({ hasFetched, onCreate, onRetry }: EmptyEventListProps) {
+  const isOnline = useIsOnline();
+  const { isSyncing, error } = useSyncStatus();
+  if (!hasFetched && !isOnline) {
+    return (
+      <EmptyState
+        icon={CloudOff}
+        title="You're offline"
+        message="Connect once to see what's coming up. After that, events are here even with no signal."
+      />
+    );
+  }
+  if (!hasFetched && isSyncing) return <LoadingState label="Looking for events" />;
+  if (!hasFetched && error) {
+    return <ErrorState title="Couldn't get events" message={describeError(error)} onRetry={onRetry} />;
+  }
+  return (
+    <EmptyState
+      icon={Flag}
+      title="No events yet"
+      message="Rallies show up here as soon as an organiser publishes one. You can also run your own."
+      action={{ label: "Create an event", onPress: onCreate }}
+    />
+  );
+}
