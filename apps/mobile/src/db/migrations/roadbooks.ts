@@ -16,5 +16,6 @@ export const createRoadbookTables = `
   ) STRICT;
 
   -- The waypoint for which the camera is open. Android can destroy the app meanwhile.
-  CREATE TABLE roadbook_photo_requests (draft_id TEXT PRIMARY KEY, waypoint_id TEXT NOT NULL) STRICT;
+  -- It is an index, because the waypoints of an unedited new roadbook get new ids each time it opens.
+  CREATE TABLE roadbook_photo_requests (draft_id TEXT PRIMARY KEY, waypoint_index INTEGER NOT NULL) STRICT;
 `;

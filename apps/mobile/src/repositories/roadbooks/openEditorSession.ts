@@ -96,9 +96,11 @@ async function attachRecoveredPhoto(
   track: RoadbookTrack,
   draft: RoadbookDraft,
 ): Promise<RoadbookDraft> {
-  const waypointId = await roadbookDrafts.takePhotoRequest(draftId);
-  const uri = waypointId === null ? null : await camera.recoverPendingPhoto();
-  if (waypointId === null || uri === null) return draft;
+  const waypointIndex = await roadbookDrafts.takePhotoRequest(draftId);
+  const waypointId = waypointIndex === null ? undefined : draft.waypoints[waypointIndex]?.id;
+  if (waypointId === undefined) return draft;
+  const uri = await camera.recoverPendingPhoto();
+  if (uri === null) return draft;
   const photoId = await roadbookDrafts.importPhoto(draftId, uri);
   return applyDraftEdit(track, draft, { type: "update", waypointId, details: { photoId } });
 }

@@ -83,24 +83,24 @@ export function createRoadbookDraftRepository({ accountId, database, files, cloc
       return path === null ? null : files.resolveUri(path);
     },
 
-    async storePhotoRequest(draftId: string, waypointId: string): Promise<void> {
+    async storePhotoRequest(draftId: string, waypointIndex: number): Promise<void> {
       await database.runStatement(
-        `INSERT INTO roadbook_photo_requests (draft_id, waypoint_id) VALUES (?, ?)
-         ON CONFLICT DO UPDATE SET waypoint_id = excluded.waypoint_id`,
-        [draftId, waypointId],
+        `INSERT INTO roadbook_photo_requests (draft_id, waypoint_index) VALUES (?, ?)
+         ON CONFLICT DO UPDATE SET waypoint_index = excluded.waypoint_index`,
+        [draftId, waypointIndex],
       );
     },
 
-    /** Deletes the draft's photo request and returns its waypoint id, or null if there is none. */
-    takePhotoRequest: (draftId: string): Promise<string | null> =>
+    /** Deletes the draft's photo request and returns its waypoint index, or null if there is none. */
+    takePhotoRequest: (draftId: string): Promise<number | null> =>
       database.runTransaction(async (transaction) => {
         const row = await transaction.selectFirstRow(
-          z.object({ waypointId: z.string() }),
-          "SELECT waypoint_id FROM roadbook_photo_requests WHERE draft_id = ?",
+          z.object({ waypointIndex: z.int() }),
+          "SELECT waypoint_index FROM roadbook_photo_requests WHERE draft_id = ?",
           [draftId],
         );
         await transaction.runStatement("DELETE FROM roadbook_photo_requests WHERE draft_id = ?", [draftId]);
-        return row?.waypointId ?? null;
+        return row?.waypointIndex ?? null;
       }),
   };
 }

@@ -106,9 +106,8 @@ describe("openEditorSession", () => {
   });
 
   it("attaches a photo that was taken while Android destroyed the app", async () => {
-    const { services, account, ride, session, openSession } = await createEditingPhone();
-    await account.roadbookDrafts.storeDraft(ride.id, { draft: session.draft, sourceOffsetM: 0 });
-    await account.roadbookDrafts.storePhotoRequest(ride.id, session.draft.waypoints[0]?.id ?? "");
+    const { services, account, ride, openSession } = await createEditingPhone();
+    await account.roadbookDrafts.storePhotoRequest(ride.id, 0);
     const photo = await services.camera.takePhoto();
     services.camera.recoverPendingPhoto = async () => (photo.status === "picked" ? photo.uri : null);
     expect((await openSession({ rideId: ride.id })).draft.waypoints[0]?.photoId).toEqual(expect.any(String));

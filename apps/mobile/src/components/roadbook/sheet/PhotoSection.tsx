@@ -1,4 +1,4 @@
-import type { Waypoint } from "@gravelnote/domain/roadbook";
+import type { RoadbookRow } from "@gravelnote/domain/roadbook";
 import Camera from "lucide-react-native/icons/camera";
 import CameraOff from "lucide-react-native/icons/camera-off";
 import ImageOff from "lucide-react-native/icons/image-off";
@@ -20,15 +20,15 @@ const DENIED_MESSAGES: Record<PhotoSource, string> = {
 
 type PhotoSectionProps = {
   draftId: string;
-  waypoint: Waypoint;
+  row: RoadbookRow;
   onChange(photoId: string | null): void;
   /** The note field, shown beside the photo. */
   children: ReactNode;
 };
 
-export function PhotoSection({ draftId, waypoint, onChange, children }: PhotoSectionProps) {
-  const { uri, deniedSource, isAdding, addPhoto, openSettings } = useWaypointPhoto(draftId, waypoint, onChange);
-  const hasPhoto = waypoint.photoId !== null;
+export function PhotoSection({ draftId, row, onChange, children }: PhotoSectionProps) {
+  const { uri, deniedSource, isAdding, addPhoto, openSettings } = useWaypointPhoto(draftId, row, onChange);
+  const hasPhoto = row.waypoint.photoId !== null;
   return (
     <Field label="Photo and note">
       <View className="gap-2">

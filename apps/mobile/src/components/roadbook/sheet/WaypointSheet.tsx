@@ -92,11 +92,7 @@ export function WaypointSheet({ row, editing, onDelete, onClose }: WaypointSheet
         value={waypoint.surface}
         onChange={(surface) => form.updateDetails({ surface })}
       />
-      <PhotoSection
-        draftId={editing.draftId}
-        waypoint={waypoint}
-        onChange={(photoId) => form.updateDetails({ photoId })}
-      >
+      <PhotoSection draftId={editing.draftId} row={row} onChange={(photoId) => form.updateDetails({ photoId })}>
         <FormTextField
           control={form.control}
           name="note"

@@ -1,4 +1,4 @@
-import type { Waypoint } from "@gravelnote/domain/roadbook";
+import type { RoadbookRow } from "@gravelnote/domain/roadbook";
 import { useState } from "react";
 
 import { useAccount } from "../../../contexts/AccountContext";
@@ -9,7 +9,8 @@ import { useAsyncAction } from "../../common/useAsyncAction";
 
 export type PhotoSource = "camera" | "library";
 
-export function useWaypointPhoto(draftId: string, { id, photoId }: Waypoint, onChange: (photoId: string) => void) {
+export function useWaypointPhoto(draftId: string, row: RoadbookRow, onChange: (photoId: string) => void) {
+  const { photoId } = row.waypoint;
   const { camera, links } = useServices();
   const { roadbookDrafts } = useAccount();
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
@@ -20,7 +21,7 @@ export function useWaypointPhoto(draftId: string, { id, photoId }: Waypoint, onC
   });
 
   const adding = useAsyncAction(async (source: PhotoSource) => {
-    await roadbookDrafts.storePhotoRequest(draftId, id);
+    await roadbookDrafts.storePhotoRequest(draftId, row.number - 1);
     const picking = source === "camera" ? camera.takePhoto() : camera.pickLibraryPhoto();
     const result = await picking.finally(() => roadbookDrafts.takePhotoRequest(draftId));
     setDeniedSource(result.status === "denied" ? source : null);
