@@ -30,7 +30,7 @@ export function EventsScreen() {
   return (
     <TabScreen
       title="Events"
-      action={<IconButton icon={Plus} label="New event" variant="floating" onPress={createEvent} />}
+      action={<IconButton icon={Plus} label="Create event" variant="floating" onPress={createEvent} />}
     >
       {query.isPending && <LoadingState label="Loading events" />}
       {query.isError && <ErrorState title="Couldn't load events" onRetry={query.refetch} />}
