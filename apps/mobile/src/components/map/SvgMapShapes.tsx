@@ -45,9 +45,7 @@ export function SvgMapShapes({ lines = [], circles = [], position, dots, viewpor
       </G>
       {accuracyCircle ? <Circle {...accuracyCircle} fill={colors.route} opacity={POSITION_HALO_OPACITY} /> : null}
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-        {lines.map((line) => (
-          <SvgLine key={line.id} line={line} {...frame} />
-        ))}
+        <SvgLines lines={lines} {...frame} />
         <Path d={dotsPath} stroke={colors["track-casing"]} strokeWidth={DOT_STYLE.casingDiameter} />
         <Path d={dotsPath} stroke={colors[DOT_STYLE.color]} strokeWidth={DOT_STYLE.diameter} />
       </G>
@@ -55,20 +53,29 @@ export function SvgMapShapes({ lines = [], circles = [], position, dots, viewpor
   );
 }
 
-function SvgLine({ line, viewport, size }: Frame & { line: MapLine }) {
+/** Draws every casing below every stroke, so that lines which join end to end show no seam. */
+function SvgLines({ lines, viewport, size }: Frame & { lines: readonly MapLine[] }) {
   const colors = useThemeColors();
-  const { color, width, casingWidth, opacity, dashPattern } = LINE_STYLES[line.variant];
-  const path = buildLinePath(line.segments, viewport, size);
+  const shapes = lines.map(({ id, variant, segments }) => ({
+    id,
+    path: buildLinePath(segments, viewport, size),
+    ...LINE_STYLES[variant],
+  }));
   return (
     <>
-      {casingWidth > 0 ? <Path d={path} stroke={colors["track-casing"]} strokeWidth={casingWidth} /> : null}
-      <Path
-        d={path}
-        stroke={colors[color]}
-        strokeWidth={width}
-        strokeOpacity={opacity}
-        strokeDasharray={dashPattern?.map((length) => length * width)}
-      />
+      {shapes.map(({ id, path, casingWidth }) =>
+        casingWidth > 0 ? <Path key={id} d={path} stroke={colors["track-casing"]} strokeWidth={casingWidth} /> : null,
+      )}
+      {shapes.map(({ id, path, color, width, opacity, dashPattern }) => (
+        <Path
+          key={id}
+          d={path}
+          stroke={colors[color]}
+          strokeWidth={width}
+          strokeOpacity={opacity}
+          strokeDasharray={dashPattern?.map((length) => length * width)}
+        />
+      ))}
     </>
   );
 }

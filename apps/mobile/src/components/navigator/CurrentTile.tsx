@@ -2,12 +2,12 @@ import type { RoadbookRow } from "@gravelnote/domain/roadbook";
 import { clsx } from "clsx";
 import { View } from "react-native";
 
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { StoredPhoto } from "../common/StoredPhoto";
 import { Text } from "../common/Text";
 import { DistanceCell } from "./DistanceCell";
 import { HeadingTag } from "./HeadingTag";
 import { NavigatorTulip } from "./NavigatorTulip";
-import { useIsCompactLayout } from "./useIsCompactLayout";
 import { formatDirections, formatHazard } from "./waypointText";
 
 export function CurrentTile({ row, isLast }: { row: RoadbookRow; isLast: boolean }) {

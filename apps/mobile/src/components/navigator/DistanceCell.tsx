@@ -2,9 +2,9 @@ import type { RoadbookRow } from "@gravelnote/domain/roadbook";
 import { clsx } from "clsx";
 import { View } from "react-native";
 
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { Text } from "../common/Text";
 import { formatRoadbookKm } from "../roadbook/waypointLabels";
-import { useIsCompactLayout } from "./useIsCompactLayout";
 
 const SIZES = {
   large: { cell: "w-[36%] p-2", leg: "text-[22px] leading-[28px]", totalFontSize: 50, compactTotalFontSize: 36 },

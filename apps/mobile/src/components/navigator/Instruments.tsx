@@ -5,11 +5,11 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import { getDistanceQuantity, getProximityQuantity } from "../../formatting/quantities";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { Figure } from "../common/Figure";
 import { ProgressBar } from "../common/ProgressBar";
 import { formatRoadbookKm } from "../roadbook/waypointLabels";
 import type { NavigatorState, NavigatorStore } from "./navigatorStore";
-import { useIsCompactLayout } from "./useIsCompactLayout";
 
 const TARGET_LABELS: Record<NavigationPhase, string> = {
   beforeStart: "To start",

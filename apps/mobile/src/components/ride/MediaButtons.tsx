@@ -3,14 +3,14 @@ import Camera from "lucide-react-native/icons/camera";
 import StickyNote from "lucide-react-native/icons/sticky-note";
 import { View } from "react-native";
 
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { Button } from "../common/Button";
-import { useIsCompactWindow } from "./useIsCompactWindow";
 import type { useMediaCapture } from "./useMediaCapture";
 
 type MediaButtonsProps = { position: LatLon | null; capture: ReturnType<typeof useMediaCapture> };
 
 export function MediaButtons({ position, capture }: MediaButtonsProps) {
-  const isCompact = useIsCompactWindow();
+  const isCompact = useIsCompactLayout();
   return (
     <View className="flex-row gap-2">
       <Button

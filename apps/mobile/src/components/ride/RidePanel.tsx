@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { formatElapsedTime, getDistanceQuantity, getSpeedQuantity } from "../../formatting/quantities";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import type { Recording } from "../../recording/recordingRepository";
 import { FLOATING_SHADOW } from "../../theme/shadows";
 import { Divider } from "../common/Divider";
 import { Figure } from "../common/Figure";
-import { useIsCompactWindow } from "./useIsCompactWindow";
 
 type RidePanelProps = {
   recording: Recording | null;
@@ -25,7 +25,7 @@ function getDisplayedDistanceM({ status, trackState }: Recording): number {
 }
 
 export function RidePanel({ recording, speedMs, now, accessory, children }: RidePanelProps) {
-  const isCompact = useIsCompactWindow();
+  const isCompact = useIsCompactLayout();
   const distanceM = recording ? getDisplayedDistanceM(recording) : 0;
   const durationS = recording ? computeDurationS(recording.intervals, now) : 0;
   return (

@@ -11,6 +11,7 @@ import { createCircleShape, createLineShape, createPointShape } from "./geoJson"
 // without cached glyphs, Mapbox would hide the features of its source.
 
 const DOT_LAYER_ID = "marker-dots";
+const ACCURACY_LAYER_ID = "accuracy-fill";
 const ROUND_LINE = { lineCap: "round", lineJoin: "round" } as const;
 
 export const RadiusLayer = memo(function RadiusLayer({ circles = [] }: Pick<MapViewProps, "circles">) {
@@ -28,7 +29,7 @@ export const AccuracyLayer = memo(function AccuracyLayer({ position }: Pick<MapV
   const circles = position ? [{ ...position, radiusM: position.accuracyM }] : [];
   return (
     <ShapeSource id="accuracy" shape={createCircleShape(circles)}>
-      <FillLayer id="accuracy-fill" style={{ fillColor: colors.route, fillOpacity: POSITION_HALO_OPACITY }} />
+      <FillLayer id={ACCURACY_LAYER_ID} style={{ fillColor: colors.route, fillOpacity: POSITION_HALO_OPACITY }} />
     </ShapeSource>
   );
 });
@@ -48,7 +49,10 @@ export const DotLayer = memo(function DotLayer({ dots }: { dots: PlacedMarker[] 
   );
 });
 
-/** Mount after DotLayer, below which it inserts its layers. */
+/**
+ * Mount after AccuracyLayer and DotLayer, below which it inserts its casing and its stroke.
+ * Every casing is thus below every stroke, and lines that join end to end show no seam.
+ */
 export const MapLineLayer = memo(function MapLineLayer({ id, segments, variant }: MapLine) {
   const colors = useThemeColors();
   const { color, width, casingWidth, opacity, dashPattern } = LINE_STYLES[variant];
@@ -62,7 +66,7 @@ export const MapLineLayer = memo(function MapLineLayer({ id, segments, variant }
   };
   return (
     <ShapeSource id={`line-${id}`} shape={createLineShape(segments)}>
-      <LineLayer id={`line-${id}-casing`} belowLayerID={DOT_LAYER_ID} style={casingStyle} />
+      <LineLayer id={`line-${id}-casing`} belowLayerID={ACCURACY_LAYER_ID} style={casingStyle} />
       <LineLayer id={`line-${id}-stroke`} belowLayerID={DOT_LAYER_ID} style={strokeStyle} />
     </ShapeSource>
   );
