@@ -112,8 +112,11 @@ export const eventRules: RulesByType = {
     deriveId: ({ trackId }, riderId) => deriveTrackCompletionId(trackId, riderId),
     validateWrite({ state, userId }, { trackId }) {
       const checkpoints = state.listData("checkpoint").filter((checkpoint) => checkpoint.trackId === trackId);
-      const hasLog = checkpoints.some(({ id }) =>
-        state.findRecord({ type: "checkpointLog", id: deriveCheckpointLogId(id, userId) }),
+      const manualLogs = state.listData("manualLog").filter((log) => log.riderId === userId && !log.withdrawn);
+      const hasLog = checkpoints.some(
+        ({ id }) =>
+          state.findRecord({ type: "checkpointLog", id: deriveCheckpointLogId(id, userId) }) ||
+          manualLogs.some(({ checkpointId }) => checkpointId === id),
       );
       if (!hasLog) throw createConflictError("parent_missing");
     },

@@ -37,6 +37,11 @@ export function createNavigationProgressRepository(database: Database) {
       await database.runStatement("DELETE FROM navigation_progress WHERE id = ?", [id]);
     },
 
+    async isProgressOpen(id: string): Promise<boolean> {
+      const sql = "SELECT id FROM navigation_progress WHERE id = ? AND is_open = 1";
+      return (await database.selectFirstRow(idRowSchema, sql, [id])) !== null;
+    },
+
     /** Returns the roadbook that the Navigator was showing when the app was killed. */
     async findOpenRoadbookId(): Promise<string | null> {
       const row = await database.selectFirstRow(

@@ -302,6 +302,18 @@ describe("the finish", () => {
     expect(ridePath(straight, [0, 0], [0, 2980])).toMatchObject({ phase: "finished", tripM: 3000, remainingM: 0 });
   });
 
+  it("is reached without the circuit of the car park that ends the route", () => {
+    const carPark: Corner[] = [
+      [0, 1000],
+      [0, 1050],
+      [40, 1050],
+      [40, 1000],
+      [10, 1000],
+    ];
+    const route = createRoute([[0, 0], ...carPark], [0, 1170]);
+    expect(ridePath(route, [0, 0], [0, 990]).phase).toBe("finished");
+  });
+
   it("holds when the rider leaves", () => {
     expect(ridePath(straight, [0, 0], [0, 3000], [900, 3000])).toMatchObject({ phase: "finished", offRouteCount: 0 });
   });

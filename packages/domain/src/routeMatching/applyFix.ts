@@ -1,7 +1,7 @@
 import { computeDistanceM } from "../geometry";
 import { type Fix, isValidFix } from "../recording";
 import { computeCandidates } from "./candidates";
-import { findGapAt, type IndexedRoute, OFF_ROUTE_DISTANCE_M } from "./indexedRoute";
+import { findGapAt, hasArrived, type IndexedRoute, OFF_ROUTE_DISTANCE_M } from "./indexedRoute";
 import type { NavigationState } from "./navigationState";
 import { findPasses, type RoutePass } from "./routeSearch";
 import { advanceWaypoints, type NavigationUpdate } from "./waypointProgress";
@@ -49,7 +49,8 @@ export function applyFix(route: IndexedRoute, state: NavigationState, fix: Fix):
     unmatchedDistanceM: 0,
     reversedDistanceM: isStep ? stepReversedDistanceM : state.reversedDistanceM,
   };
-  return advanceWaypoints(route, matchedState, progressM, match.entryM);
+  const reachedM = hasArrived(route, position, progressM) ? Math.max(progressM, route.arrivalM) : progressM;
+  return advanceWaypoints(route, matchedState, reachedM, match.entryM);
 }
 
 function isLateFix({ lastFix }: NavigationState, { t }: Fix): boolean {

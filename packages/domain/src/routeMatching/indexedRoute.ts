@@ -3,7 +3,6 @@ import Flatbush from "flatbush";
 import {
   computeDistanceM,
   createLocalProjection,
-  findIndexAtDistance,
   getPositionAtDistance,
   type LatLon,
   type LocalProjection,
@@ -25,6 +24,9 @@ export type IndexedRoute = {
   gaps: readonly RouteGap[];
   /** The progress that counts as arrival: from here on, the route stays near the last waypoint. */
   arrivalM: number;
+  finish: LatLon;
+  /** From here on, the route stays within OFF_ROUTE_DISTANCE_M of `finish`. */
+  finalApproachM: number;
   isLoop: boolean;
   projection: LocalProjection;
   /** Item `i` is the projected bounding box of the segment from position `i` to position `i + 1`. */
@@ -33,6 +35,7 @@ export type IndexedRoute = {
 
 export const OFF_ROUTE_DISTANCE_M = 75;
 const ARRIVAL_RADIUS_M = 25;
+const ENTRY_SEARCH_STEP_M = 5;
 const MAX_LOOP_OPENING_M = 200;
 
 /** Builds the spatial index, after which the cost of a fix does not depend on the route's length. */
@@ -49,13 +52,16 @@ export function indexRoute({ points, waypointDistancesM, gaps }: NavigationRoute
 
   const line = measurePolyline(points);
   const finishM = Math.min(lastWaypointM, line.lengthM);
+  const finish = getPositionAtDistance(line, finishM);
   const projection = createLocalProjection(start);
   return {
     line,
     waypointDistancesM,
     gaps,
-    arrivalM: computeArrivalM(line, finishM),
-    isLoop: computeDistanceM(start, getPositionAtDistance(line, finishM)) <= MAX_LOOP_OPENING_M,
+    arrivalM: computeLastEntryM(line, finishM, ARRIVAL_RADIUS_M),
+    finish,
+    finalApproachM: computeLastEntryM(line, finishM, OFF_ROUTE_DISTANCE_M),
+    isLoop: computeDistanceM(start, finish) <= MAX_LOOP_OPENING_M,
     projection,
     segmentIndex: indexSegments(points, projection),
   };
@@ -79,6 +85,11 @@ export function findGapAt({ gaps }: IndexedRoute, progressM: number): RouteGap |
   return gaps.find(({ startM, endM }) => progressM >= startM - OFF_ROUTE_DISTANCE_M && progressM <= endM);
 }
 
+/** A recorded route often ends with manoeuvring in a car park, which the rider does not have to repeat. */
+export function hasArrived(route: IndexedRoute, position: LatLon, progressM: number): boolean {
+  return progressM >= route.finalApproachM && computeDistanceM(position, route.finish) <= ARRIVAL_RADIUS_M;
+}
+
 function indexSegments(points: readonly LatLon[], projection: LocalProjection): Flatbush {
   const segmentIndex = new Flatbush(points.length - 1);
   points.map(projection.project).forEach((end, index, projectedPoints) => {
@@ -95,14 +106,12 @@ function indexSegments(points: readonly LatLon[], projection: LocalProjection): 
   return segmentIndex;
 }
 
-// A recorded route often ends with manoeuvring in a car park, which the rider does not have to repeat.
-function computeArrivalM(line: MeasuredPolyline, finishM: number): number {
+/** Returns the progress from which the route stays within `radiusM` of its finish. */
+function computeLastEntryM(line: MeasuredPolyline, finishM: number, radiusM: number): number {
   const finish = getPositionAtDistance(line, finishM);
-  let arrivalM = finishM - ARRIVAL_RADIUS_M;
-  for (let index = findIndexAtDistance(line, finishM); index >= 0; index--) {
-    const position = line.positions[index];
-    if (!position || computeDistanceM(position, finish) > ARRIVAL_RADIUS_M) break;
-    arrivalM = Math.min(arrivalM, line.distancesM[index] ?? arrivalM);
-  }
-  return arrivalM;
+  const isNearFinish = (distanceM: number) =>
+    computeDistanceM(getPositionAtDistance(line, distanceM), finish) <= radiusM;
+  let entryM = finishM - radiusM;
+  while (entryM > 0 && isNearFinish(entryM - ENTRY_SEARCH_STEP_M)) entryM -= ENTRY_SEARCH_STEP_M;
+  return entryM;
 }

@@ -13,12 +13,14 @@ type BottomSheetProps = {
   header?: ReactNode;
   /** Buttons in a row, pinned under the scrolling content. */
   footer?: ReactNode;
+  /** False for children that bring their own virtualized list and gutters. */
+  isScrollable?: boolean;
   onClose(): void;
   children: ReactNode;
 };
 
 /** Open while it is mounted. */
-export function BottomSheet({ title, header, footer, onClose, children }: BottomSheetProps) {
+export function BottomSheet({ title, header, footer, isScrollable = true, onClose, children }: BottomSheetProps) {
   const insets = useSafeAreaInsets();
   return (
     <Overlay accessibilityLabel={title} placement="bottom" onClose={onClose}>
@@ -31,9 +33,17 @@ export function BottomSheet({ title, header, footer, onClose, children }: Bottom
             <IconButton icon={X} label="Close" color="text-muted" onPress={onClose} />
           </View>
         )}
-        <ScrollView className="grow-0" contentContainerClassName="gap-4 px-4 py-2" keyboardShouldPersistTaps="handled">
-          {children}
-        </ScrollView>
+        {isScrollable ? (
+          <ScrollView
+            className="grow-0"
+            contentContainerClassName="gap-4 px-4 py-2"
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
         {footer && <View className="flex-row gap-2.5 px-4 pt-2">{footer}</View>}
       </View>
     </Overlay>

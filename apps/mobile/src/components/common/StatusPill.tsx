@@ -11,10 +11,13 @@ type StatusPillProps = { label: string; icon?: IconGlyph; dotColor?: ColorToken;
 export function StatusPill({ label, icon, dotColor, color }: StatusPillProps) {
   const colors = useThemeColors();
   return (
-    <View style={FLOATING_SHADOW} className="min-h-9 flex-row items-center gap-1.5 rounded-full bg-surface-raised px-3">
+    <View
+      style={FLOATING_SHADOW}
+      className="min-h-9 max-w-full flex-row items-center gap-1.5 rounded-full bg-surface-raised px-3"
+    >
       {dotColor && <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: colors[dotColor] }} />}
       {icon && <Icon icon={icon} size={16} color={color} />}
-      <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.3}>
+      <Text variant="captionStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3} className="shrink">
         {label}
       </Text>
     </View>

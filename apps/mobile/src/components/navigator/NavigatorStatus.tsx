@@ -29,7 +29,7 @@ function selectStatus({ navigation: { phase }, readout: { guidance }, signalStat
 }
 
 /** Shows the most urgent thing that the rider needs to know, and nothing while all is well. */
-export function NavigatorStatus({ store }: { store: NavigatorStore }) {
+export function NavigatorStatus({ store, finishMessage }: { store: NavigatorStore; finishMessage: string }) {
   const { links } = useServices();
   const { access, requestPermission } = useLocationAccess();
   const settings = useAsyncAction(() => links.openSettings(), "Couldn't open Settings. Open it from your home screen.");
@@ -37,7 +37,7 @@ export function NavigatorStatus({ store }: { store: NavigatorStore }) {
   const blocker = access && findLocationBlocker(access);
 
   if (phase === "finished") {
-    return <StatusBand tone="success" icon={Flag} title="Finish reached" message="That was the last waypoint." />;
+    return <StatusBand tone="success" icon={Flag} title="Finish reached" message={finishMessage} />;
   }
   if (blocker) {
     const canPrompt = blocker.remedy === "prompt";

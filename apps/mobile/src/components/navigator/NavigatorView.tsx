@@ -24,6 +24,10 @@ type NavigatorViewProps = {
   primaryAction?: ReactNode;
   /** Buttons in a row that replace the trip controls after the last waypoint. */
   finishActions: ReactNode;
+  /** Explains `finishActions`. */
+  finishMessage: string;
+  /** A StatusBand, shown under the navigation status. */
+  notice?: ReactNode;
   mapOverlay?: MapOverlay;
 };
 
@@ -35,6 +39,8 @@ export function NavigatorView({
   onClose,
   primaryAction,
   finishActions,
+  finishMessage,
+  notice,
   mapOverlay,
 }: NavigatorViewProps) {
   const insets = useSafeAreaInsets();
@@ -69,7 +75,8 @@ export function NavigatorView({
       />
       <Instruments store={store} />
       <View className="flex-1 overflow-hidden" pointerEvents={isTouchLocked ? "none" : "auto"}>
-        <NavigatorStatus store={store} />
+        <NavigatorStatus store={store} finishMessage={finishMessage} />
+        {notice}
         {isMapShown && currentRow ? (
           <View className="flex-1 border-navigator-text border-t-2">
             <WaypointTile

@@ -21,6 +21,7 @@ export function RoadbookNavigator({ title, session }: { title: string; session: 
         title={title}
         titleDetail={`${waypointNumber} of ${rows.length}`}
         onClose={requestLeave}
+        finishMessage="That was the last waypoint."
         finishActions={
           <>
             <Button

@@ -7,4 +7,8 @@ export const createNavigationProgressTable = `
     -- 1 while the Navigator shows this row, so that the launch after a kill can return to it.
     is_open INTEGER NOT NULL
   ) STRICT;
+
+  CREATE TRIGGER delete_roadbook_progress AFTER DELETE ON roadbooks BEGIN
+    DELETE FROM navigation_progress WHERE id = old.id;
+  END;
 `;

@@ -9,6 +9,15 @@ import { getEventPhotoPath } from "../photoPaths";
 
 export const DOWNLOAD_TABLES = ["event_downloads", "event_roadbooks", "event_photos"];
 
+export const checkpointDownloadSchema = z.object({
+  id: z.string(),
+  code: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  radiusM: z.number(),
+  points: z.number(),
+});
+
 const manifestSchema: z.ZodType<Schemas["EventDownload"]> = z.object({
   version: z.string(),
   tracks: z.array(
@@ -17,16 +26,7 @@ const manifestSchema: z.ZodType<Schemas["EventDownload"]> = z.object({
       roadbookId: z.string(),
       roadbookVersion: z.string(),
       bounds: z.object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() }),
-      checkpoints: z.array(
-        z.object({
-          id: z.string(),
-          code: z.string(),
-          lat: z.number(),
-          lon: z.number(),
-          radiusM: z.number(),
-          points: z.number(),
-        }),
-      ),
+      checkpoints: z.array(checkpointDownloadSchema),
       photoIds: z.array(z.string()),
     }),
   ),

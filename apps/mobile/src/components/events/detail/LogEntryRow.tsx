@@ -1,21 +1,12 @@
-import Check from "lucide-react-native/icons/check";
-import Clock from "lucide-react-native/icons/clock";
-import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
 
 import { formatShortDateTime } from "../../../formatting/dates";
 import { formatNumber } from "../../../formatting/quantities";
-import { Badge } from "../../common/Badge";
 import { Figure } from "../../common/Figure";
 import { SyncBadge } from "../../common/SyncBadge";
 import { Text } from "../../common/Text";
+import { ReviewBadge } from "../ReviewBadge";
 import type { LogEntry } from "./logEntries";
-
-const REVIEW_BADGES = {
-  pending: { label: "Awaiting review", tone: "neutral", icon: Clock },
-  accepted: { label: "Accepted", tone: "success", icon: Check },
-  rejected: { label: "Rejected", tone: "danger", icon: X },
-} as const;
 
 export function LogEntryRow({ entry, timeZone }: { entry: LogEntry; timeZone: string }) {
   const { review, reason, scoredPoints, syncState } = entry;
@@ -31,7 +22,7 @@ export function LogEntryRow({ entry, timeZone }: { entry: LogEntry; timeZone: st
           </Text>
         </View>
         {syncState !== "synced" && <SyncBadge state={syncState} />}
-        {syncState === "synced" && !isScoredAsAccepted && <Badge {...REVIEW_BADGES[review]} />}
+        {syncState === "synced" && !isScoredAsAccepted && <ReviewBadge review={review} />}
         {scoredPoints !== null && <Figure size="small" value={`+${formatNumber(scoredPoints)}`} unit="pts" />}
       </View>
       {review === "rejected" && Boolean(reason) && (
