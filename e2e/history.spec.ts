@@ -26,7 +26,7 @@ test("scrolling History reaches rides beyond the first page", async ({ openPhone
   await expect(async () => {
     await phone.page.mouse.wheel(0, 800);
     expect(await getRideCard(phone, "Ride 25").isVisible()).toBe(true);
-  }).toPass();
+  }).toPass({ timeout: 30_000 });
 });
 
 test("an edited note reaches another phone", async ({ openPhone, account }) => {

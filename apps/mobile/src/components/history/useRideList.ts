@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 
 import { useServices } from "../../contexts/ServicesContext";
 import { formatMonth } from "../../formatting/dates";
@@ -27,8 +27,16 @@ export function useRideList() {
     [history.data, clock],
   );
 
+  // A commit cancels a page in flight, and the list reports its end only once, so the request stands until it is met.
+  const [itemCountAtEnd, setItemCountAtEnd] = useState(0);
+  const { fetchNextPage, hasNextPage, isFetching, isError } = history;
+  const shouldFetchPage = items.length <= itemCountAtEnd && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (shouldFetchPage) fetchNextPage({ cancelRefetch: false });
+  });
+
   function getStatus() {
-    if (history.isError) return "error";
+    if (isError) return "error";
     // On a new phone, an empty list means nothing until the first pull has finished.
     const isFirstSyncRunning = isSyncing && summary?.lastSyncedAt === null;
     return history.isPending || (items.length === 0 && isFirstSyncRunning) ? "loading" : "ready";
@@ -38,9 +46,7 @@ export function useRideList() {
     status: getStatus(),
     items,
     hasSyncError: items.some((item) => item.type === "ride" && item.ride.syncState === "error"),
-    loadOlderRides() {
-      if (history.hasNextPage && !history.isFetchingNextPage) history.fetchNextPage();
-    },
+    loadOlderRides: () => setItemCountAtEnd(items.length),
     reloadRides: () => history.refetch(),
   };
 }
