@@ -1,5 +1,5 @@
 import { buildRoadbookFromTrack } from "@gravelnote/domain/roadbook";
-import { screen } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 
 import {
   createSignedInPhone,
@@ -24,6 +24,7 @@ async function openRoadbookList(titles: string[]) {
   await renderApp(services);
   await selectTab("History");
   await selectTab("Roadbooks");
+  return account;
 }
 
 it("leads from the empty state to the rides", async () => {
@@ -54,4 +55,15 @@ it("deletes a roadbook after confirmation", async () => {
   expect(screen.getByText("Delete this roadbook?")).toBeOnTheScreen();
   await pressButton("Delete roadbook");
   expect(await screen.findByText("No roadbooks yet")).toBeOnTheScreen();
+});
+
+it("offers to try again when the editor cannot read the roadbook", async () => {
+  const { database } = await openRoadbookList(["Ridge"]);
+  const card = await screen.findByRole("button", { name: /^Ridge, Draft/ });
+  jest.spyOn(database, "selectFirstRow").mockRejectedValue(new Error("disk I/O error"));
+  await userEvent.press(card);
+  await screen.findByText("Couldn't open this roadbook");
+  jest.mocked(database.selectFirstRow).mockRestore();
+  await pressButton("Try again");
+  expect(await screen.findByRole("button", { name: /^Waypoint 1,/ })).toBeOnTheScreen();
 });

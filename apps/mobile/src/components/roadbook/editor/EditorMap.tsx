@@ -50,7 +50,7 @@ export function EditorMap({ editing, view }: { editing: DraftEditing; view: Edit
         lines={lines}
         markers={markers}
         onPress={mode === "review" ? undefined : view.handleMapPress}
-        onMarkerPress={view.handleMarkerPress}
+        onMarkerPress={mode === "add" ? undefined : view.handleMarkerPress}
         onUserMove={view.releaseCamera}
       />
       {mode === "add" && (

@@ -74,7 +74,7 @@ export function RoadbookEditor({ session }: { session: EditorSession }) {
       footer={<EditorFooter editing={editing} view={view} exits={exits} />}
     >
       {/* An edit made during a save would be replaced by the saved draft. */}
-      <View className="flex-1" style={{ pointerEvents: exits.isSaving ? "none" : "auto" }}>
+      <View collapsable={false} className="flex-1" style={{ pointerEvents: exits.isSaving ? "none" : "auto" }}>
         <View style={view.mode === "add" ? { flex: 1 } : { height: height * MAP_HEIGHT_RATIO }}>
           <EditorMap editing={editing} view={view} />
         </View>

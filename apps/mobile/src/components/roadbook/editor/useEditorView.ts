@@ -65,7 +65,6 @@ export function useEditorView({ track, rows, suggestions, applyEdit }: DraftEdit
   function handleMarkerPress(markerId: string): void {
     if (mode === "list" && markerId === selectedId) setSheet({ kind: "waypoint" });
     setSelectedId(markerId);
-    if (mode === "add") setRequestedMode("list");
   }
 
   function acceptSuggestions(accepted: readonly TurnSuggestion[]): void {
