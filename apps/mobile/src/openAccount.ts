@@ -4,6 +4,8 @@ import type { Services } from "./platform/services";
 import { createRiderRepositories } from "./repositories/events/createRiderRepositories";
 import { createHistoryRepository } from "./repositories/historyRepository";
 import { createMediaRepository } from "./repositories/mediaRepository";
+import { createOrganiserRepositories } from "./repositories/organiser/createOrganiserRepositories";
+import { listRoadbookAttachments } from "./repositories/organiser/roadbookAttachments";
 import { createProfileRepository } from "./repositories/profileRepository";
 import { createRecordStore } from "./repositories/records/recordStore";
 import { createResponseCache } from "./repositories/responseCache";
@@ -15,6 +17,8 @@ import { createAccountSync } from "./sync/accountSync";
 import { participationDescriptor } from "./sync/descriptors/participation";
 import { createEventPushRoutes } from "./sync/eventPushRoutes";
 import { createEventRefresh } from "./sync/eventRefresh";
+import { createOrganiserRefresh } from "./sync/organiserRefresh";
+import { createResultsPublisher } from "./sync/resultsPublisher";
 
 /** The services that work without a screen. */
 export type HeadlessServices = Omit<Services, "MapView" | "DateTimeInput">;
@@ -33,15 +37,17 @@ export async function openAccount(
   const records = createRecordStore({ clock });
   const cache = createResponseCache({ database, api });
   const syncStates = createSyncStateRepository({ database, isSyncEnabled: (): boolean => sync.getStatus().isEnabled });
+  const organiser = createOrganiserRepositories({ database, records, cache, clock });
   const rider = createRiderRepositories({ accountId, database, records, cache, syncStates, clock, files });
   const { refreshEvents, refreshEvent } = createEventRefresh({ ...rider, cache, clock });
+  const { refreshOrganisedEvents, refreshEntries } = createOrganiserRefresh({ events: organiser.events, cache, clock });
   const sync = createAccountSync({
     services,
     accountId,
     database,
     api,
     priorityRoutes: createEventPushRoutes(api),
-    refreshSteps: [refreshEvents],
+    refreshSteps: [refreshEvents, refreshOrganisedEvents],
   });
   const media = createMediaRepository({ accountId, database, records, files });
   const drafts = createRoadbookDraftRepository({ accountId, database, files, clock });
@@ -72,7 +78,7 @@ export async function openAccount(
       syncStates,
       media,
       drafts,
-      listAttachments: async () => [],
+      listAttachments: listRoadbookAttachments,
     }),
     cache,
     ...rider,
@@ -86,6 +92,7 @@ export async function openAccount(
       downloads: rider.downloads,
       flushJoins: () => sync.flushOutbox([participationDescriptor.type]),
     }),
+    organiser: { ...organiser, refreshEntries, ...createResultsPublisher({ api, sync }) },
     profile: createProfileRepository({ accountId, database, records }),
   };
 }

@@ -10,6 +10,8 @@ const MESSAGES_BY_CODE: Partial<Record<string, string>> = {
   wrong_password: "That password isn't right. Try again.",
   email_taken: "That email already has an account. Sign in instead.",
   too_many_attempts: "Too many attempts. Wait a few minutes and try again.",
+  event_not_published: "Publish the event first. Results follow once riders can see it.",
+  event_cancelled: "This event was cancelled.",
 } satisfies Partial<Record<Schemas["ErrorCode"], string>>;
 
 const MESSAGES_BY_KIND: Record<RequestErrorKind, string> = {

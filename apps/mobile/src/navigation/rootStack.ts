@@ -5,6 +5,7 @@ import type { EventRoutes } from "./eventScreens";
 import type { HistoryRoutes } from "./historyScreens";
 import type { TabRoutes } from "./MainTabs";
 import type { NavigatorRoutes } from "./navigatorScreens";
+import type { OrganiserRoutes } from "./organiserScreens";
 import type { RideRoutes } from "./rideScreens";
 import type { RoadbookRoutes } from "./roadbookScreens";
 
@@ -12,6 +13,7 @@ type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & RideR
   EventRoutes &
   HistoryRoutes &
   NavigatorRoutes &
+  OrganiserRoutes &
   RoadbookRoutes;
 
 export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;

@@ -1,6 +1,7 @@
 import { createCurrentAccountTable } from "./device";
 import { createRiderEventTables } from "./events";
 import { createNavigationProgressTable } from "./navigation";
+import { createOrganiserTables } from "./organiser";
 import { createRecordingTables } from "./recording";
 import { createRideTables } from "./rides";
 import { createRoadbookTables } from "./roadbooks";
@@ -18,4 +19,5 @@ export const accountMigrations = [
   createRecordingTables,
   createNavigationProgressTable,
   createRiderEventTables,
+  createOrganiserTables,
 ];

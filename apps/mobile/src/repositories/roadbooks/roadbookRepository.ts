@@ -8,7 +8,7 @@ import { findAttachment, type ListAttachments, listNewDrafts, listRoadbooks } fr
 import { type SaveRoadbookDependencies, type SaveRoadbookInput, saveRoadbook } from "./saveRoadbook";
 
 /** The tables that `listAttachments` reads. */
-export const ROADBOOK_ATTACHMENT_TABLES: readonly string[] = [];
+export const ROADBOOK_ATTACHMENT_TABLES: readonly string[] = ["event_tracks", "organised_events"];
 
 /** Every table that a `RoadbookSummary` depends on, for `useDatabaseQuery`. */
 export const ROADBOOK_LIST_TABLES = [

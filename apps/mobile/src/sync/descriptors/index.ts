@@ -1,6 +1,14 @@
+import { categoryDescriptor } from "./category";
+import { checkpointDescriptor } from "./checkpoint";
 import { checkpointLogDescriptor } from "./checkpointLog";
+import { eventDescriptor } from "./event";
+import { eventTrackDescriptor } from "./eventTrack";
+import { eventUpdateDescriptor } from "./eventUpdate";
+import { logReviewDescriptor } from "./logReview";
+import { manualLogDescriptor } from "./manualLog";
 import { mediaDescriptor } from "./media";
 import { participationDescriptor } from "./participation";
+import { prizeDescriptor } from "./prize";
 import { profileDescriptor } from "./profile";
 import type { RecordDescriptor } from "./recordDescriptor";
 import { rideDescriptor } from "./ride";
@@ -16,6 +24,14 @@ export const recordDescriptors: readonly RecordDescriptor[] = [
   trackCompletionDescriptor,
   rideDescriptor,
   roadbookDescriptor,
+  eventDescriptor,
+  categoryDescriptor,
+  eventTrackDescriptor,
+  checkpointDescriptor,
+  eventUpdateDescriptor,
+  logReviewDescriptor,
+  manualLogDescriptor,
+  prizeDescriptor,
   mediaDescriptor,
   trackChunkDescriptor,
 ];

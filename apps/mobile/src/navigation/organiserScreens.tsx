@@ -1,0 +1,1 @@
+export type OrganiserRoutes = { EventForm: { eventId?: string }; OrganiserConsole: { eventId: string } };
