@@ -104,6 +104,9 @@ test("joining an event", async ({ openPhone }) => {
   await openEvent(phone, event.record.data.name);
   await phone.setDeviceState({ isOnline: true });
   await phone.expectText("The organiser cancelled");
+  await phone.expectText(/^Cancelled$/);
+  await captureScreen(page, "event-join-rejected");
+  await phone.pressButton("Dismiss");
   await phone.expectText("This event has been cancelled");
   await captureScreen(page, "event-cancelled");
 });

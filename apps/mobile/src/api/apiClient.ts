@@ -5,6 +5,9 @@ import { type ApiResponse, createForeignError, expectNoContent, parseJsonBody, t
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
+// A file download yields only a status, so this stands for the error body of a 404.
+const MISSING_PHOTO_BODY = JSON.stringify({ code: "not_found", message: "The server has no file for this photo" });
+
 export type Credentials = {
   getToken(): Promise<string>;
   /** Called after a 401, with the token that the request carried. */
@@ -80,7 +83,8 @@ export function createApiClient(
     async downloadPhoto({ url, path, signal }: FileRequest): Promise<void> {
       const response = await sendAuthorized(async (headers, requestSignal) => {
         const fullUrl = httpClient.getUri({ url });
-        return { ...(await files.downloadFile({ url: fullUrl, path, headers, signal: requestSignal })), body: "" };
+        const { status } = await files.downloadFile({ url: fullUrl, path, headers, signal: requestSignal });
+        return { status, body: status === 404 ? MISSING_PHOTO_BODY : "" };
       }, signal);
       if (!(await files.hasFile(path))) throw createForeignError(response);
     },

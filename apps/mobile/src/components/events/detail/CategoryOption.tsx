@@ -28,9 +28,11 @@ export function CategoryOption({ category, isSelected, onPress }: CategoryOption
       <Text variant="bodyStrong" color={color} className="flex-1">
         {category.name}
       </Text>
-      <Text variant="caption" color={detailColor}>
-        {formatCount(category.entrantCount, "rider")}
-      </Text>
+      {category.entrantCount > 0 && (
+        <Text variant="caption" color={detailColor}>
+          {formatCount(category.entrantCount, "rider")}
+        </Text>
+      )}
     </Pressable>
   );
 }

@@ -65,7 +65,7 @@ export function DownloadPanel({ details: { event, download }, canJoin }: { detai
       <View>
         <Text variant="subheading">Download before you leave coverage</Text>
         <Text variant="caption" color="text-muted">
-          {`${formatCount(trackCount, "roadbook")} with photos and checkpoints${download.isMapNeeded ? ", and the map" : ""}`}
+          {`${formatCount(trackCount, "roadbook")}${download.isMapNeeded ? ", checkpoints and the map" : " and checkpoints"}`}
         </Text>
       </View>
       <Button label="Download" icon={Download} onPress={startDownload} />

@@ -19,7 +19,7 @@ export function EventNotices({ event }: { event: RiderEvent }) {
       {event.publication === "draft" && (
         <Banner tone="neutral" icon={EyeOff} message="Only you can see this draft until you publish it." />
       )}
-      {event.publication === "cancelled" && (
+      {event.publication === "cancelled" && event.joinRejectionCode === null && (
         <Banner tone="danger" icon={Ban} message="This event has been cancelled. Check Updates for any details." />
       )}
       {event.joinRejectionCode !== null && (

@@ -19,7 +19,7 @@ export function JoinSheet(props: JoinFormOptions) {
   const isJoined = event.categoryId !== null;
   return (
     <BottomSheet
-      title={isJoined ? "Change category" : `Join ${event.name}`}
+      title={isJoined ? "Change category" : "Join this event"}
       onClose={onClose}
       footer={
         <Button label={isJoined ? "Save" : "Join event"} isLoading={isSaving} onPress={submitForm} className="flex-1" />
@@ -48,7 +48,7 @@ export function JoinSheet(props: JoinFormOptions) {
           control={control}
           name="displayName"
           label="Display name"
-          hint="Other riders see this in the results. They never see your email."
+          hint="Other riders see this name, never your email."
           autoComplete="name"
           autoCapitalize="words"
           onSubmitEditing={() => submitForm()}

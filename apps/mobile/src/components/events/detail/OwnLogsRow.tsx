@@ -1,3 +1,4 @@
+import type { Review } from "@gravelnote/domain/events";
 import MapPinCheck from "lucide-react-native/icons/map-pin-check";
 import { Fragment, useState } from "react";
 import { View } from "react-native";
@@ -17,7 +18,7 @@ import type { EventDetails } from "./useEventDetail";
 export function OwnLogsRow({ details: { event, logEntries, ownResult } }: { details: EventDetails }) {
   const [isOpen, setIsOpen] = useState(false);
   if (logEntries.length === 0) return null;
-  const countLogs = (review: string) => logEntries.filter((entry) => entry.review === review).length;
+  const countLogs = (review: Review) => logEntries.filter((entry) => entry.review === review).length;
   const rejectedCount = countLogs("rejected");
   const summary = ownResult
     ? `${formatCount(ownResult.points, "point")} from ${formatCount(ownResult.checkpointCount, "checkpoint")}`
@@ -27,7 +28,7 @@ export function OwnLogsRow({ details: { event, logEntries, ownResult } }: { deta
     <Card padding="none">
       <ListRow
         title="Your checkpoints"
-        subtitle={summary}
+        subtitle={ownResult ? `${formatNumber(ownResult.checkpointCount)} scored` : summary}
         icon={MapPinCheck}
         trailing={rejectedCount > 0 && <Badge label={`${rejectedCount} rejected`} tone="danger" />}
         hasChevron

@@ -26,6 +26,8 @@ type TrackCardProps = {
 };
 
 export function TrackCard({ track, isCompleted, isRunning, isSuggested, onStart }: TrackCardProps) {
+  const isDone = isCompleted && !isRunning;
+  const startVariant = isSuggested ? "primary" : "secondary";
   const startLabel = isCompleted ? "Ride again" : "Start track";
   const buttonLabel = isRunning ? "Resume" : startLabel;
   const distance = track.hasRoadbook ? formatQuantity(getTotalDistanceQuantity(track.distanceM)) : "No roadbook";
@@ -39,27 +41,25 @@ export function TrackCard({ track, isCompleted, isRunning, isSuggested, onStart 
         </View>
       )}
       <View className="min-w-[140px] flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="subheading" className="shrink">
-            {track.name}
-          </Text>
-          {isCompleted && <Badge label="Done" tone="success" icon={Check} className="py-0.5" />}
-        </View>
+        <Text variant="subheading">{track.name}</Text>
         <DifficultyMeter difficulty={track.difficulty} />
         <Text variant="caption" color="text-muted">
           {`${distance} · ${formatCount(track.checkpointCount, "checkpoint")}`}
         </Text>
       </View>
-      {onStart && (
-        <Button
-          label={buttonLabel}
-          accessibilityLabel={`${buttonLabel}, ${track.name}`}
-          variant={isSuggested ? "primary" : "secondary"}
-          size="small"
-          onPress={onStart}
-          className="ml-auto"
-        />
-      )}
+      <View className="ml-auto items-center">
+        {isDone && <Badge label="Done" tone="success" icon={Check} />}
+        {onStart && (
+          <Button
+            label={buttonLabel}
+            accessibilityLabel={`${buttonLabel}, ${track.name}`}
+            variant={isDone ? "plain" : startVariant}
+            size="small"
+            onPress={onStart}
+            className={isDone ? "-mt-1 -mb-3" : undefined}
+          />
+        )}
+      </View>
     </Card>
   );
 }

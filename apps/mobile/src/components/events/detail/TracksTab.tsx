@@ -25,6 +25,8 @@ export function TracksTab({ details, onJoin }: { details: EventDetails; onJoin: 
   const { event, download, completedTrackIds } = details;
   const startTrack = useStartTrack(details, onJoin);
   const runningTrackId = useRunningTrackId();
+  // A cancelled event's download still works, so a rider who is out on a track can find the way back.
+  const isRideable = event.publication === "published" || download.trackIds.length > 0;
   const readyTrackIds = event.publication === "published" ? download.trackIds : [];
   const suggestedTrackId =
     readyTrackIds.find((id) => id === runningTrackId) ?? readyTrackIds.find((id) => !completedTrackIds.includes(id));
@@ -46,7 +48,7 @@ export function TracksTab({ details, onJoin }: { details: EventDetails; onJoin: 
           isCompleted={completedTrackIds.includes(track.id)}
           isRunning={track.id === runningTrackId}
           isSuggested={track.id === suggestedTrackId}
-          onStart={track.hasRoadbook && event.publication !== "draft" ? () => startTrack(track.id) : null}
+          onStart={track.hasRoadbook && isRideable ? () => startTrack(track.id) : null}
         />
       ))}
       <OwnLogsRow details={details} />

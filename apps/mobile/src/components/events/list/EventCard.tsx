@@ -15,7 +15,7 @@ import { getDetailedStatusLabel } from "../eventStatusLabel";
 import { listEventBadges } from "./eventBadges";
 import type { ListedEvent } from "./useEventList";
 
-const ROUTE_SIZE = { width: 150, height: 100 };
+const ROUTE_SIZE = { width: 116, height: 100 };
 
 function IconCaption({ icon, text }: { icon: IconGlyph; text: string }) {
   return (
