@@ -73,7 +73,7 @@ function WaypointRowContent({ row, isSelected, isLast, onOpen, onReorder }: Wayp
           </View>
         </View>
         <TulipTile shape={row.tulip} />
-        <View className="ml-2.5 flex-1 gap-0.5">
+        <View className="ml-2 flex-1 gap-0.5">
           <Text variant="subheading" numberOfLines={1}>
             <Text variant="subheading" color="text-muted">{`${number} `}</Text>
             {INSTRUCTION_LABELS[waypoint.instruction]}
@@ -86,12 +86,12 @@ function WaypointRowContent({ row, isSelected, isLast, onOpen, onReorder }: Wayp
           )}
         </View>
       </Pressable>
-      <View aria-hidden className="w-10 items-center justify-center">
+      <View aria-hidden className="w-12 items-center justify-center">
         <Text
           variant="display"
           color="text-muted"
           maxFontSizeMultiplier={1.2}
-          className="absolute top-1.5 text-[13px] leading-[17px]"
+          className="absolute top-3 text-[13px] leading-[17px]"
         >
           {formatHeading(row.exitHeadingDeg)}
         </Text>
