@@ -2,6 +2,7 @@ import { eventScreens } from "./eventScreens";
 import { historyScreens } from "./historyScreens";
 import { MainTabs } from "./MainTabs";
 import { navigatorScreens } from "./navigatorScreens";
+import { organiserScreens } from "./organiserScreens";
 import { rideScreens } from "./rideScreens";
 import { roadbookScreens } from "./roadbookScreens";
 import { RootStack } from "./rootStack";
@@ -16,6 +17,7 @@ export function RootNavigator() {
       {historyScreens}
       {roadbookScreens}
       {navigatorScreens}
+      {organiserScreens}
     </RootStack.Navigator>
   );
 }

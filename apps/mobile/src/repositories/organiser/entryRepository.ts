@@ -1,5 +1,5 @@
 import { deriveManualLogId } from "@gravelnote/domain/checkpoints";
-import { createLogReviews, type ReviewDecision, type ReviewedLog } from "@gravelnote/domain/events";
+import { createLogReviews, type LogReview, type ReviewDecision, type ReviewedLog } from "@gravelnote/domain/events";
 import { v4 as createUuid } from "uuid";
 import { z } from "zod";
 
@@ -33,6 +33,13 @@ export type CheckpointLabel = z.output<typeof checkpointLabelRowSchema>;
 
 /** An event's entrants and their logs, as last fetched, and the organiser's decisions on them. */
 export function createEntryRepository({ database, records, cache, clock }: OrganiserDependencies) {
+  function saveReviews(eventId: string, reviews: readonly LogReview[]): Promise<void> {
+    const reviewRecords = reviews.map((review) => ({ id: createUuid(), data: { ...review, eventId } }));
+    return database.runTransaction((transaction) =>
+      records.saveRecords(transaction, logReviewDescriptor, reviewRecords),
+    );
+  }
+
   return {
     // These two return null until the first fetch.
     listEntrants: (eventId: string) => cache.readItems(getEntryResources(eventId).entrants),
@@ -53,14 +60,27 @@ export function createEntryRepository({ database, records, cache, clock }: Organ
         [eventId],
       ),
 
-    /** Returns the logs as they are after the decision, which is what a reversal must be given. */
-    async reviewLogs(eventId: string, logs: readonly ReviewedLog[], decision: ReviewDecision): Promise<ReviewedLog[]> {
-      const reviews = createLogReviews(logs, decision, clock.now());
-      const reviewRecords = reviews.map((review) => ({ id: createUuid(), data: { ...review, eventId } }));
-      await database.runTransaction((transaction) =>
-        records.saveRecords(transaction, logReviewDescriptor, reviewRecords),
+    /** Returns the decision's `decidedAt`, for `undoReview`. */
+    async reviewLogs(eventId: string, logs: readonly ReviewedLog[], decision: ReviewDecision): Promise<number> {
+      const now = clock.now();
+      const reviews = createLogReviews(logs, decision, now);
+      await saveReviews(eventId, reviews);
+      return reviews[0]?.decidedAt ?? now;
+    },
+
+    /** Gives each of `previousLogs` the review and the reason that it had before the decision at `decidedAt`. */
+    undoReview(eventId: string, previousLogs: readonly ReviewedLog[], decidedAt: number): Promise<void> {
+      const groups = new Map<string, { decision: ReviewDecision; logs: ReviewedLog[] }>();
+      for (const { id, review, reason } of previousLogs) {
+        const key = JSON.stringify([review, reason]);
+        const group = groups.get(key) ?? { decision: { review, reason }, logs: [] };
+        group.logs.push({ id, review, reason, decidedAt });
+        groups.set(key, group);
+      }
+      const reviews = [...groups.values()].flatMap(({ decision, logs }) =>
+        createLogReviews(logs, decision, clock.now()),
       );
-      return reviews.flatMap(({ logIds, decidedAt }) => logIds.map((id) => ({ id, ...decision, decidedAt })));
+      return saveReviews(eventId, reviews);
     },
 
     /** Newest first, without withdrawn ones. */

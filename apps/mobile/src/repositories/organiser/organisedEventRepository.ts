@@ -12,7 +12,7 @@ import {
   requireOrganisedEvent,
 } from "./organisedEvent";
 
-export type EventFields = Omit<Schemas["EventData"], "publication">;
+type EventFields = Omit<Schemas["EventData"], "publication">;
 
 export type OrganisedEventRepository = ReturnType<typeof createOrganisedEventRepository>;
 

@@ -1,0 +1,39 @@
+import CheckCheck from "lucide-react-native/icons/check-check";
+import { View } from "react-native";
+
+import { formatCount, formatNumber } from "../../../formatting/quantities";
+import type { EventLog } from "../../../repositories/organiser/entryRepository";
+import { Button } from "../../common/Button";
+import { Card } from "../../common/Card";
+import { Figure } from "../../common/Figure";
+import type { LogReviewState } from "./useLogReview";
+
+type BulkAcceptCardProps = { state: LogReviewState; onAccept(logs: readonly EventLog[]): void };
+
+/** Offers the unflagged logs first, and the flagged ones only once they are all that is listed. */
+export function BulkAcceptCard({ state: { logs }, onAccept }: BulkAcceptCardProps) {
+  const unflaggedLogs = logs.filter(({ flags }) => flags.length === 0);
+  const flaggedCount = logs.length - unflaggedLogs.length;
+  return (
+    <Card className="gap-2">
+      <View className="flex-row flex-wrap gap-x-7 gap-y-1">
+        <Figure label="In range and on time" value={formatNumber(unflaggedLogs.length)} />
+        <Figure label="Need a look" value={formatNumber(flaggedCount)} />
+      </View>
+      {unflaggedLogs.length > 0 ? (
+        <Button
+          label={`Accept ${formatCount(unflaggedLogs.length, "log")}`}
+          icon={CheckCheck}
+          onPress={() => onAccept(unflaggedLogs)}
+        />
+      ) : (
+        <Button
+          label={`Accept ${formatCount(flaggedCount, "flagged log")}`}
+          icon={CheckCheck}
+          variant="secondary"
+          onPress={() => onAccept(logs)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import { toWallClock } from "@gravelnote/domain/organiser";
+import { dayjs } from "@gravelnote/domain/time";
+import { View } from "react-native";
+
+import { formatNumber } from "../../../formatting/quantities";
+import type { CheckpointLabel } from "../../../repositories/organiser/entryRepository";
+import { Figure } from "../../common/Figure";
+import { Text } from "../../common/Text";
+
+type LogHeadingProps = { riderName: string; checkpoint: CheckpointLabel | undefined; details: string[] };
+
+export function LogHeading({ riderName, checkpoint, details }: LogHeadingProps) {
+  return (
+    <View>
+      <View className="flex-row items-start justify-between gap-3">
+        <Text variant="subheading" numberOfLines={2} className="flex-1 pt-0.5">
+          {riderName}
+        </Text>
+        {checkpoint && (
+          <Figure
+            size="small"
+            value={`${checkpoint.code} · ${formatNumber(checkpoint.points)}`}
+            unit="pts"
+            className="max-w-[60%]"
+          />
+        )}
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text variant="caption" color="text-muted">
+          {details.join(" · ")}
+        </Text>
+        {checkpoint && (
+          <Text variant="caption" color="text-muted" numberOfLines={1}>
+            {checkpoint.trackName}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** "Sat 11:42 am". */
+export function formatLogTime(instant: number, timeZone: string): string {
+  const { date, time } = toWallClock(instant, timeZone);
+  return dayjs.utc(`${date}T${time}`).format("ddd h:mm a");
+}

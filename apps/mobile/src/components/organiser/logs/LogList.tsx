@@ -1,0 +1,110 @@
+import { useNavigation } from "@react-navigation/native";
+import CheckCheck from "lucide-react-native/icons/check-check";
+import ListFilter from "lucide-react-native/icons/list-filter";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Trophy from "lucide-react-native/icons/trophy";
+
+import { formatNumber } from "../../../formatting/quantities";
+import type { OrganisedEvent } from "../../../repositories/organiser/organisedEvent";
+import { EmptyState } from "../../common/EmptyState";
+import { ErrorState } from "../../common/ErrorState";
+import { LoadingState } from "../../common/LoadingState";
+import { SectionLabel } from "../../common/SectionLabel";
+import { CardList } from "../shared/CardList";
+import { EntriesUnavailable } from "../shared/EntriesUnavailable";
+import { useEntriesRefresh } from "../shared/useEntries";
+import { BulkAcceptCard } from "./BulkAcceptCard";
+import { LogCard } from "./LogCard";
+import { hasActiveFilter } from "./logFilter";
+import type { LogListItem } from "./logListItems";
+import { ManualLogCard } from "./ManualLogCard";
+import type { LogDecisions } from "./useLogDecisions";
+import type { LogReviewState } from "./useLogReview";
+
+type LogListProps = { event: OrganisedEvent; state: LogReviewState; decisions: LogDecisions };
+
+export function LogList({ event, state, decisions }: LogListProps) {
+  const refresh = useEntriesRefresh(event);
+  const { allLogs, items, lookups, review } = state;
+
+  function renderItem({ item }: { item: LogListItem }) {
+    if (item.kind === "section")
+      return <SectionLabel title={item.title} detail={formatNumber(item.count)} className="pt-2" />;
+    if (item.kind === "manual") return <ManualLogCard key={item.key} event={event} log={item.log} lookups={lookups} />;
+    return (
+      <LogCard
+        event={event}
+        log={item.log}
+        lookups={lookups}
+        onDecide={(decision) => decisions.decideLogs([item.log], decision)}
+      />
+    );
+  }
+
+  if (state.isError) return <ErrorState title="Couldn't load the logs" onRetry={state.reloadLogs} />;
+  if (allLogs === undefined) return <LoadingState label="Loading logs" />;
+  if (allLogs === null) return <EntriesUnavailable subject="logs" refresh={refresh} />;
+  if (items.length === 0) return <EmptyLogList eventId={event.id} state={state} refresh={refresh} />;
+  return (
+    <CardList
+      // Each tab starts at its top.
+      key={review}
+      data={items}
+      keyExtractor={({ key }) => key}
+      getItemType={({ kind }) => kind}
+      ListHeaderComponent={
+        review === "pending" ? (
+          <BulkAcceptCard state={state} onAccept={(logs) => decisions.decideLogs(logs, "accepted")} />
+        ) : null
+      }
+      renderItem={renderItem}
+      refreshing={refresh.isRefreshing}
+      onRefresh={refresh.refreshEntries}
+    />
+  );
+}
+
+type EmptyLogListProps = { eventId: string; state: LogReviewState; refresh: ReturnType<typeof useEntriesRefresh> };
+
+function EmptyLogList({ eventId, state: { allLogs, filter, review }, refresh }: EmptyLogListProps) {
+  const navigation = useNavigation();
+  if (hasActiveFilter(filter)) {
+    return <EmptyState icon={ListFilter} title="No logs match" message="Try another tab, or clear the filter." />;
+  }
+  if (review !== "pending") {
+    return (
+      <EmptyState
+        icon={MapPin}
+        title={`Nothing ${review} yet`}
+        message={`Logs that are ${review} show up here, where you can change your mind.`}
+      />
+    );
+  }
+  if (allLogs?.length === 0) {
+    return (
+      <EmptyState
+        icon={MapPin}
+        title="No logs yet"
+        message="Logs arrive when riders get signal, which can be hours after they pass a checkpoint."
+        action={{
+          label: "Check again",
+          variant: "strong",
+          isLoading: refresh.isRefreshing,
+          onPress: refresh.refreshEntries,
+        }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={CheckCheck}
+      title="All reviewed"
+      message="Riders who are still out of range may send more later."
+      action={{
+        label: "Preview results",
+        icon: Trophy,
+        onPress: () => navigation.navigate("EventResults", { eventId }, { pop: true }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { DIFFICULTIES } from "@gravelnote/domain/events";
+import { nameSchema } from "@gravelnote/domain/limits";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import { useController, useForm } from "react-hook-form";
+import { z } from "zod";
+
+import { useAccount } from "../../../contexts/AccountContext";
+import type { EventTrack } from "../../../repositories/organiser/organisedEvent";
+import type { TrackFields } from "../../../repositories/organiser/trackRepository";
+import { ChoiceChips } from "../../common/ChoiceChips";
+import { FormTextField } from "../../common/FormTextField";
+import { DIFFICULTY_LABELS } from "../../events/DifficultyMeter";
+import { FormSheet } from "../shared/FormSheet";
+
+const trackSchema = z.object({ name: nameSchema, difficulty: z.enum(DIFFICULTIES) });
+const DIFFICULTY_OPTIONS = DIFFICULTIES.map((value) => ({ value, label: DIFFICULTY_LABELS[value] }));
+
+type TrackSheetProps = { eventId: string; track: EventTrack | null; onClose(): void };
+
+/** Edits `track`, or adds a track and opens it. */
+export function TrackSheet({ eventId, track, onClose }: TrackSheetProps) {
+  const navigation = useNavigation();
+  const { tracks } = useAccount().organiser;
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(trackSchema),
+    defaultValues: { name: track?.name ?? "", difficulty: track?.difficulty ?? "intermediate" },
+  });
+  const { field: difficulty } = useController({ control, name: "difficulty" });
+
+  async function saveTrack(fields: TrackFields): Promise<void> {
+    if (track) await tracks.updateTrack(track.id, fields);
+    else navigation.navigate("EventTrack", { eventId, trackId: await tracks.addTrack(eventId, fields) });
+    onClose();
+  }
+
+  return (
+    <FormSheet
+      title={track ? "Edit track" : "New track"}
+      submitLabel={track ? "Save" : "Continue"}
+      hasChanges={formState.isDirty}
+      onSubmit={handleSubmit(saveTrack)}
+      onClose={onClose}
+    >
+      <FormTextField control={control} name="name" label="Track name" autoCapitalize="words" autoFocus={!track} />
+      <ChoiceChips
+        label="Difficulty"
+        options={DIFFICULTY_OPTIONS}
+        value={difficulty.value}
+        onChange={difficulty.onChange}
+      />
+    </FormSheet>
+  );
+}

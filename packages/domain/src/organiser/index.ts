@@ -1,0 +1,5 @@
+export * from "./checkpointForm";
+export * from "./eventForm";
+export * from "./manualLogForm";
+export * from "./timeZones";
+export * from "./wallClock";
