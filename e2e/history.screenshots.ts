@@ -1,7 +1,7 @@
 import type { Route } from "@playwright/test";
 
 import { seedHistory } from "../dev/seed/seedHistory";
-import { pressDialogButton } from "./support/account";
+import { fillField, pressDialogButton } from "./support/account";
 import { captureScreen } from "./support/captureScreen";
 import { expect, test } from "./support/fixtures";
 import { chooseRideOption, openRide, renameRide, SHORT_RIDE_TITLE, seedShortRide } from "./support/history";
@@ -45,7 +45,10 @@ test("history and ride detail", async ({ openPhone, account }) => {
 
   await phone.pressButton(/^Edit note/);
   await captureScreen(phone.page, "ride-detail-note");
+  await fillField(phone, "Note", "Gate is locked now");
   await pressDialogButton(phone, "Close");
+  await captureScreen(phone.page, "ride-detail-note-discard");
+  await pressDialogButton(phone, "Discard");
 
   await phone.pressButton("Ride options");
   await captureScreen(phone.page, "ride-detail-menu");

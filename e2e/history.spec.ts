@@ -77,3 +77,21 @@ test("a track that could not download arrives on Try again", async ({ openPhone,
 
   await expect(phone.page.getByRole("button", { name: "Make a roadbook" })).toBeEnabled();
 });
+
+test("a swipe in the photo viewer shows the next photo", async ({ openPhone, account }) => {
+  const photo = { kind: "photo", text: null } as const;
+  await seedShortRide(account, { media: [photo, photo] });
+  const phone = await openPhone({ account });
+  await openRide(phone, SHORT_RIDE_TITLE);
+  await phone.page
+    .getByRole("button", { name: /^View photo/ })
+    .first()
+    .click();
+
+  await phone.page.getByRole("img", { name: "Photo 1 of 2" }).hover();
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(20, 420, { steps: 10 });
+  await phone.page.mouse.up();
+
+  await phone.expectText("Photo 2 of 2");
+});

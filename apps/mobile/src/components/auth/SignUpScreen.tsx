@@ -10,7 +10,7 @@ import { useSignUpForm } from "./useSignUpForm";
 export function SignUpScreen({ navigation, route }: AuthScreenProps<"SignUp">) {
   const { form, submitForm } = useSignUpForm(route.params.email);
   return (
-    <AuthLayout title="Create account" subtitle="Record with no signal. Sync when you're back.">
+    <AuthLayout title="Sign up" subtitle="Record anywhere. Sync later.">
       <FormTextField
         control={form.control}
         name="displayName"
