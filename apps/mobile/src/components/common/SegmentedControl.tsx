@@ -16,6 +16,8 @@ type SegmentedControlProps<Value> = {
 };
 
 export function SegmentedControl<Value extends string | number>(props: SegmentedControlProps<Value>) {
+  // Four equal segments clip a long label on a narrow phone, so those are sized by their labels.
+  const widthClasses = props.options.length > 3 ? "shrink grow" : "flex-1";
   return (
     <View
       role="tablist"
@@ -31,7 +33,7 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
             aria-label={option.accessibilityLabel ?? option.label}
             aria-selected={isSelected}
             onPress={() => props.onChange(option.value)}
-            className="min-h-12 flex-1 py-[3px] active:opacity-70"
+            className={clsx("min-h-12 py-[3px] active:opacity-70", widthClasses)}
           >
             <View
               style={isSelected ? SUBTLE_SHADOW : undefined}
