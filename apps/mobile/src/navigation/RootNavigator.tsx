@@ -6,6 +6,7 @@ import { organiserScreens } from "./organiserScreens";
 import { rideScreens } from "./rideScreens";
 import { roadbookScreens } from "./roadbookScreens";
 import { RootStack } from "./rootStack";
+import { trackRunScreens } from "./trackRunScreens";
 import { useStackOptions } from "./useStackOptions";
 
 export function RootNavigator() {
@@ -17,6 +18,7 @@ export function RootNavigator() {
       {historyScreens}
       {roadbookScreens}
       {navigatorScreens}
+      {trackRunScreens}
       {organiserScreens}
     </RootStack.Navigator>
   );

@@ -8,11 +8,13 @@ import type { NavigatorRoutes } from "./navigatorScreens";
 import type { OrganiserRoutes } from "./organiserScreens";
 import type { RideRoutes } from "./rideScreens";
 import type { RoadbookRoutes } from "./roadbookScreens";
+import type { TrackRunRoutes } from "./trackRunScreens";
 
 type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & RideRoutes &
   EventRoutes &
   HistoryRoutes &
   NavigatorRoutes &
+  TrackRunRoutes &
   OrganiserRoutes &
   RoadbookRoutes;
 

@@ -1,7 +1,10 @@
+import { useNavigation } from "@react-navigation/native";
+import Navigation from "lucide-react-native/icons/navigation";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import Square from "lucide-react-native/icons/square";
 
+import { useActiveRun } from "../../hooks/useActiveRun";
 import type { Recording } from "../../recording/recordingRepository";
 import { Button } from "../common/Button";
 import { DiscardRideDialog } from "./DiscardRideDialog";
@@ -11,7 +14,33 @@ type RideControlsProps = { recording: Recording | null; isLocationBlocked: boole
 
 /** Start, or Pause or Resume with Stop, for a parent that lays them out in a row. */
 export function RideControls({ recording, isLocationBlocked }: RideControlsProps) {
+  const navigation = useNavigation();
   const controls = useRideControls(recording);
+  const { data: run } = useActiveRun();
+
+  // A Track Run has no Stop: it ends only through Finish, which decides its completion.
+  if (run) {
+    const isRecording = recording?.status === "recording";
+    return (
+      <>
+        <Button
+          label={isRecording ? "Pause" : "Resume"}
+          variant="secondary"
+          size="large"
+          isDisabled={!isRecording && isLocationBlocked}
+          onPress={isRecording ? controls.pause : controls.startOrResume}
+          className="min-w-28"
+        />
+        <Button
+          label="Back to track"
+          icon={Navigation}
+          size="large"
+          onPress={() => navigation.navigate("TrackRun", { eventId: run.eventId, trackId: run.trackId })}
+          className="flex-1"
+        />
+      </>
+    );
+  }
   return (
     <>
       {recording?.status === "recording" ? (

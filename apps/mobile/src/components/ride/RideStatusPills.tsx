@@ -1,9 +1,11 @@
 import type { SignalStatus } from "@gravelnote/domain/recording";
 import CloudOff from "lucide-react-native/icons/cloud-off";
+import Flag from "lucide-react-native/icons/flag";
 import Pause from "lucide-react-native/icons/pause";
 import SatelliteDish from "lucide-react-native/icons/satellite-dish";
 import { View } from "react-native";
 
+import { useActiveRun } from "../../hooks/useActiveRun";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import type { Recording } from "../../recording/recordingRepository";
 import { StatusPill } from "../common/StatusPill";
@@ -14,6 +16,7 @@ type RideStatusPillsProps = { status: Recording["status"] | null; signal: Signal
 
 export function RideStatusPills({ status, signal, accuracyM }: RideStatusPillsProps) {
   const isOnline = useIsOnline();
+  const { data: run } = useActiveRun();
   return (
     <View pointerEvents="none" className="flex-row flex-wrap gap-2 px-4">
       {status === "recording" && <StatusPill label="Recording" dotColor="danger" />}
@@ -28,6 +31,7 @@ export function RideStatusPills({ status, signal, accuracyM }: RideStatusPillsPr
           <StatusPill label="Offline" icon={CloudOff} />
         </View>
       )}
+      {run && <StatusPill label={run.trackName} icon={Flag} />}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { createRecordingTables } from "./recording";
 import { createRideTables } from "./rides";
 import { createRoadbookTables } from "./roadbooks";
 import { createSyncTables } from "./sync";
+import { createTrackRunTable } from "./trackRun";
 
 // A script's position in its list is its `user_version`. After a release, only append.
 
@@ -20,4 +21,5 @@ export const accountMigrations = [
   createNavigationProgressTable,
   createRiderEventTables,
   createOrganiserTables,
+  createTrackRunTable,
 ];
