@@ -111,6 +111,16 @@ test("joining an event", async ({ openPhone }) => {
   await captureScreen(page, "event-cancelled");
 });
 
+test("an organiser's draft", async ({ openPhone, account }) => {
+  await seedEvent(account.session, { name: "Winter Mud Run", publication: "draft", startsAt: null, endsAt: null });
+  const phone = await openPhone({ account });
+
+  await openEvent(phone, "Winter Mud Run");
+  await captureScreen(phone.page, "event-draft");
+  await phone.pressButton("Back");
+  await captureScreen(phone.page, "events-with-draft");
+});
+
 test("the Events tab without events", async ({ openPhone, account }) => {
   const phone = await openPhone();
   // The database is shared with other tests, whose events would be listed.

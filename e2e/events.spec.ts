@@ -76,6 +76,20 @@ test("a join that arrives after a cancellation is explained and can be dismissed
   await expect(phone.page.getByRole("button", { name: "Join", exact: true })).toHaveCount(0);
 });
 
+test("a rider changes category", async ({ openPhone, account }) => {
+  const event = await seedUniqueEvent();
+  await joinEvent(event, account.session);
+  const phone = await openPhone({ account });
+  await openEvent(phone, event.name);
+
+  await phone.pressButton("Event options");
+  await phone.pressButton("Change category");
+  await phone.page.getByRole("radio", { name: "Enduro" }).click();
+  await phone.pressButton("Save");
+
+  await phone.expectText("Joined · Enduro");
+});
+
 test("results explain the rider's points and a rejection", async ({ openPhone, account }) => {
   const event = await seedUniqueEvent();
   await joinEvent(event, account.session);
@@ -91,6 +105,7 @@ test("results explain the rider's points and a rejection", async ({ openPhone, a
 
   await phone.expectText("CP2 · Creek Road");
   await expect(phone.page.getByLabel("+20 pts")).toBeVisible();
+  await phone.expectText("CP1 · Creek Road");
   await phone.expectText("Logged from the highway");
 });
 

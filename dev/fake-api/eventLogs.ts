@@ -45,13 +45,14 @@ export function countPendingLogs(state: FakeState, event: FakeEvent): number {
 export function listRiderLogs(state: FakeState, event: FakeEvent, riderId: string): Schemas["RiderLog"][] {
   const ownLogs = listEventLogs(state, event).filter((log) => log.riderId === riderId);
   const manualLogs = state.listData("manualLog").filter((log) => log.riderId === riderId && !log.withdrawn);
-  return event.checkpoints.flatMap(({ id: checkpointId }): Schemas["RiderLog"][] => {
+  return event.checkpoints.flatMap(({ id: checkpointId, code, trackName }): Schemas["RiderLog"][] => {
+    const checkpoint = { checkpointId, code, trackName };
     const manual = manualLogs.find((log) => log.checkpointId === checkpointId);
     if (manual)
-      return [{ checkpointId, loggedAt: manual.loggedAt, review: "accepted", reason: manual.reason, isManual: true }];
+      return [{ ...checkpoint, loggedAt: manual.loggedAt, review: "accepted", reason: manual.reason, isManual: true }];
     const own = ownLogs.find((log) => log.checkpointId === checkpointId);
     return own
-      ? [{ checkpointId, loggedAt: own.loggedAt, review: own.review, reason: own.reason, isManual: false }]
+      ? [{ ...checkpoint, loggedAt: own.loggedAt, review: own.review, reason: own.reason, isManual: false }]
       : [];
   });
 }

@@ -1414,9 +1414,11 @@ components:
         nextCursor: { $ref: "#/components/schemas/NextCursor" }
     RiderLog:
       type: object
-      required: [checkpointId, loggedAt, review, reason, isManual]
+      required: [checkpointId, code, trackName, loggedAt, review, reason, isManual]
       properties:
         checkpointId: { $ref: "#/components/schemas/Id" }
+        code: { type: string }
+        trackName: { type: string }
         loggedAt: { $ref: "#/components/schemas/Instant" }
         review: { $ref: "#/components/schemas/Review" }
         reason: { type: string, nullable: true }

@@ -48,9 +48,9 @@ export function createEventRefresh({ cache, events, participations, clock }: Dep
     /** The sync cycle's step. */
     async refreshEvents(signal: AbortSignal): Promise<void> {
       await refreshLists(signal);
-      // An event that rejected a join is in neither list, and the rider must still see the reason.
-      for (const { eventId, rejectionCode } of await participations.listParticipations()) {
-        if (rejectionCode !== null) await refreshUnlistedEvent(eventId, signal);
+      // An event that ends with a join still unsent or rejected is in neither list, yet the rider must see it.
+      for (const { eventId, isUnsent } of await participations.listParticipations()) {
+        if (isUnsent) await refreshUnlistedEvent(eventId, signal);
       }
       await cache.refreshResource(COMMUNITY_UPDATES, signal);
       for (const event of await events.listEvents()) {

@@ -97,6 +97,8 @@ func toEventLog(log store.CheckpointLog, checkpoint store.Checkpoint, event stor
 func toRiderLog(log store.RiderLog) api.RiderLog {
 	return api.RiderLog{
 		CheckpointID: log.CheckpointID,
+		Code:         log.Code,
+		TrackName:    log.TrackName,
 		LoggedAt:     int64(log.LoggedAt),
 		Review:       log.Review,
 		Reason:       log.Reason,

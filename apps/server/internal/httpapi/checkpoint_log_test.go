@@ -181,7 +181,8 @@ func TestRiderSeesTheReasonForARejection(t *testing.T) {
 	r.organiser.storeRecords(rejection)
 
 	requireEqual(t, []api.RiderLog{{
-		CheckpointID: log.Data.CheckpointID, LoggedAt: log.Data.LoggedAt, Review: api.ReviewRejected, Reason: new("Wrong gate"),
+		CheckpointID: log.Data.CheckpointID, Code: r.checkpoints[0].Data.Code, TrackName: r.track.Data.Name,
+		LoggedAt: log.Data.LoggedAt, Review: api.ReviewRejected, Reason: new("Wrong gate"),
 	}}, r.listRiderLogs(rider))
 }
 
@@ -193,7 +194,8 @@ func TestRiderSeesAManualLogInsteadOfTheirOwn(t *testing.T) {
 	r.organiser.storeRecords(newManualLog(rider, r.checkpoints[0]))
 
 	requireEqual(t, []api.RiderLog{{
-		CheckpointID: r.checkpoints[0].ID, LoggedAt: testStartTimeMs, Review: api.ReviewAccepted, Reason: new("Flat battery"), IsManual: true,
+		CheckpointID: r.checkpoints[0].ID, Code: r.checkpoints[0].Data.Code, TrackName: r.track.Data.Name,
+		LoggedAt: testStartTimeMs, Review: api.ReviewAccepted, Reason: new("Flat battery"), IsManual: true,
 	}}, r.listRiderLogs(rider))
 }
 

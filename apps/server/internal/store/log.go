@@ -29,6 +29,8 @@ type CheckpointLog struct {
 // RiderLog is the state of one checkpoint for one rider: the manual log if there is one, or else the rider's own.
 type RiderLog struct {
 	CheckpointID uuid.UUID  `db:"checkpoint_id"`
+	Code         string     `db:"code"`
+	TrackName    string     `db:"track_name"`
 	LoggedAt     Instant    `db:"logged_at"`
 	Review       api.Review `db:"review"`
 	Reason       *string    `db:"reason"`
@@ -63,7 +65,11 @@ func (q *Queries) ListRiderLogs(ctx context.Context, eventID, riderID uuid.UUID,
 		    FROM `+reviewedLogs+`
 		    WHERE l.event_id = ? AND l.rider_id = ? AND l.checkpoint_id NOT IN (SELECT checkpoint_id FROM recorded)
 		)
-		SELECT * FROM (TABLE recorded UNION ALL TABLE own) merged WHERE checkpoint_id > ? ORDER BY checkpoint_id LIMIT ?`,
+		SELECT merged.*, c.code, t.name AS track_name
+		FROM (TABLE recorded UNION ALL TABLE own) merged
+		JOIN checkpoints c ON c.id = merged.checkpoint_id
+		JOIN event_tracks t ON t.id = c.track_id
+		WHERE merged.checkpoint_id > ? ORDER BY merged.checkpoint_id LIMIT ?`,
 		eventID, riderID, eventID, riderID, page.After.ID, page.Limit)
 }
 

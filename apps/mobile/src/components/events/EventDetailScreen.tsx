@@ -13,7 +13,7 @@ import { useEventRefresh } from "./detail/useEventRefresh";
 
 export function EventDetailScreen({ navigation, route }: RootScreenProps<"EventDetail">) {
   const query = useEventDetail(route.params.eventId);
-  const refresh = useEventRefresh(route.params.eventId);
+  const refresh = useEventRefresh(route.params.eventId, query.data === null);
   if (query.data) return <EventDetailView details={query.data} refresh={refresh} />;
 
   function renderState() {

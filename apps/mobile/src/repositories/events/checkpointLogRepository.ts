@@ -17,7 +17,12 @@ import { getEventResources } from "./eventResources";
 export const CHECKPOINT_LOG_TABLES = ["checkpoint_logs", "outbox", ...RESPONSE_CACHE_TABLES];
 
 /** One of the rider's logs with its review, or a checkpoint that the organiser recorded for the rider. */
-export type RiderLog = Schemas["RiderLog"] & { syncState: SyncState };
+export type RiderLog = Omit<Schemas["RiderLog"], "code" | "trackName"> & {
+  syncState: SyncState;
+  // These two are absent until the server has the log.
+  code?: string;
+  trackName?: string;
+};
 
 export type LogAttemptResult =
   { outcome: "logged" | "alreadyLogged"; log: RiderLog } | Exclude<CheckpointEligibility, { outcome: "eligible" }>;
@@ -50,8 +55,7 @@ export function createCheckpointLogRepository(dependencies: Dependencies) {
       logsByCheckpointId.set(checkpointId, { checkpointId, loggedAt, syncState, ...UNREVIEWED });
     }
     for (const log of (await cache.readItems(getEventResources(eventId).riderLogs)) ?? []) {
-      const isManual = log.isManual && !logsByCheckpointId.has(log.checkpointId);
-      logsByCheckpointId.set(log.checkpointId, { ...log, isManual, syncState: "synced" });
+      logsByCheckpointId.set(log.checkpointId, { ...log, syncState: "synced" });
     }
     return [...logsByCheckpointId.values()].sort((first, second) => first.loggedAt - second.loggedAt);
   }

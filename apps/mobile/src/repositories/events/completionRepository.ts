@@ -10,7 +10,6 @@ export const COMPLETION_TABLES = ["track_completions"];
 
 const completionRowSchema = createRecordRowSchema(trackCompletionDescriptor);
 
-/** `loggedCheckpointCount` excludes manual logs: the server accepts a completion only with a log from the rider. */
 type FinishedRun = { eventId: string; trackId: string; rideId: string; loggedCheckpointCount: number };
 
 type Dependencies = { accountId: string; database: Database; records: RecordStore; clock: Clock };

@@ -1,16 +1,19 @@
+import type { Database } from "../../db/database";
+import { ORGANISED_EVENT_TABLES, readEventRecords, readOrganisedEvent } from "../organiser/organisedEvent";
 import { RESPONSE_CACHE_TABLES, type ResponseCache } from "../responseCache";
 import { COMMUNITY_UPDATES, getEventResources, JOINED_EVENTS, UPCOMING_EVENTS } from "./eventResources";
+import { mergeOrganisedEvent } from "./mergeOrganisedEvent";
 import { PARTICIPATION_TABLES, type ParticipationRepository } from "./participationRepository";
 import { type EventDetail, type RiderEvent, toRiderEvent } from "./riderEvent";
 
-export const EVENT_TABLES = [...RESPONSE_CACHE_TABLES, ...PARTICIPATION_TABLES];
+export const EVENT_TABLES = [...RESPONSE_CACHE_TABLES, ...PARTICIPATION_TABLES, ...ORGANISED_EVENT_TABLES];
 
 export type EventRepository = ReturnType<typeof createEventRepository>;
 
-type Dependencies = { cache: ResponseCache; participations: ParticipationRepository };
+type Dependencies = { database: Database; cache: ResponseCache; participations: ParticipationRepository };
 
 /** Reads events from the response cache and the account's own records. It never makes a request. */
-export function createEventRepository({ cache, participations }: Dependencies) {
+export function createEventRepository({ database, cache, participations }: Dependencies) {
   async function readListedEvents(): Promise<Map<string, EventDetail>> {
     const upcoming = (await cache.readItems(UPCOMING_EVENTS)) ?? [];
     const joined = (await cache.readItems(JOINED_EVENTS)) ?? [];
@@ -22,16 +25,19 @@ export function createEventRepository({ cache, participations }: Dependencies) {
     const participationsByEventId = new Map(
       (await participations.listParticipations()).map((participation) => [participation.eventId, participation]),
     );
+    const ownIds = new Set((await readEventRecords(database)).map(({ id }) => id));
     const events: RiderEvent[] = [];
-    for (const id of eventIds ?? new Set([...listedEvents.keys(), ...participationsByEventId.keys()])) {
-      const detail = listedEvents.get(id) ?? (await cache.readBody(getEventResources(id).detail));
+    for (const id of eventIds ?? new Set([...listedEvents.keys(), ...participationsByEventId.keys(), ...ownIds])) {
+      const cached = listedEvents.get(id) ?? (await cache.readBody(getEventResources(id).detail));
+      const own = ownIds.has(id) ? await readOrganisedEvent(database, id) : null;
+      const detail = own ? mergeOrganisedEvent(own, cached) : cached;
       if (detail) events.push(toRiderEvent(detail, participationsByEventId.get(id)));
     }
     return events;
   }
 
   return {
-    /** Lists upcoming events, and those that the rider joined or tried to join, in no order. */
+    /** Lists upcoming events, and those that the account organises, joined or tried to join, in no order. */
     listEvents: () => readEvents(null),
     getEvent: async (eventId: string): Promise<RiderEvent | null> => (await readEvents([eventId]))[0] ?? null,
     isEventListed: async (eventId: string) => (await readListedEvents()).has(eventId),

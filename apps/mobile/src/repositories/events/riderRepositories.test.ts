@@ -3,12 +3,14 @@ import { offsetPosition } from "@gravelnote/domain/geometry";
 import { describe, expect, it } from "vitest";
 
 import { publishResults, reviewLogs } from "../../../../../dev/seed/seedEntry";
-import { HOUR_MS, postUpdate } from "../../../../../dev/seed/seedEvent";
+import { type EventOptions, HOUR_MS, postUpdate, seedEvent } from "../../../../../dev/seed/seedEvent";
 import { editRecord } from "../../../../../test/apiRecords";
+import { logIn } from "../../../../../test/httpSession";
 import { saveTestRide } from "../../../../../test/memory/testRides";
 import { setUpEventSuite } from "../../../../../test/sync/eventSuite";
+import { eventDescriptor } from "../../sync/descriptors/event";
 
-const { setUpEvent, setUpJoinedEvent } = setUpEventSuite();
+const { setUpEvent, setUpJoinedEvent, signUpPhone, getServer } = setUpEventSuite();
 
 type Context = Awaited<ReturnType<typeof setUpEvent>>;
 
@@ -165,6 +167,33 @@ describe("completions", () => {
     for (const { account } of [context.phone, await context.addPhone()]) {
       expect(await account.completions.listCompletions()).toMatchObject([{ rideId }]);
     }
+  });
+});
+
+describe("the account's own events", () => {
+  async function setUpOwnEvent(options?: EventOptions) {
+    const { phone, credentials } = await signUpPhone();
+    const event = await seedEvent(await logIn(getServer().url, credentials.email, credentials.password), options);
+    await phone.sync();
+    return { account: phone.account, event };
+  }
+
+  it("lists a draft", async () => {
+    const { account, event } = await setUpOwnEvent({ publication: "draft" });
+
+    const draft = { id: event.id, publication: "draft", isOrganiser: true };
+    expect(await account.events.listEvents()).toContainEqual(expect.objectContaining(draft));
+  });
+
+  it("shows an unsent edit over the cached event", async () => {
+    const { account, event } = await setUpOwnEvent();
+
+    await account.database.runTransaction((transaction) =>
+      account.records.updateRecord(transaction, eventDescriptor, event.id, { name: "Renamed" }),
+    );
+
+    const merged = { name: "Renamed", tracks: [{ previewLine: expect.any(String) }] };
+    expect(await account.events.getEvent(event.id)).toMatchObject(merged);
   });
 });
 

@@ -13,7 +13,8 @@ export const DETAIL_TABS = [
 export type DetailTab = (typeof DETAIL_TABS)[number]["value"];
 
 export type DetailListItem =
-  { kind: "update"; key: string; update: Schemas["Update"] } | ResultListItem<Schemas["Result"]>;
+  | { kind: "update"; key: string; update: Pick<Schemas["Update"], "title" | "body" | "postedAt"> }
+  | ResultListItem<Schemas["Result"]>;
 
 export function getInitialTab(event: RiderEvent): DetailTab {
   return event.resultsPublishedAt === null ? "tracks" : "results";

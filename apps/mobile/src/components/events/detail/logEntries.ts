@@ -2,7 +2,7 @@ import type { Schemas } from "../../../api/schemas";
 import type { RiderLog } from "../../../repositories/events/checkpointLogRepository";
 
 export type LogEntry = RiderLog & {
-  /** "CP2 · Ridge Run". A phone with neither the download nor results knows no code. */
+  /** "CP2 · Ridge Run". */
   title: string;
   /** The points in the published results, or null if the log did not score in them. */
   scoredPoints: number | null;
@@ -25,7 +25,9 @@ export function buildLogEntries({ logs, tracks, downloadedTracks, scoredCheckpoi
 
   const entriesByCheckpointId = new Map<string, LogEntry>();
   for (const log of logs) {
-    const title = titlesByCheckpointId.get(log.checkpointId) ?? "Checkpoint";
+    const title = log.code
+      ? `${log.code} · ${log.trackName}`
+      : (titlesByCheckpointId.get(log.checkpointId) ?? "Checkpoint");
     entriesByCheckpointId.set(log.checkpointId, { ...log, title, scoredPoints: null });
   }
   for (const { checkpointId, code, trackName, points, loggedAt, isManual } of scoredCheckpoints) {

@@ -7,12 +7,13 @@ import { CHECKPOINT_LOG_TABLES } from "../../../repositories/events/checkpointLo
 import { COMPLETION_TABLES } from "../../../repositories/events/completionRepository";
 import { DOWNLOAD_TABLES } from "../../../repositories/events/downloadRepository";
 import { EVENT_TABLES } from "../../../repositories/events/eventRepository";
+import { EVENT_UPDATE_TABLES } from "../../../repositories/organiser/updateRepository";
 import { buildLogEntries } from "./logEntries";
 
 export type EventDetails = NonNullable<Awaited<ReturnType<typeof loadEventDetails>>>;
 
 async function loadEventDetails(account: Account, eventId: string, isMapAvailable: boolean) {
-  const { events, downloads, checkpointLogs, completions, profile } = account;
+  const { events, downloads, checkpointLogs, completions, profile, organiser } = account;
   const event = await events.getEvent(eventId);
   if (!event) return null;
   const stored = await downloads.getDownload(eventId);
@@ -28,7 +29,7 @@ async function loadEventDetails(account: Account, eventId: string, isMapAvailabl
       downloadedTracks: stored?.manifest?.tracks ?? [],
       scoredCheckpoints: riderResult?.checkpoints ?? [],
     }),
-    updates: await events.listUpdates(eventId),
+    updates: await (event.isOrganiser ? organiser.updates : events).listUpdates(eventId),
     results: await events.listResults(eventId),
     ownResult: riderResult?.result ?? null,
   };
@@ -40,7 +41,14 @@ export function useEventDetail(eventId: string) {
   const { offlineMaps } = useServices();
   return useDatabaseQuery({
     queryKey: ["eventDetail", eventId],
-    tables: [...EVENT_TABLES, ...DOWNLOAD_TABLES, ...CHECKPOINT_LOG_TABLES, ...COMPLETION_TABLES, "profiles"],
+    tables: [
+      ...EVENT_TABLES,
+      ...DOWNLOAD_TABLES,
+      ...CHECKPOINT_LOG_TABLES,
+      ...COMPLETION_TABLES,
+      ...EVENT_UPDATE_TABLES,
+      "profiles",
+    ],
     queryFn: () => loadEventDetails(account, eventId, offlineMaps.isAvailable),
   });
 }

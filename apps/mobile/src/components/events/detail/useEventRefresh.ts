@@ -5,12 +5,15 @@ import { useIsOnline } from "../../../hooks/useIsOnline";
 
 export type EventRefresh = ReturnType<typeof useEventRefresh>;
 
-/** Refreshes the cached event when its screen opens, and again after a reconnection. */
-export function useEventRefresh(eventId: string) {
+/**
+ * Refreshes the cached event when its screen opens, after a reconnection, and when `isMissing` changes:
+ * an event that ends or is cancelled leaves the cached list of upcoming events.
+ */
+export function useEventRefresh(eventId: string, isMissing: boolean) {
   const { id, refreshEvent } = useAccount();
   const isOnline = useIsOnline();
   const { isFetching, error, refetch } = useQuery({
-    queryKey: [id, "eventRefresh", eventId, isOnline],
+    queryKey: [id, "eventRefresh", eventId, isOnline, isMissing],
     queryFn: ({ signal }) => refreshEvent(eventId, signal).then(() => null),
   });
   return { isFetching, error, retry: () => void refetch() };
