@@ -482,7 +482,8 @@ components:
       maximum: 253402300799999
     Latitude: { type: number, format: double, minimum: -90, maximum: 90 }
     Longitude: { type: number, format: double, minimum: -180, maximum: 180 }
-    Title: { type: string, maxLength: 120 }
+    Name: { type: string, minLength: 1, maxLength: 120 }
+    ShortText: { type: string, maxLength: 120 }
 
     Error:
       type: object
@@ -621,7 +622,8 @@ components:
     PushStatus:
       description: |
         `applied`: the server holds this version. `superseded`: `record` is the winning version.
-        `rejected`: `error` says why. `deferred`: the parent is not stored yet, so send it again later.
+        `rejected`: `error` says why. `deferred`: send it again later, because its parent is not stored
+        yet or the response already holds 1 MB of winning versions.
       type: string
       enum: [applied, superseded, rejected, deferred]
     PullResponse:
@@ -720,14 +722,14 @@ components:
       required:
         [title, startedAt, endedAt, distanceM, durationS, climbM, pointCount, chunkCount, previewLines, eventTrackId]
       properties:
-        title: { $ref: "#/components/schemas/Title" }
+        title: { $ref: "#/components/schemas/Name" }
         startedAt: { $ref: "#/components/schemas/Instant" }
         endedAt: { $ref: "#/components/schemas/Instant" }
         distanceM: { type: number, format: double, minimum: 0 }
         durationS: { type: number, format: double, minimum: 0 }
         climbM: { type: number, format: double, nullable: true, minimum: 0 }
         pointCount: { type: integer, minimum: 2, maximum: 500000 }
-        chunkCount: { type: integer, minimum: 1, maximum: 500000 }
+        chunkCount: { type: integer, minimum: 1, maximum: 500 }
         previewLines:
           description: One encoded polyline of precision 5 for each segment, at most 100 points in all.
           type: array
@@ -820,7 +822,7 @@ components:
       type: object
       required: [title, status, sourceRideId, sourceOffsetM, route, gaps, bounds, distanceM, waypoints]
       properties:
-        title: { $ref: "#/components/schemas/Title" }
+        title: { $ref: "#/components/schemas/Name" }
         status: { type: string, enum: [draft, published] }
         sourceRideId:
           description: A reference, not a parent. The ride may be deleted or not stored yet.
@@ -890,7 +892,6 @@ components:
 
     # Event records
 
-    Name: { type: string, minLength: 1, maxLength: 120 }
     LongText: { type: string, maxLength: 20000 }
     OptionalInstant: { type: integer, format: int64, nullable: true, minimum: 0, maximum: 253402300799999 }
     Publication:
@@ -934,7 +935,7 @@ components:
       properties:
         name: { $ref: "#/components/schemas/Name" }
         description: { $ref: "#/components/schemas/LongText" }
-        locationText: { $ref: "#/components/schemas/Title" }
+        locationText: { $ref: "#/components/schemas/ShortText" }
         startsAt: { $ref: "#/components/schemas/OptionalInstant" }
         endsAt: { $ref: "#/components/schemas/OptionalInstant" }
         timezone:
@@ -1207,7 +1208,7 @@ components:
         id: { $ref: "#/components/schemas/Id" }
         name: { $ref: "#/components/schemas/Name" }
         description: { $ref: "#/components/schemas/LongText" }
-        locationText: { $ref: "#/components/schemas/Title" }
+        locationText: { $ref: "#/components/schemas/ShortText" }
         startsAt: { $ref: "#/components/schemas/OptionalInstant" }
         endsAt: { $ref: "#/components/schemas/OptionalInstant" }
         timezone: { type: string, minLength: 1, maxLength: 64 }

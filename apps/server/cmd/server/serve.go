@@ -29,7 +29,11 @@ const (
 func serve(ctx context.Context, config config, output io.Writer) error {
 	logger := slog.New(slog.NewTextHandler(output, nil))
 	return withDatabase(ctx, config, func(database *store.Store) error {
-		handler, err := newHandler(config, database, logger)
+		files, err := media.OpenFiles(config.MediaDirectory, logger)
+		if err != nil {
+			return err
+		}
+		handler, err := newHandler(config, database, files, logger)
 		if err != nil {
 			return err
 		}
@@ -38,16 +42,13 @@ func serve(ctx context.Context, config config, output io.Writer) error {
 		if err != nil {
 			return err
 		}
+		go files.RunCleanup(ctx, database)
 		logger.Info("listening", "address", listener.Addr().String())
 		return serveUntilCancelled(ctx, listener, handler, logger)
 	})
 }
 
-func newHandler(config config, database *store.Store, logger *slog.Logger) (http.Handler, error) {
-	files, err := media.OpenFiles(config.MediaDirectory, logger)
-	if err != nil {
-		return nil, err
-	}
+func newHandler(config config, database *store.Store, files *media.Files, logger *slog.Logger) (http.Handler, error) {
 	passwords, err := account.NewPasswords(account.DefaultPasswordCost)
 	if err != nil {
 		return nil, err

@@ -56,7 +56,7 @@ func (s *Service) SignUp(ctx context.Context, request api.SignUpRequest) (api.Se
 	}
 	var session api.Session
 	err = s.database.CreateUser(ctx, user, func(tx *store.Tx) error {
-		if err := insertProfile(ctx, tx, user.DisplayName); err != nil {
+		if err := insertProfile(tx, user.DisplayName); err != nil {
 			return err
 		}
 		session, err = s.createSession(ctx, tx, user)
@@ -84,7 +84,7 @@ func (s *Service) Delete(ctx context.Context, userID uuid.UUID, password, client
 		return err
 	}
 	if user == nil {
-		return newAccountDeletedError()
+		return apperror.NewAccountDeleted()
 	}
 	isCorrect, err := s.passwords.verifyPassword(ctx, attempt{user.Email, clientAddress}, user, password)
 	if err != nil {
@@ -103,7 +103,7 @@ func (s *Service) eraseAccount(ctx context.Context, tx *store.Tx) error {
 	if err := event.ReleaseOrganisedEvents(ctx, tx, s.now()); err != nil {
 		return err
 	}
-	tx.AfterCommit(func() { s.files.DeleteOwnerFiles(tx.UserID) })
+	s.files.DeleteOwnerFiles(tx)
 	return tx.DeleteUser(ctx)
 }
 
@@ -129,8 +129,4 @@ func ResetPassword(ctx context.Context, database *store.Store, passwords *Passwo
 
 func normalizeEmail(email string) string {
 	return strings.ToLower(strings.TrimSpace(email))
-}
-
-func newAccountDeletedError() error {
-	return apperror.New(api.ErrorCodeAccountDeleted, "the account has been deleted")
 }

@@ -27,12 +27,13 @@ func NewProfileRules() record.Rules[api.ProfileData] {
 }
 
 // insertProfile leaves updatedAt at 0, so that the first edit wins even on a phone whose clock is behind.
-func insertProfile(ctx context.Context, tx *store.Tx, displayName *string) error {
+func insertProfile(tx *store.Tx, displayName *string) error {
 	data, err := record.EncodeData(api.ProfileData{DisplayName: displayName})
 	if err != nil {
 		return err
 	}
-	return tx.InsertRecord(ctx, store.Record{RecordKey: store.RecordKey{Type: record.TypeProfile, ID: tx.UserID}, Data: data}, true)
+	tx.InsertRecord(store.Record{RecordKey: store.RecordKey{Type: record.TypeProfile, ID: tx.UserID}, Data: data}, true)
+	return nil
 }
 
 // normalizeDisplayName trims the name, and returns nil for a blank one.

@@ -65,7 +65,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (uuid.UUID, er
 		return uuid.Nil, err
 	}
 	if isDeleted {
-		return uuid.Nil, newAccountDeletedError()
+		return uuid.Nil, apperror.NewAccountDeleted()
 	}
 	return uuid.Nil, apperror.New(api.ErrorCodeUnauthorized, "the bearer token is unknown")
 }

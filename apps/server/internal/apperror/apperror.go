@@ -40,6 +40,11 @@ func NewInvalidField(field, format string, args ...any) error {
 	return &Error{Code: api.ErrorCodeInvalidRequest, Message: field + ": " + fmt.Sprintf(format, args...), Field: field}
 }
 
+// NewAccountDeleted returns the only error that makes a phone erase its data.
+func NewAccountDeleted() error {
+	return New(api.ErrorCodeAccountDeleted, "the account has been deleted")
+}
+
 // HasCode reports whether err is, or wraps, an Error with the given code.
 func HasCode(err error, code api.ErrorCode) bool {
 	coded, ok := errors.AsType[*Error](err)

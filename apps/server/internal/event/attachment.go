@@ -34,11 +34,15 @@ func validateRoadbookDelete(ctx context.Context, tx *store.Tx, roadbookID uuid.U
 
 func refreshAttachedTracks(ctx context.Context, tx *store.Tx, write record.Write[api.RoadbookData]) error {
 	attachments, err := tx.ListAttachments(ctx, write.ID)
+	if err != nil || len(attachments) == 0 {
+		return err
+	}
+	summary, err := loadRoadbookSummary(ctx, tx, write.ID)
 	if err != nil {
 		return err
 	}
 	for _, attachment := range attachments {
-		if err := attachRoadbook(ctx, tx, attachment.TrackID, write.ID); err != nil {
+		if err := tx.SaveTrackRoadbook(ctx, attachment.TrackID, summary); err != nil {
 			return err
 		}
 		if err := tx.RenewDownloadVersion(ctx, attachment.EventID); err != nil {
@@ -64,10 +68,10 @@ func validateAttachment(ctx context.Context, tx *store.Tx, roadbookID uuid.UUID)
 	return nil
 }
 
-func attachRoadbook(ctx context.Context, tx *store.Tx, trackID, roadbookID uuid.UUID) error {
+func loadRoadbookSummary(ctx context.Context, tx *store.Tx, roadbookID uuid.UUID) (store.RoadbookSummary, error) {
 	roadbook, err := loadRoadbook(ctx, &tx.Queries, roadbookID)
 	if err != nil {
-		return err
+		return store.RoadbookSummary{}, err
 	}
 	photoIDs := []uuid.UUID{}
 	for _, waypoint := range roadbook.Data.Waypoints {
@@ -75,13 +79,13 @@ func attachRoadbook(ctx context.Context, tx *store.Tx, trackID, roadbookID uuid.
 			photoIDs = append(photoIDs, *waypoint.PhotoID)
 		}
 	}
-	return tx.SaveTrackRoadbook(ctx, trackID, store.RoadbookSummary{
+	return store.RoadbookSummary{
 		DistanceM:   roadbook.Data.DistanceM,
 		PreviewLine: createPreviewLine(roadbook.Data.Route),
 		Manifest: store.RoadbookManifest{
 			RoadbookID: roadbookID, Version: roadbook.Version, Bounds: roadbook.Data.Bounds, PhotoIDs: photoIDs,
 		},
-	})
+	}, nil
 }
 
 // loadRoadbook returns a roadbook, whoever owns it. Its version is a hash of its data.

@@ -33,7 +33,7 @@ func (s *Service) PublishResults(ctx context.Context, userID, eventID uuid.UUID)
 		if err != nil {
 			return err
 		}
-		// The counter lock holds the organiser's records still. These hold the entrants and their categories.
+		// The counter lock blocks changes to the organiser's records. These block changes to the entrants.
 		if err := tx.LockEvent(ctx, eventID); err != nil {
 			return err
 		}

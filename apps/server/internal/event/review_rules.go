@@ -34,14 +34,14 @@ func NewManualLogRules() record.Rules[api.ManualLogData] {
 			return store.RecordKey{Type: TypeCheckpoint, ID: log.CheckpointID}
 		},
 		ValidateWrite: func(ctx context.Context, tx *store.Tx, write record.Write[api.ManualLogData]) error {
-			eventID, err := tx.GetCheckpointEventID(ctx, write.Data.CheckpointID)
+			eventID, err := getCheckpointEventID(ctx, tx, write.Data.CheckpointID)
 			if err != nil {
 				return err
 			}
 			return validateAwardee(ctx, tx, eventID, write.Data.RiderID)
 		},
 		AfterWrite: func(ctx context.Context, tx *store.Tx, write record.Write[api.ManualLogData]) error {
-			eventID, err := tx.GetCheckpointEventID(ctx, write.Data.CheckpointID)
+			eventID, err := getCheckpointEventID(ctx, tx, write.Data.CheckpointID)
 			if err != nil {
 				return err
 			}
@@ -67,15 +67,15 @@ func NewPrizeRules() record.Rules[api.PrizeData] {
 	}
 }
 
-// validateAwardee is validateEntrant for another user. A deleted account will never join, so its record is
-// rejected instead of staying deferred.
+// validateAwardee is validateEntrant for another user. A deleted account will never join, so its record is rejected.
+// An unknown account stays deferred: after a restored backup, its rider signs up again with the same id.
 func validateAwardee(ctx context.Context, tx *store.Tx, eventID, riderID uuid.UUID) error {
-	rider, err := tx.FindUser(ctx, riderID)
+	isDeleted, err := tx.IsDeletedAccountID(ctx, riderID)
 	if err != nil {
 		return err
 	}
-	if rider == nil {
-		return apperror.New(api.ErrorCodeNotFound, "rider %s has no account", riderID)
+	if isDeleted {
+		return apperror.New(api.ErrorCodeNotFound, "the account of rider %s has been deleted", riderID)
 	}
 	return validateEntrant(ctx, tx, eventID, riderID)
 }

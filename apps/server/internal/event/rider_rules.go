@@ -2,6 +2,7 @@ package event
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -44,8 +45,9 @@ func NewCheckpointLogRules(now func() time.Time) record.Rules[api.CheckpointLogD
 			return DeriveRecordID(TypeCheckpointLog, log.CheckpointID, riderID)
 		},
 		ValidateWrite: validateCheckpointLogWrite,
-		AfterWrite: func(ctx context.Context, tx *store.Tx, write record.Write[api.CheckpointLogData]) error {
-			return tx.InsertCheckpointLog(ctx, write.ID, write.Data, store.NewInstant(now()))
+		AfterWrite: func(_ context.Context, tx *store.Tx, write record.Write[api.CheckpointLogData]) error {
+			tx.InsertCheckpointLog(write.ID, write.Data, store.NewInstant(now()))
+			return nil
 		},
 	}
 }
@@ -81,13 +83,13 @@ func validateParticipationWrite(ctx context.Context, tx *store.Tx, write record.
 	if err := validateEntryIsOpen(*event, participation); err != nil {
 		return err
 	}
-	category, err := tx.FindCategory(ctx, participation.CategoryID)
+	categoryEventID, err := tx.FindCategoryEventID(ctx, participation.CategoryID)
 	switch {
 	case err != nil:
 		return err
-	case category == nil:
+	case categoryEventID == nil:
 		return apperror.New(api.ErrorCodeParentMissing, "category %s is not stored yet", participation.CategoryID)
-	case category.EventID != participation.EventID:
+	case *categoryEventID != participation.EventID:
 		return apperror.NewInvalidField("data.categoryId", "must be a category of event %s", participation.EventID)
 	}
 	return nil
@@ -109,21 +111,37 @@ func validateEntryIsOpen(event store.Event, participation api.ParticipationData)
 	return nil
 }
 
+// joinedEventKey memoizes the checkpoint ids of an event that the transaction's user has joined.
+type joinedEventKey uuid.UUID
+
 func validateCheckpointLogWrite(ctx context.Context, tx *store.Tx, write record.Write[api.CheckpointLogData]) error {
 	log := write.Data
-	if err := validateEntrant(ctx, tx, log.EventID, tx.UserID); err != nil {
+	checkpointIDs, err := store.Memoize(tx, joinedEventKey(log.EventID), func() ([]uuid.UUID, error) {
+		if err := validateEntrant(ctx, tx, log.EventID, tx.UserID); err != nil {
+			return nil, err
+		}
+		return tx.ListCheckpointIDs(ctx, log.EventID)
+	})
+	if err != nil || slices.Contains(checkpointIDs, log.CheckpointID) {
 		return err
 	}
-	checkpoint, err := tx.FindCheckpoint(ctx, log.CheckpointID)
-	switch {
-	case err != nil:
-		return err
-	case checkpoint == nil:
-		return apperror.New(api.ErrorCodeParentMissing, "checkpoint %s is not stored yet", log.CheckpointID)
-	case checkpoint.EventID != log.EventID:
+	eventID, err := getCheckpointEventID(ctx, tx, log.CheckpointID)
+	if err == nil && eventID != log.EventID {
 		return apperror.NewInvalidField("data.checkpointId", "must be a checkpoint of event %s", log.EventID)
 	}
-	return nil
+	return err
+}
+
+// getCheckpointEventID defers a record about a checkpoint until that checkpoint is stored.
+func getCheckpointEventID(ctx context.Context, tx *store.Tx, checkpointID uuid.UUID) (uuid.UUID, error) {
+	eventID, err := tx.FindCheckpointEventID(ctx, checkpointID)
+	if err != nil {
+		return uuid.Nil, err
+	}
+	if eventID == nil {
+		return uuid.Nil, apperror.New(api.ErrorCodeParentMissing, "checkpoint %s is not stored yet", checkpointID)
+	}
+	return *eventID, nil
 }
 
 func validateTrackCompletionWrite(ctx context.Context, tx *store.Tx, write record.Write[api.TrackCompletionData]) error {

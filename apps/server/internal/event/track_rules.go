@@ -66,7 +66,11 @@ func saveTrack(ctx context.Context, tx *store.Tx, write record.Write[api.EventTr
 		return err
 	}
 	if !write.Data.Archived && write.Data.RoadbookID != nil {
-		if err := attachRoadbook(ctx, tx, write.ID, *write.Data.RoadbookID); err != nil {
+		summary, err := loadRoadbookSummary(ctx, tx, *write.Data.RoadbookID)
+		if err != nil {
+			return err
+		}
+		if err := tx.SaveTrackRoadbook(ctx, write.ID, summary); err != nil {
 			return err
 		}
 	}

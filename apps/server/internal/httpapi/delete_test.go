@@ -2,8 +2,6 @@ package httpapi
 
 import (
 	"net/http"
-	"os"
-	"path/filepath"
 	"testing"
 
 	"gravelnote/server/internal/api"
@@ -67,17 +65,15 @@ func TestDeletingAPhotoErasesItsFile(t *testing.T) {
 	requireEqual(t, nil, server.listMediaFiles())
 }
 
-func TestRepeatedTombstoneErasesAFileThatAKillLeftBehind(t *testing.T) {
-	server := newTestServer(t)
-	phone := server.signUp()
-	ride, photo := phone.storeRideWithPhoto()
+func TestRepeatedTombstoneIsAppliedWithoutANewRevision(t *testing.T) {
+	phone := newTestServer(t).signUp()
+	ride, _ := phone.storeRideWithPhoto()
 	phone.storeRecords(newTombstone(ride))
-	photoPath := filepath.Join(server.mediaDirectory, phone.user.ID.String(), photo.ID.String()+".jpg")
-	requireNoError(t, os.WriteFile(photoPath, createJPEG(t), 0o600))
+	cursor := phone.pullPage("").Cursor
 
 	phone.storeRecords(newTombstone(ride))
 
-	requireEqual(t, nil, server.listMediaFiles())
+	requireEqual(t, 0, len(phone.pullPage(cursor).Records))
 }
 
 func TestNewChildOfADeletedRideIsSupersededByItsOwnTombstone(t *testing.T) {

@@ -183,3 +183,13 @@ func TestEachRecordTypeIsAnsweredByRole(t *testing.T) {
 		}
 	}
 }
+
+func TestRefusalDoesNotRevealAnotherRidersManualLog(t *testing.T) {
+	r := publishRally(t)
+	manualLog, otherRider := newManualLog(r.addRider(), r.checkpoints[0]), r.addRider()
+	resultWithoutLog := otherRider.pushRecord(manualLog)
+
+	r.organiser.storeRecords(manualLog)
+
+	requireSameJSON(t, resultWithoutLog, otherRider.pushRecord(manualLog))
+}

@@ -4,6 +4,8 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
+
 	"gravelnote/server/internal/api"
 )
 
@@ -105,4 +107,12 @@ func TestEventOfADeletedOrganiserSurvivesAnotherUsersTombstones(t *testing.T) {
 	rider.storeRecords(newTombstone(r.event), newTombstone(r.event))
 
 	requireEqual(t, r.event.ID, r.getDetail(rider).ID)
+}
+
+func TestPrizeIsDeferredForAnAccountThatARestoredBackupLacks(t *testing.T) {
+	r := publishRally(t)
+
+	result := r.organiser.pushRecord(r.newPrize(&testClient{user: api.User{ID: uuid.New()}}))
+
+	requirePushStatus(t, api.PushStatusDeferred, result)
 }

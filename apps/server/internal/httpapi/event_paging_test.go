@@ -5,8 +5,12 @@ import (
 	"slices"
 	"testing"
 
+	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
+
 	"gravelnote/server/internal/api"
 	"gravelnote/server/internal/record"
+	"gravelnote/server/internal/store"
 )
 
 // storeManyLogs adds checkpoints to the rally, in tracks of 100, and stores the rider's log of each.
@@ -58,4 +62,59 @@ func TestLargeEvent(t *testing.T) {
 
 		requireRejected(t, api.ErrorCodeInvalidRecord, "data.logIds", result)
 	})
+}
+
+// insertEntrants joins new accounts to the rally without HTTP or bcrypt, and returns their ids in text order.
+func (r *testRally) insertEntrants(entrantCount int) []string {
+	r.t.Helper()
+	var riderIDs []string
+	var inserts errgroup.Group
+	for range entrantCount {
+		rider := store.User{ID: uuid.New(), Email: createEmail(), PasswordHash: []byte{}}
+		riderIDs = append(riderIDs, rider.ID.String())
+		inserts.Go(func() error {
+			return sharedDatabase.CreateUser(r.t.Context(), rider, func(tx *store.Tx) error {
+				return tx.SaveParticipation(r.t.Context(), api.ParticipationData{EventID: r.event.ID, CategoryID: r.category.ID}, 0)
+			})
+		})
+	}
+	requireNoError(r.t, inserts.Wait())
+	slices.Sort(riderIDs)
+	return riderIDs
+}
+
+// listPagedRiderIDs follows a list's cursors, and returns the size of each page and the rider ids in text order.
+func (r *testRally) listPagedRiderIDs(pathSuffix string) (pageSizes []int, riderIDs []string) {
+	r.t.Helper()
+	type riderPage struct {
+		Items      []struct{ RiderID string }
+		NextCursor *string
+	}
+	for query := ""; ; {
+		page := getJSON[riderPage](r.organiser, r.getPath(pathSuffix+query))
+		pageSizes = append(pageSizes, len(page.Items))
+		for _, item := range page.Items {
+			riderIDs = append(riderIDs, item.RiderID)
+		}
+		if page.NextCursor == nil {
+			slices.Sort(riderIDs)
+			return pageSizes, riderIDs
+		}
+		query = "?cursor=" + *page.NextCursor
+	}
+}
+
+func TestPagesListEachOf1001TiedRidersOnce(t *testing.T) {
+	r := publishRally(t)
+	expectedRiderIDs := r.insertEntrants(1001)
+	r.publishResults()
+
+	for pathSuffix, expectedPageSizes := range map[string][]int{"/entrants": {1000, 1}, "/results": {500, 500, 1}} {
+		t.Run(pathSuffix, func(t *testing.T) {
+			pageSizes, riderIDs := r.listPagedRiderIDs(pathSuffix)
+
+			requireEqual(t, expectedPageSizes, pageSizes)
+			requireEqual(t, expectedRiderIDs, riderIDs)
+		})
+	}
 }

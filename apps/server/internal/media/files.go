@@ -8,7 +8,6 @@ import (
 	"log/slog"
 	"os"
 	"path/filepath"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -16,11 +15,7 @@ import (
 	"gravelnote/server/internal/apperror"
 )
 
-const (
-	directoryMode = 0o750
-	// Longer than any upload's deadline, so that the uploads of another process are left alone.
-	abandonedUploadAge = time.Hour
-)
+const directoryMode = 0o750
 
 // Files keeps each photo at OWNER_ID/MEDIA_ID.jpg in one directory, which several processes can share.
 type Files struct {
@@ -29,38 +24,30 @@ type Files struct {
 	logger          *slog.Logger
 }
 
-// OpenFiles creates the directory if it is missing, and deletes the partial uploads of a killed process.
+// OpenFiles creates the directory if it is missing.
 func OpenFiles(directory string, logger *slog.Logger) (*Files, error) {
 	files := &Files{directory: directory, uploadDirectory: filepath.Join(directory, "uploads"), logger: logger}
 	if err := os.MkdirAll(files.uploadDirectory, directoryMode); err != nil {
 		return nil, fmt.Errorf("create MEDIA_DIRECTORY: %w", err)
 	}
-	uploads, err := os.ReadDir(files.uploadDirectory)
-	if err != nil {
-		return nil, fmt.Errorf("read MEDIA_DIRECTORY: %w", err)
-	}
-	for _, upload := range uploads {
-		if info, err := upload.Info(); err == nil && time.Since(info.ModTime()) > abandonedUploadAge {
-			files.deletePath(filepath.Join(files.uploadDirectory, upload.Name()))
-		}
-	}
 	return files, nil
 }
 
-// DeleteOwnerFiles deletes every photo of one user.
-func (f *Files) DeleteOwnerFiles(ownerID uuid.UUID) {
-	f.deletePath(filepath.Join(f.directory, ownerID.String()))
+func getRelativePhotoPath(ownerID, mediaID uuid.UUID) string {
+	return filepath.Join(ownerID.String(), mediaID.String()+".jpg")
 }
 
 func (f *Files) getPhotoPath(ownerID, mediaID uuid.UUID) string {
-	return filepath.Join(f.directory, ownerID.String(), mediaID.String()+".jpg")
+	return filepath.Join(f.directory, getRelativePhotoPath(ownerID, mediaID))
 }
 
-// deletePath only logs a failure, because it runs after the commit that the client is told about.
-func (f *Files) deletePath(path string) {
-	if err := os.RemoveAll(path); err != nil {
+// deletePath logs a failure instead of returning it, because CleanUp tries again.
+func (f *Files) deletePath(path string) (isDeleted bool) {
+	err := os.RemoveAll(path)
+	if err != nil {
 		f.logger.Error("delete media", "path", path, "error", err)
 	}
+	return err == nil
 }
 
 // receiveUpload streams content to a temporary file on disk and checks that it is a JPEG image.

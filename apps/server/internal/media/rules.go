@@ -20,7 +20,7 @@ func NewRules(files *Files) record.Rules[api.MediaData] {
 		ValidateData: validateMedia,
 		GetParent:    getParent,
 		AfterDelete: func(_ context.Context, tx *store.Tx, id uuid.UUID) error {
-			tx.AfterCommit(func() { files.deletePath(files.getPhotoPath(tx.UserID, id)) })
+			files.deletePhoto(tx, id)
 			return nil
 		},
 	}

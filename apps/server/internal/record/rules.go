@@ -35,7 +35,7 @@ var ErrStoredVersionWins = errors.New("the stored version wins")
 // A coded error from a Validate hook rejects the record, except parent_missing, which defers it.
 // Those hooks must not write. Any error from an After hook rolls back the whole push.
 type Rules[T any] struct {
-	// Type is the record's "type". The OpenAPI schema of "trackChunk" is TrackChunkRecord.
+	// Type is the record's "type".
 	Type string
 	// Route is the only route that accepts the type.
 	Route Route
@@ -46,6 +46,8 @@ type Rules[T any] struct {
 	// IsOmittedFromPull marks a bulky type that has its own download route.
 	IsOmittedFromPull bool
 
+	// Decode replaces DecodeEnvelope with a faster equivalent.
+	Decode func(fields Fields) (Envelope[T], error)
 	// DeriveID returns the only id that the record may have, for a type whose id follows from its natural key.
 	DeriveID func(data T, ownerID uuid.UUID) uuid.UUID
 	// ValidateData checks what the schema cannot express. It runs before the transaction.
@@ -58,8 +60,7 @@ type Rules[T any] struct {
 	AfterWrite func(ctx context.Context, tx *store.Tx, write Write[T]) error
 	// ValidateDelete checks a pushed tombstone of a live record.
 	ValidateDelete func(ctx context.Context, tx *store.Tx, id uuid.UUID) error
-	// AfterDelete erases what the feature holds for a stored record of tx.UserID. It must be idempotent:
-	// a repeated tombstone runs it again, in case the server stopped between the commit and deleting files.
+	// AfterDelete erases what the feature holds for a stored record of tx.UserID.
 	AfterDelete func(ctx context.Context, tx *store.Tx, id uuid.UUID) error
 }
 

@@ -3,6 +3,9 @@ package ride
 import (
 	"context"
 	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
 
 	"gravelnote/server/internal/api"
 	"gravelnote/server/internal/apperror"
@@ -26,10 +29,9 @@ func NewChunkRules() record.Rules[api.TrackChunkData] {
 		IsOmittedFromPull: true,
 		ValidateData:      validateChunk,
 		GetParent:         func(chunk api.TrackChunkData) store.RecordKey { return getRideKey(chunk.RideID) },
+		Decode:            decodeChunk,
 		ValidateWrite:     validateChunkIndex,
-		AfterWrite: func(ctx context.Context, tx *store.Tx, write record.Write[api.TrackChunkData]) error {
-			return tx.InsertTrackChunk(ctx, write.Data.RideID, write.Data.ChunkIndex, write.ID)
-		},
+		AfterWrite:        insertChunk,
 	}
 }
 
@@ -86,21 +88,45 @@ func validateSegmentStarts(segmentStarts []int, pointCount int) error {
 	return nil
 }
 
+// chunkUsageKey memoizes the result of loadChunkUsage for a ride.
+type chunkUsageKey uuid.UUID
+
+// loadChunkUsage returns, for each index below the ride's chunkCount, whether a chunk is stored there.
+func loadChunkUsage(ctx context.Context, tx *store.Tx, rideID uuid.UUID) ([]bool, error) {
+	return store.Memoize(tx, chunkUsageKey(rideID), func() ([]bool, error) {
+		ride, err := record.GetOwnedData[api.RideData](ctx, &tx.Queries, tx.UserID, getRideKey(rideID))
+		if err != nil {
+			return nil, err
+		}
+		storedIndexes, err := tx.ListChunkIndexes(ctx, rideID)
+		isStored := make([]bool, ride.ChunkCount)
+		for index := range isStored {
+			isStored[index] = slices.Contains(storedIndexes, index)
+		}
+		return isStored, err
+	})
+}
+
 func validateChunkIndex(ctx context.Context, tx *store.Tx, write record.Write[api.TrackChunkData]) error {
 	chunk := write.Data
-	parent, err := record.GetOwnedData[api.RideData](ctx, &tx.Queries, tx.UserID, getRideKey(chunk.RideID))
-	if err != nil {
+	isStored, err := loadChunkUsage(ctx, tx, chunk.RideID)
+	switch {
+	case err != nil:
 		return err
-	}
-	if chunk.ChunkIndex >= parent.ChunkCount {
-		return apperror.NewInvalidField("data.chunkIndex", "must be less than the ride's chunkCount, %d, got %d", parent.ChunkCount, chunk.ChunkIndex)
-	}
-	isOccupied, err := tx.HasTrackChunk(ctx, chunk.RideID, chunk.ChunkIndex)
-	if err != nil {
-		return err
-	}
-	if isOccupied {
+	case chunk.ChunkIndex >= len(isStored):
+		return apperror.NewInvalidField("data.chunkIndex", "must be less than the ride's chunkCount, %d, got %d", len(isStored), chunk.ChunkIndex)
+	case isStored[chunk.ChunkIndex]:
 		return apperror.New(api.ErrorCodeConflict, "chunkIndex %d of ride %s is stored under another id", chunk.ChunkIndex, chunk.RideID)
 	}
+	return nil
+}
+
+func insertChunk(ctx context.Context, tx *store.Tx, write record.Write[api.TrackChunkData]) error {
+	isStored, err := loadChunkUsage(ctx, tx, write.Data.RideID)
+	if err != nil {
+		return err
+	}
+	isStored[write.Data.ChunkIndex] = true
+	tx.InsertTrackChunk(write.Data.RideID, write.Data.ChunkIndex, write.ID)
 	return nil
 }

@@ -36,10 +36,15 @@ func (q *Queries) IsUserIDTaken(ctx context.Context, id uuid.UUID) (bool, error)
 		`SELECT EXISTS (SELECT 1 FROM users WHERE id = ?) OR EXISTS (SELECT 1 FROM deleted_account_tokens WHERE user_id = ?)`, id, id)
 }
 
+// IsDeletedAccountID reports whether the id belonged to an account that has been deleted.
+func (q *Queries) IsDeletedAccountID(ctx context.Context, id uuid.UUID) (bool, error) {
+	return getRow[bool](ctx, q, `SELECT EXISTS (SELECT 1 FROM deleted_account_tokens WHERE user_id = ?)`, id)
+}
+
 // CreateUser inserts the user and runs initialize in the same transaction. It fails with email_taken.
 func (s *Store) CreateUser(ctx context.Context, user User, initialize func(*Tx) error) error {
-	return s.withWriteTx(ctx, func(q *Queries) error {
-		err := q.runStatement(ctx,
+	return s.withWriteTx(ctx, user.ID, func(tx *Tx) error {
+		err := tx.runStatement(ctx,
 			`INSERT INTO users (id, email, password_hash, display_name, created_at) VALUES (?, ?, ?, ?, ?)`,
 			user.ID, user.Email, user.PasswordHash, user.DisplayName, user.CreatedAt)
 		if hasErrorNumber(err, errorNumberDuplicateKey) {
@@ -48,11 +53,10 @@ func (s *Store) CreateUser(ctx context.Context, user User, initialize func(*Tx) 
 		if err != nil {
 			return err
 		}
-		tx := &Tx{Queries: *q, UserID: user.ID}
 		if err := initialize(tx); err != nil {
 			return err
 		}
-		return q.runStatement(ctx, `INSERT INTO revision_counters (user_id, revision) VALUES (?, ?)`, user.ID, tx.revision)
+		return tx.runStatement(ctx, `INSERT INTO revision_counters (user_id, revision) VALUES (?, ?)`, user.ID, tx.revision)
 	})
 }
 

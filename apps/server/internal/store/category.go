@@ -27,6 +27,11 @@ func (q *Queries) FindCategory(ctx context.Context, id uuid.UUID) (*Category, er
 	return findRow[Category](ctx, q, selectCategories+` WHERE c.id = ?`, id)
 }
 
+// FindCategoryEventID returns the event of the category, without the cost of counting its entrants.
+func (q *Queries) FindCategoryEventID(ctx context.Context, id uuid.UUID) (*uuid.UUID, error) {
+	return findRow[uuid.UUID](ctx, q, `SELECT event_id FROM categories WHERE id = ?`, id)
+}
+
 // ListCategories returns the events' categories in order. An archived one is included only while it has entrants.
 func (q *Queries) ListCategories(ctx context.Context, eventIDs []uuid.UUID) ([]Category, error) {
 	return listRowsByIDs[Category](ctx, q, selectCategories+`

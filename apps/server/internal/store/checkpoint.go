@@ -8,12 +8,11 @@ import (
 	"gravelnote/server/internal/api"
 )
 
-// Checkpoint is a row of checkpoints with its track's name and event.
+// Checkpoint is a row of checkpoints with its track's name.
 type Checkpoint struct {
 	ID        uuid.UUID `db:"id"`
 	TrackID   uuid.UUID `db:"track_id"`
 	TrackName string    `db:"track_name"`
-	EventID   uuid.UUID `db:"event_id"`
 	Code      string    `db:"code"`
 	Lat       float64   `db:"lat"`
 	Lon       float64   `db:"lon"`
@@ -23,19 +22,14 @@ type Checkpoint struct {
 	Archived bool `db:"archived"`
 }
 
-const selectCheckpoints = `
-	SELECT c.id, c.track_id, t.name AS track_name, t.event_id, c.code, c.lat, c.lon, c.radius_m, c.points,
-	       c.archived OR t.archived AS archived
-	FROM checkpoints c JOIN event_tracks t ON t.id = c.track_id`
-
-// FindCheckpoint returns the checkpoint, archived or not.
-func (q *Queries) FindCheckpoint(ctx context.Context, id uuid.UUID) (*Checkpoint, error) {
-	return findRow[Checkpoint](ctx, q, selectCheckpoints+` WHERE c.id = ?`, id)
-}
+const checkpointTables = `checkpoints c JOIN event_tracks t ON t.id = c.track_id`
 
 // ListCheckpoints returns the event's checkpoints in order, archived ones included.
 func (q *Queries) ListCheckpoints(ctx context.Context, eventID uuid.UUID) ([]Checkpoint, error) {
-	return listRows[Checkpoint](ctx, q, selectCheckpoints+` WHERE t.event_id = ? ORDER BY c.sort_order, c.id`, eventID)
+	return listRows[Checkpoint](ctx, q, `
+		SELECT c.id, c.track_id, t.name AS track_name, c.code, c.lat, c.lon, c.radius_m, c.points,
+		       c.archived OR t.archived AS archived
+		FROM `+checkpointTables+` WHERE t.event_id = ? ORDER BY c.sort_order, c.id`, eventID)
 }
 
 // CountOtherCheckpoints counts the track's checkpoints that are not archived, except the one with exceptID.
@@ -54,7 +48,12 @@ func (tx *Tx) SaveCheckpoint(ctx context.Context, id uuid.UUID, checkpoint api.C
 		checkpoint.Points, checkpoint.Order, checkpoint.Archived)
 }
 
-// GetCheckpointEventID returns the event of a checkpoint that is known to be stored.
-func (q *Queries) GetCheckpointEventID(ctx context.Context, id uuid.UUID) (uuid.UUID, error) {
-	return getRow[uuid.UUID](ctx, q, `SELECT t.event_id FROM checkpoints c JOIN event_tracks t ON t.id = c.track_id WHERE c.id = ?`, id)
+// FindCheckpointEventID returns the event of the checkpoint, archived or not.
+func (q *Queries) FindCheckpointEventID(ctx context.Context, id uuid.UUID) (*uuid.UUID, error) {
+	return findRow[uuid.UUID](ctx, q, `SELECT t.event_id FROM `+checkpointTables+` WHERE c.id = ?`, id)
+}
+
+// ListCheckpointIDs returns the ids of the event's checkpoints, archived ones included.
+func (q *Queries) ListCheckpointIDs(ctx context.Context, eventID uuid.UUID) ([]uuid.UUID, error) {
+	return listRows[uuid.UUID](ctx, q, `SELECT c.id FROM `+checkpointTables+` WHERE t.event_id = ?`, eventID)
 }

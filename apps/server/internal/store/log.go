@@ -2,6 +2,7 @@ package store
 
 import (
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -86,10 +87,9 @@ func (tx *Tx) HasLogOnTrack(ctx context.Context, eventID, trackID uuid.UUID) (bo
 }
 
 // InsertCheckpointLog stores a log of the transaction's user.
-func (tx *Tx) InsertCheckpointLog(ctx context.Context, id uuid.UUID, log api.CheckpointLogData, receivedAt Instant) error {
-	return tx.runStatement(ctx, `
-		INSERT INTO checkpoint_logs (event_id, id, rider_id, checkpoint_id, logged_at, received_at, lat, lon, accuracy_m, mocked)
-		VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+func (tx *Tx) InsertCheckpointLog(id uuid.UUID, log api.CheckpointLogData, receivedAt Instant) {
+	tx.bufferInsert(
+		`INSERT INTO checkpoint_logs (event_id, id, rider_id, checkpoint_id, logged_at, received_at, lat, lon, accuracy_m, mocked)`,
 		log.EventID, id, tx.UserID, log.CheckpointID, Instant(log.LoggedAt), receivedAt, log.Lat, log.Lon, log.AccuracyM, log.Mocked)
 }
 
@@ -108,18 +108,15 @@ func (tx *Tx) InsertLogReview(ctx context.Context, id uuid.UUID, review api.LogR
 	if err != nil {
 		return err
 	}
-	decisions := make([]map[string]any, len(review.LogIds))
+	decisions := make([][]any, len(review.LogIds))
 	for index, logID := range review.LogIds {
-		decisions[index] = map[string]any{
-			"event_id": review.EventID, "log_id": logID, "review_id": id, "decided_at": Instant(review.DecidedAt),
-		}
+		decisions[index] = []any{review.EventID, logID, id, Instant(review.DecidedAt)}
 	}
 	// Assignments run in order, so review_id must come first to compare with the stored decided_at.
-	return insertRows(ctx, tx, `
-		INSERT INTO log_decisions (event_id, log_id, review_id, decided_at)
-		VALUES (:event_id, :log_id, :review_id, :decided_at) AS new
+	return tx.runStatement(ctx, `
+		INSERT INTO log_decisions (event_id, log_id, review_id, decided_at) VALUES `+formatPlaceholders(decisions)+` AS new
 		ON DUPLICATE KEY UPDATE
 		    review_id = IF((new.decided_at, new.review_id) > (log_decisions.decided_at, log_decisions.review_id),
 		                   new.review_id, log_decisions.review_id),
-		    decided_at = GREATEST(new.decided_at, log_decisions.decided_at)`, decisions)
+		    decided_at = GREATEST(new.decided_at, log_decisions.decided_at)`, slices.Concat(decisions...)...)
 }

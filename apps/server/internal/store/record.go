@@ -2,6 +2,7 @@ package store
 
 import (
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
 )
@@ -58,19 +59,36 @@ func (q *Queries) FindRecordHeader(ctx context.Context, key RecordKey) (*Record,
 	return findRow[Record](ctx, q, `SELECT `+recordHeaderColumns+` FROM records r WHERE r.type = ? AND r.id = ?`, key.Type, key.ID)
 }
 
-// ListChildHeaders returns the user's records and tombstones under a parent, without Data.
+// FindRecordHeaders maps each key to what FindRecordHeader would return.
+func (q *Queries) FindRecordHeaders(ctx context.Context, keys []RecordKey) (map[RecordKey]*Record, error) {
+	headersByKey := make(map[RecordKey]*Record, len(keys))
+	if len(keys) == 0 {
+		return headersByKey, nil
+	}
+	keyRows := make([][]any, len(keys))
+	for index, key := range keys {
+		keyRows[index], headersByKey[key] = []any{key.Type, key.ID}, nil
+	}
+	headers, err := listRows[Record](ctx, q,
+		`SELECT `+recordHeaderColumns+` FROM records r FORCE INDEX (PRIMARY) WHERE (r.type, r.id) IN (`+formatPlaceholders(keyRows)+`)`,
+		slices.Concat(keyRows...)...)
+	for _, header := range headers {
+		headersByKey[header.RecordKey] = &header
+	}
+	return headersByKey, err
+}
+
+// ListChildHeaders returns the user's live records under a parent, without Data.
 func (tx *Tx) ListChildHeaders(ctx context.Context, parent RecordKey) ([]Record, error) {
 	return listRows[Record](ctx, &tx.Queries,
 		`SELECT `+recordHeaderColumns+` FROM records r FORCE INDEX (records_by_parent)
-		 WHERE r.parent_id = ? AND r.parent_type = ? AND r.owner_id = ?`,
+		 WHERE r.parent_id = ? AND r.parent_type = ? AND r.owner_id = ? AND NOT r.deleted`,
 		parent.ID, parent.Type, tx.UserID)
 }
 
 // InsertRecord stores a new record of the transaction's user. With isPulled, it takes the user's next revision.
-func (tx *Tx) InsertRecord(ctx context.Context, record Record, isPulled bool) error {
-	return tx.runStatement(ctx,
-		`INSERT INTO records (type, id, owner_id, revision, updated_at, deleted, parent_type, parent_id, data)
-		 VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+func (tx *Tx) InsertRecord(record Record, isPulled bool) {
+	tx.bufferInsert(`INSERT INTO records (type, id, owner_id, revision, updated_at, deleted, parent_type, parent_id, data)`,
 		record.Type, record.ID, tx.UserID, tx.allocateRevision(isPulled),
 		record.UpdatedAt, record.Deleted, record.ParentType, record.ParentID, record.Data)
 }

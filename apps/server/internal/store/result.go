@@ -10,7 +10,6 @@ import (
 
 // Result is one entrant's result.
 type Result struct {
-	EventID         uuid.UUID          `db:"event_id"`
 	Position        int64              `db:"position"`
 	RiderID         uuid.UUID          `db:"rider_id"`
 	CategoryID      uuid.UUID          `db:"category_id"`
@@ -68,7 +67,7 @@ func (q *Queries) FindResult(ctx context.Context, eventID, riderID uuid.UUID) (*
 // ListUnscoredResults returns a Result for each entrant, without the fields that follow from logs.
 func (q *Queries) ListUnscoredResults(ctx context.Context, eventID uuid.UUID) ([]Result, error) {
 	return listRows[Result](ctx, q, `
-		SELECT p.event_id, p.rider_id, p.category_id, c.sort_order AS category_order, u.display_name, z.name AS prize,
+		SELECT p.rider_id, p.category_id, c.sort_order AS category_order, u.display_name, z.name AS prize,
 		       r.category_rank AS published_rank,
 		       (SELECT COUNT(*) FROM track_completions WHERE event_id = p.event_id AND rider_id = p.rider_id) AS tracks_completed
 		FROM participations p JOIN users u ON u.id = p.rider_id JOIN categories c ON c.id = p.category_id
@@ -93,13 +92,12 @@ func (tx *Tx) ReplaceResults(ctx context.Context, eventID uuid.UUID, results []R
 	if err := tx.runStatement(ctx, `DELETE FROM results WHERE event_id = ?`, eventID); err != nil {
 		return err
 	}
-	err := insertRows(ctx, tx, `
-		INSERT INTO results (event_id, position, rider_id, category_id, category_rank, points, checkpoint_count,
-		                     tracks_completed, last_logged_at, scoring_logs)
-		VALUES (:event_id, :position, :rider_id, :category_id, :category_rank, :points, :checkpoint_count,
-		        :tracks_completed, :last_logged_at, :scoring_logs)`, results)
-	if err != nil {
-		return err
+	for _, result := range results {
+		tx.bufferInsert(`
+			INSERT INTO results (event_id, position, rider_id, category_id, category_rank, points, checkpoint_count,
+			                     tracks_completed, last_logged_at, scoring_logs)`,
+			eventID, result.Position, result.RiderID, result.CategoryID, result.Rank, result.Points, result.CheckpointCount,
+			result.TracksCompleted, result.LastLoggedAt, result.ScoringLogs)
 	}
 	return tx.runStatement(ctx, `UPDATE events SET results_published_at = ? WHERE id = ?`, publishedAt, eventID)
 }

@@ -8,17 +8,14 @@ import (
 
 const fromTrackChunks = ` FROM track_chunks c STRAIGHT_JOIN records r ON r.type = 'trackChunk' AND r.id = c.record_id`
 
-// HasTrackChunk reports whether the ride has a chunk at chunkIndex.
-func (q *Queries) HasTrackChunk(ctx context.Context, rideID uuid.UUID, chunkIndex int) (bool, error) {
-	return getRow[bool](ctx, q,
-		`SELECT EXISTS (SELECT 1 FROM track_chunks WHERE ride_id = ? AND chunk_index = ?)`, rideID, chunkIndex)
+// ListChunkIndexes returns the indexes at which the ride has a chunk.
+func (q *Queries) ListChunkIndexes(ctx context.Context, rideID uuid.UUID) ([]int, error) {
+	return listRows[int](ctx, q, `SELECT chunk_index FROM track_chunks WHERE ride_id = ?`, rideID)
 }
 
 // InsertTrackChunk assigns a stored trackChunk record to its index in the ride.
-func (tx *Tx) InsertTrackChunk(ctx context.Context, rideID uuid.UUID, chunkIndex int, recordID uuid.UUID) error {
-	return tx.runStatement(ctx,
-		`INSERT INTO track_chunks (ride_id, chunk_index, record_id, owner_id) VALUES (?, ?, ?, ?)`,
-		rideID, chunkIndex, recordID, tx.UserID)
+func (tx *Tx) InsertTrackChunk(rideID uuid.UUID, chunkIndex int, recordID uuid.UUID) {
+	tx.bufferInsert(`INSERT INTO track_chunks (ride_id, chunk_index, record_id, owner_id)`, rideID, chunkIndex, recordID, tx.UserID)
 }
 
 // DeleteTrackChunks erases the ride's chunks and their records.

@@ -2,13 +2,12 @@ package store
 
 import (
 	"context"
-	"slices"
+	"database/sql"
+	"errors"
 
 	"github.com/google/uuid"
 	"github.com/jmoiron/sqlx"
 )
-
-const insertBatchRowCount = 500
 
 // PageKey is a row's sort key in a paged list. Position is an instant or a sequence number, and ID breaks ties.
 type PageKey struct {
@@ -22,14 +21,35 @@ type Page struct {
 	Limit int
 }
 
-// insertRows runs an INSERT with :name parameters for every row, many rows a statement.
-func insertRows[T any](ctx context.Context, tx *Tx, statement string, rows []T) error {
-	for batch := range slices.Chunk(rows, insertBatchRowCount) {
-		if _, err := sqlx.NamedExecContext(ctx, tx.db, statement, batch); err != nil {
-			return err
-		}
+// findRow returns the query's first row, or nil if there is none.
+func findRow[T any](ctx context.Context, q *Queries, query string, args ...any) (*T, error) {
+	row, err := getRow[T](ctx, q, query, args...)
+	if errors.Is(err, sql.ErrNoRows) {
+		return nil, nil
 	}
-	return nil
+	if err != nil {
+		return nil, err
+	}
+	return &row, nil
+}
+
+// getRow returns the first row of a query that always has one.
+func getRow[T any](ctx context.Context, q *Queries, query string, args ...any) (row T, err error) {
+	if err := q.flushInserts(ctx); err != nil {
+		return row, err
+	}
+	err = sqlx.GetContext(ctx, q.db, &row, query, args...)
+	return row, err
+}
+
+// listRows returns the query's rows. The slice is never nil, so it encodes as a JSON array.
+func listRows[T any](ctx context.Context, q *Queries, query string, args ...any) ([]T, error) {
+	if err := q.flushInserts(ctx); err != nil {
+		return nil, err
+	}
+	rows := []T{}
+	err := sqlx.SelectContext(ctx, q.db, &rows, query, args...)
+	return rows, err
 }
 
 // listRowsByIDs is listRows for a query whose only parameter is an IN (?) list.
@@ -42,4 +62,12 @@ func listRowsByIDs[T any](ctx context.Context, q *Queries, query string, ids []u
 		return nil, err
 	}
 	return listRows[T](ctx, q, expandedQuery, args...)
+}
+
+func (q *Queries) runStatement(ctx context.Context, statement string, args ...any) error {
+	if err := q.flushInserts(ctx); err != nil {
+		return err
+	}
+	_, err := q.db.ExecContext(ctx, statement, args...)
+	return err
 }

@@ -30,6 +30,8 @@ const (
 // A Find method returns nil when no row matches.
 type Queries struct {
 	db sqlx.ExtContext
+	// Empty outside a write transaction.
+	bufferedInserts []bufferedInsert
 }
 
 // Store is the connection pool. Never use it while holding a transaction: that can exhaust the pool.
@@ -100,36 +102,4 @@ func applyMigrations(ctx context.Context, db *sql.DB) error {
 func hasErrorNumber(err error, number uint16) bool {
 	mysqlError, ok := errors.AsType[*mysql.MySQLError](err)
 	return ok && mysqlError.Number == number
-}
-
-// findRow returns the query's first row, or nil if there is none.
-func findRow[T any](ctx context.Context, q *Queries, query string, args ...any) (*T, error) {
-	var row T
-	err := sqlx.GetContext(ctx, q.db, &row, query, args...)
-	if errors.Is(err, sql.ErrNoRows) {
-		return nil, nil
-	}
-	if err != nil {
-		return nil, err
-	}
-	return &row, nil
-}
-
-// getRow returns the first row of a query that always has one.
-func getRow[T any](ctx context.Context, q *Queries, query string, args ...any) (T, error) {
-	var row T
-	err := sqlx.GetContext(ctx, q.db, &row, query, args...)
-	return row, err
-}
-
-// listRows returns the query's rows. The slice is never nil, so it encodes as a JSON array.
-func listRows[T any](ctx context.Context, q *Queries, query string, args ...any) ([]T, error) {
-	rows := []T{}
-	err := sqlx.SelectContext(ctx, q.db, &rows, query, args...)
-	return rows, err
-}
-
-func (q *Queries) runStatement(ctx context.Context, statement string, args ...any) error {
-	_, err := q.db.ExecContext(ctx, statement, args...)
-	return err
 }

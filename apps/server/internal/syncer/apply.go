@@ -15,15 +15,19 @@ import (
 
 // applyChange stores a change unless another version beats it, in which case it returns that version.
 // It returns a coded error only before its first write.
-func (s *Service) applyChange(ctx context.Context, tx *store.Tx, change *change) (winner *store.Record, err error) {
-	stored, err := findOwnRecord(ctx, tx, tx.FindRecord, change.RecordKey)
+func (s *Service) applyChange(ctx context.Context, tx *store.Tx, headers headerCache, change *change) (winner *store.Record, err error) {
+	defer headers.invalidate(change)
+	stored, err := headers.findOwnHeader(ctx, change.RecordKey)
+	if stored != nil {
+		stored, err = tx.FindRecord(ctx, change.RecordKey)
+	}
 	if err != nil {
 		return nil, err
 	}
 	if change.Deleted {
 		err = s.applyTombstone(ctx, tx, change, stored)
 	} else {
-		winner, err = applyEdit(ctx, tx, change, stored)
+		winner, err = applyEdit(ctx, tx, headers, change, stored)
 	}
 	if stored != nil && errors.Is(err, record.ErrStoredVersionWins) {
 		return stored, nil
@@ -36,7 +40,7 @@ func compareVersions(a, b store.Record) int {
 	return cmp.Or(cmp.Compare(a.UpdatedAt, b.UpdatedAt), bytes.Compare(a.Data, b.Data))
 }
 
-func applyEdit(ctx context.Context, tx *store.Tx, change *change, stored *store.Record) (winner *store.Record, err error) {
+func applyEdit(ctx context.Context, tx *store.Tx, headers headerCache, change *change, stored *store.Record) (winner *store.Record, err error) {
 	if stored != nil {
 		order := compareVersions(change.Record, *stored)
 		if order == 0 {
@@ -46,7 +50,7 @@ func applyEdit(ctx context.Context, tx *store.Tx, change *change, stored *store.
 			return stored, nil
 		}
 	}
-	parent, err := getParent(ctx, tx, change, stored)
+	parent, err := getParent(ctx, headers, change, stored)
 	if err != nil {
 		return nil, err
 	}
@@ -64,7 +68,7 @@ func applyEdit(ctx context.Context, tx *store.Tx, change *change, stored *store.
 	return nil, removeErrorCode(change.afterWrite(ctx, tx, stored, parent))
 }
 
-func getParent(ctx context.Context, tx *store.Tx, change *change, stored *store.Record) (*store.Record, error) {
+func getParent(ctx context.Context, headers headerCache, change *change, stored *store.Record) (*store.Record, error) {
 	key := change.GetParent()
 	if key == nil {
 		return nil, nil
@@ -72,27 +76,17 @@ func getParent(ctx context.Context, tx *store.Tx, change *change, stored *store.
 	if stored != nil && *stored.GetParent() != *key {
 		return nil, apperror.NewInvalidField("data", "the parent of a %s cannot change", change.Type)
 	}
-	parent, err := findOwnRecord(ctx, tx, tx.FindRecordHeader, *key)
+	parent, err := headers.findOwnHeader(ctx, *key)
 	if err == nil && parent == nil {
 		return nil, apperror.New(api.ErrorCodeParentMissing, "%s %s is not stored yet", key.Type, key.ID)
 	}
 	return parent, err
 }
 
-// findOwnRecord returns nil for a missing record, and fails with forbidden for another user's.
-func findOwnRecord(
-	ctx context.Context, tx *store.Tx, find func(context.Context, store.RecordKey) (*store.Record, error), key store.RecordKey,
-) (*store.Record, error) {
-	stored, err := find(ctx, key)
-	if stored != nil && stored.OwnerID != tx.UserID {
-		return nil, apperror.New(api.ErrorCodeForbidden, "%s %s belongs to another account", key.Type, key.ID)
-	}
-	return stored, err
-}
-
 func saveRecord(ctx context.Context, tx *store.Tx, recordType *recordType, version store.Record, stored *store.Record) error {
 	if stored == nil {
-		return tx.InsertRecord(ctx, version, recordType.isPulled)
+		tx.InsertRecord(version, recordType.isPulled)
+		return nil
 	}
 	return tx.UpdateRecord(ctx, version, recordType.isPulled)
 }

@@ -1,17 +1,14 @@
 package syncer
 
 import (
-	"bytes"
 	"context"
 	"encoding/json"
-	"strings"
 
 	"github.com/google/uuid"
 
 	"gravelnote/server/internal/api"
 	"gravelnote/server/internal/apperror"
 	"gravelnote/server/internal/record"
-	"gravelnote/server/internal/schema"
 	"gravelnote/server/internal/store"
 )
 
@@ -25,7 +22,7 @@ type recordType struct {
 	route          record.Route
 	isImmutable    bool
 	isPulled       bool
-	decode         func(value any, ownerID uuid.UUID) (*change, error)
+	decode         func(fields record.Fields, ownerID uuid.UUID) (*change, error)
 	validateDelete deleteHook
 	afterDelete    deleteHook
 }
@@ -48,24 +45,23 @@ type pushedRecord struct {
 
 func registerType[T any](service *Service, rules record.Rules[T]) {
 	service.recordTypes[rules.Type] = &recordType{
-		route:          rules.Route,
-		isImmutable:    rules.IsImmutable,
-		isPulled:       !rules.IsOmittedFromPull,
-		decode:         func(value any, ownerID uuid.UUID) (*change, error) { return decodeChange(rules, value, ownerID) },
+		route:       rules.Route,
+		isImmutable: rules.IsImmutable,
+		isPulled:    !rules.IsOmittedFromPull,
+		decode: func(fields record.Fields, ownerID uuid.UUID) (*change, error) {
+			return decodeChange(rules, fields, ownerID)
+		},
 		validateDelete: bindDeleteHook(rules.ValidateDelete),
 		afterDelete:    bindDeleteHook(rules.AfterDelete),
 	}
 }
 
-// decodeRecord validates a record against its own type's schema; an error from the oneOf would name no field.
 func (s *Service) decodeRecord(ownerID uuid.UUID, route record.Route, sent api.SyncRecord) pushedRecord {
 	fields, err := decodeFields(sent)
 	if err != nil {
 		return pushedRecord{err: apperror.New(api.ErrorCodeInvalidRecord, "a record must be a JSON object")}
 	}
-	var pushed pushedRecord
-	pushed.sentType, _ = fields["type"].(string)
-	pushed.sentID, _ = fields["id"].(string)
+	pushed := pushedRecord{sentType: decodeString(fields["type"]), sentID: decodeString(fields["id"])}
 	recordType, isKnown := s.recordTypes[pushed.sentType]
 	if !isKnown || recordType.route != route {
 		pushed.err = apperror.NewInvalidField("type", "%.40q is not a type that this route accepts", pushed.sentType)
@@ -77,21 +73,32 @@ func (s *Service) decodeRecord(ownerID uuid.UUID, route record.Route, sent api.S
 	return pushed
 }
 
-func decodeFields(sent api.SyncRecord) (fields map[string]any, err error) {
+func decodeFields(sent api.SyncRecord) (fields record.Fields, err error) {
 	encoded, err := sent.MarshalJSON()
 	if err != nil {
 		return nil, err
 	}
-	decoder := json.NewDecoder(bytes.NewReader(encoded))
-	// Only a json.Number binds to an int64 without loss.
-	decoder.UseNumber()
-	err = decoder.Decode(&fields)
+	err = json.Unmarshal(encoded, &fields)
 	return fields, err
 }
 
-func decodeChange[T any](rules record.Rules[T], value any, ownerID uuid.UUID) (*change, error) {
-	schemaName := strings.ToUpper(rules.Type[:1]) + rules.Type[1:] + "Record"
-	envelope, err := schema.Bind[record.Envelope[T]](schemaName, value)
+// decodeString returns "" for any value but a string.
+func decodeString(encoded json.RawMessage) (text string) {
+	if json.Unmarshal(encoded, &text) != nil {
+		return ""
+	}
+	return text
+}
+
+func decodeEnvelope[T any](rules record.Rules[T], fields record.Fields) (record.Envelope[T], error) {
+	if rules.Decode != nil {
+		return rules.Decode(fields)
+	}
+	return record.DecodeEnvelope[T](rules.Type, fields)
+}
+
+func decodeChange[T any](rules record.Rules[T], fields record.Fields, ownerID uuid.UUID) (*change, error) {
+	envelope, err := decodeEnvelope(rules, fields)
 	if err != nil {
 		return nil, err
 	}

@@ -11,12 +11,14 @@ import (
 func (s *Service) applyTombstone(ctx context.Context, tx *store.Tx, change *change, stored *store.Record) error {
 	if stored == nil {
 		// Kept, because another phone may still send the record.
-		return tx.InsertRecord(ctx, change.Record, change.recordType.isPulled)
+		tx.InsertRecord(change.Record, change.recordType.isPulled)
+		return nil
 	}
-	if !stored.Deleted {
-		if err := change.recordType.validateDelete(ctx, tx, stored.ID); err != nil {
-			return err
-		}
+	if stored.Deleted {
+		return nil
+	}
+	if err := change.recordType.validateDelete(ctx, tx, stored.ID); err != nil {
+		return err
 	}
 	return removeErrorCode(s.deleteWithChildren(ctx, tx, *stored, change.UpdatedAt))
 }
@@ -26,10 +28,8 @@ func (s *Service) deleteWithChildren(ctx context.Context, tx *store.Tx, stored s
 	if !isKnown {
 		return fmt.Errorf("%s %s has a parent but no registered rules", stored.Type, stored.ID)
 	}
-	if !stored.Deleted {
-		if err := tx.UpdateRecord(ctx, createTombstone(stored, deletedAt), recordType.isPulled); err != nil {
-			return err
-		}
+	if err := tx.UpdateRecord(ctx, createTombstone(stored, deletedAt), recordType.isPulled); err != nil {
+		return err
 	}
 	if err := recordType.afterDelete(ctx, tx, stored.ID); err != nil {
 		return err

@@ -34,7 +34,7 @@ func newTestService(t *testing.T) *Service {
 // pushRide stores one version of a ride, and returns its result.
 func pushRide(t *testing.T, service *Service, userID, rideID uuid.UUID, updatedAt int64) (api.PushResult, error) {
 	var ride api.SyncRecord
-	data := api.RideData{PointCount: 2, ChunkCount: 1, PreviewLines: []string{}}
+	data := api.RideData{Title: "Morning loop", PointCount: 2, ChunkCount: 1, PreviewLines: []string{}}
 	if err := ride.FromRideRecord(api.RideRecord{ID: rideID, UpdatedAt: updatedAt, Data: &data}); err != nil {
 		return api.PushResult{}, err
 	}

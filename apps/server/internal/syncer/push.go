@@ -12,6 +12,10 @@ import (
 	"gravelnote/server/internal/store"
 )
 
+// Past this much data in winning versions, further superseded records are deferred to the next push.
+// Otherwise 100 small stale edits of roadbooks would get a response of 100 MB.
+const maxWinnerBytes = 1 << 20
+
 // Push stores the user's records in order, in one transaction, and returns a result for each.
 func (s *Service) Push(ctx context.Context, userID uuid.UUID, route record.Route, records []api.SyncRecord) (api.PushResponse, error) {
 	if records == nil {
@@ -26,12 +30,10 @@ func (s *Service) Push(ctx context.Context, userID uuid.UUID, route record.Route
 		batch[index] = s.decodeRecord(userID, route, sent)
 	}
 
-	response := api.PushResponse{Results: make([]api.PushResult, len(batch))}
+	var response api.PushResponse
 	err := s.database.WithUserTx(ctx, userID, func(tx *store.Tx) (err error) {
-		for index, pushed := range batch {
-			if response.Results[index], err = s.pushRecord(ctx, tx, pushed); err != nil {
-				return err
-			}
+		if response.Results, err = s.applyBatch(ctx, tx, batch); err != nil {
+			return err
 		}
 		response.Epoch, err = tx.GetSyncEpoch(ctx)
 		return err
@@ -39,20 +41,40 @@ func (s *Service) Push(ctx context.Context, userID uuid.UUID, route record.Route
 	return response, err
 }
 
-// pushRecord returns an error only for a failure that must roll back the batch.
-func (s *Service) pushRecord(ctx context.Context, tx *store.Tx, pushed pushedRecord) (api.PushResult, error) {
-	result := api.PushResult{Type: pushed.sentType, ID: pushed.sentID, Status: api.PushStatusApplied}
-	if pushed.err != nil {
-		return refuseRecord(result, pushed.err)
-	}
-	winner, err := s.applyChange(ctx, tx, pushed.change)
+// applyBatch returns an error only for a failure that must roll back the batch.
+func (s *Service) applyBatch(ctx context.Context, tx *store.Tx, batch []pushedRecord) ([]api.PushResult, error) {
+	headers, err := loadHeaderCache(ctx, tx, batch)
 	if err != nil {
-		return refuseRecord(result, err)
+		return nil, err
 	}
-	if winner == nil {
-		return result, nil
+	results := make([]api.PushResult, len(batch))
+	winnerBytes := 0
+	for index, pushed := range batch {
+		var winner *store.Record
+		refusal := pushed.err
+		if refusal == nil {
+			winner, refusal = s.applyChange(ctx, tx, headers, pushed.change)
+		}
+		result := api.PushResult{Type: pushed.sentType, ID: pushed.sentID, Status: api.PushStatusApplied}
+		switch {
+		case refusal != nil:
+			result, err = refuseRecord(result, refusal)
+		case winner != nil && winnerBytes > maxWinnerBytes:
+			result.Status = api.PushStatusDeferred
+		case winner != nil:
+			winnerBytes += len(winner.Data)
+			result, err = supersedeRecord(result, *winner)
+		}
+		if err != nil {
+			return nil, err
+		}
+		results[index] = result
 	}
-	winningRecord, err := record.ToAPI[api.SyncRecord](*winner)
+	return results, nil
+}
+
+func supersedeRecord(result api.PushResult, winner store.Record) (api.PushResult, error) {
+	winningRecord, err := record.ToAPI[api.SyncRecord](winner)
 	result.Status, result.Record = api.PushStatusSuperseded, &winningRecord
 	return result, err
 }
