@@ -87,6 +87,10 @@ describe("listOpenSuggestions", () => {
     expect(listOpenSuggestions(suggestions, createDraftAt([0, 1020]))).toEqual(suggestions.slice(1));
   });
 
+  it("keeps a turn that lies 28 m after a waypoint, whose instruction is straight", () => {
+    expect(listOpenSuggestions(suggestions, createDraftAt([0, 972]))).toEqual(suggestions);
+  });
+
   it("omits a dismissed suggestion", () => {
     const draft = applyDraftEdit(track, createDraftAt([0]), { type: "dismiss", suggestions: suggestions.slice(1) });
     expect(listOpenSuggestions(suggestions, draft)).toEqual(suggestions.slice(0, 1));

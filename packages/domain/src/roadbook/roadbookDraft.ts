@@ -8,8 +8,8 @@ import type { RoadbookTrack, Waypoint, WaypointDetails } from "./types";
 import { createWaypoint, insertWaypoint, locateOnTrack, sortWaypointsByDistance } from "./waypoints";
 
 export const MOVE_STEP_M = 10;
-/** A suggestion this close to a waypoint is already covered by it. */
-const COVERED_SUGGESTION_RADIUS_M = 30;
+/** A suggestion this close to a waypoint is covered by it. Further away, the waypoint's tulip does not show the turn. */
+const COVERED_SUGGESTION_RADIUS_M = 20;
 
 /** What the editor changes. Distances are along the editor's track. */
 export type RoadbookDraft = {

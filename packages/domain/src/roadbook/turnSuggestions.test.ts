@@ -34,6 +34,19 @@ describe("suggestTurns", () => {
     expect(listInstructions(addNoise(grid, seed))).toEqual(["right", "left", "left"]);
   });
 
+  it("finds every corner among town blocks of 60 m", () => {
+    const blocks = Array.from({ length: 13 }, (_, index): StraightRoad => [index % 2 ? 90 : 0, 60]);
+    expect(listInstructions(createTrackPoints(...blocks))).toHaveLength(12);
+  });
+
+  it("finds both turns of a staggered junction", () => {
+    expect(listInstructions(createTrackPoints([0, 400], [270, 30], [0, 400]))).toEqual(["left", "right"]);
+  });
+
+  it.each([1, 2, 3, 4, 5])("suggests one U-turn at a noisy turnaround (seed %i)", (seed) => {
+    expect(listInstructions(addNoise(createTrackPoints([0, 500], [180, 500]), seed))).toEqual(["u_turn"]);
+  });
+
   it("suggests nothing on a noisy straight road", () => {
     expect(listInstructions(addNoise(createTrackPoints([30, 20_000]), 1))).toEqual([]);
   });

@@ -21,6 +21,14 @@ const SURROUNDINGS_RADIUS_M = 250;
 const MIN_CORNER_ANGLE_DEG = 20;
 const MIN_SUGGESTED_ANGLE_DEG = 35;
 const WINDING_WEIGHT = 1.25;
+const MIN_SHARP_ANGLE_DEG = 60;
+/** The corner chords' angle divided by the turn chords' is 1 at a vertex and 0.67 on an arc. */
+const MIN_SHARP_RATIO = 0.85;
+/** Near 180°, noise decides the angle's sign. */
+const MIN_REVERSAL_ANGLE_DEG = 135;
+
+/** `index` is that of the sample. Angles are positive to the right. */
+type Corner = { index: number; cornerAngleDeg: number; turnAngleDeg: number; isSharp: boolean };
 
 export type TurnSuggestion = LatLon & { distanceM: number; instruction: Instruction };
 
@@ -33,24 +41,50 @@ function suggestTurnsBetween(line: MeasuredPolyline, startM: number, endM: numbe
   const samples = Array.from({ length: countSamples(endM - startM) + 1 }, (_, index) =>
     getPositionAtDistance(line, startM + index * SAMPLE_SPACING_M),
   );
-  const cornerAnglesDeg = computeChordAnglesDeg(samples, CORNER_CHORD_M).map(Math.abs);
   const turnAnglesDeg = computeChordAnglesDeg(samples, TURN_CHORD_M);
-  const suggestions: TurnSuggestion[] = [];
-  samples.forEach((position, index) => {
-    const cornerAngleDeg = cornerAnglesDeg[index] ?? 0;
-    if (cornerAngleDeg < MIN_CORNER_ANGLE_DEG || !isPeak(cornerAnglesDeg, index)) return;
+  const corners = findCorners(computeChordAnglesDeg(samples, CORNER_CHORD_M), turnAnglesDeg);
+  const bendAnglesDeg = removeSharpCorners(turnAnglesDeg, corners);
+  return corners.flatMap(({ index, cornerAngleDeg, turnAngleDeg }) => {
     const distanceM = roundDistanceM(startM + index * SAMPLE_SPACING_M);
-    const turnAngleDeg = turnAnglesDeg[index] ?? 0;
     // A junction turns all at once, so its spread is near 1. A bend keeps turning, and reaches 3.5 on a long arc.
-    const spread = measureSweepDeg(line, distanceM) / cornerAngleDeg;
+    const spread = measureSweepDeg(line, distanceM) / Math.abs(cornerAngleDeg);
     const thresholdDeg =
-      MIN_SUGGESTED_ANGLE_DEG + WINDING_WEIGHT * measureWindingDeg(turnAnglesDeg, index) * spread ** 2;
-    if (Math.abs(turnAngleDeg) < thresholdDeg) return;
+      MIN_SUGGESTED_ANGLE_DEG + WINDING_WEIGHT * measureWindingDeg(bendAnglesDeg, index) * spread ** 2;
+    if (Math.abs(turnAngleDeg) < thresholdDeg) return [];
     const side = turnAngleDeg < 0 ? "left" : "right";
     const instruction = inferInstruction(line, distanceM) === "u_turn" ? "u_turn" : side;
-    suggestions.push({ ...position, distanceM, instruction });
+    return { ...getPositionAtDistance(line, distanceM), distanceM, instruction };
   });
-  return suggestions;
+}
+
+/** Returns the samples whose angle is the largest within PEAK_RADIUS_M. */
+function findCorners(cornerAnglesDeg: readonly number[], turnAnglesDeg: readonly number[]): Corner[] {
+  const corners: Corner[] = [];
+  cornerAnglesDeg.forEach((cornerAngleDeg, index) => {
+    const magnitudeDeg = Math.abs(cornerAngleDeg);
+    if (magnitudeDeg < MIN_CORNER_ANGLE_DEG) return;
+    const turnAngleDeg = turnAnglesDeg[index] ?? 0;
+    const isSharp = magnitudeDeg >= Math.max(MIN_SHARP_ANGLE_DEG, MIN_SHARP_RATIO * Math.abs(turnAngleDeg));
+    // A sharp corner competes only with angles to its own side, so a staggered junction yields both of its turns.
+    const isSideCompared = isSharp && magnitudeDeg < MIN_REVERSAL_ANGLE_DEG;
+    const nearbyAnglesDeg = sliceAround(cornerAnglesDeg, index, PEAK_RADIUS_M).map((angleDeg) =>
+      isSideCompared ? angleDeg * Math.sign(cornerAngleDeg) : Math.abs(angleDeg),
+    );
+    // Of equal angles, only the first is a peak.
+    const peakIndex = Math.max(0, index - countSamples(PEAK_RADIUS_M)) + findMaxIndex(nearbyAnglesDeg);
+    if (peakIndex === index) corners.push({ index, cornerAngleDeg, turnAngleDeg, isSharp });
+  });
+  return corners;
+}
+
+/** Returns the absolute angles with 0 around each sharp corner, so that short town blocks do not count as winding. */
+function removeSharpCorners(turnAnglesDeg: readonly number[], corners: readonly Corner[]): number[] {
+  const bendAnglesDeg = turnAnglesDeg.map(Math.abs);
+  const radius = countSamples(TURN_CHORD_M);
+  for (const { index, isSharp } of corners) {
+    if (isSharp) bendAnglesDeg.fill(0, Math.max(0, index - radius), index + radius + 1);
+  }
+  return bendAnglesDeg;
 }
 
 /** Returns, for each sample, the signed angle between the chords that end and start there; 0 near the ends. */
@@ -64,12 +98,6 @@ function computeChordAnglesDeg(samples: readonly LatLon[], chordM: number): numb
     const afterDeg = bearingsDeg[index];
     return beforeDeg === undefined || afterDeg === undefined ? 0 : wrapAngleDeg(afterDeg - beforeDeg);
   });
-}
-
-/** Of equal values within PEAK_RADIUS_M, only the first is a peak. */
-function isPeak(anglesDeg: readonly number[], index: number): boolean {
-  const nearbyAnglesDeg = sliceAround(anglesDeg, index, PEAK_RADIUS_M);
-  return nearbyAnglesDeg.indexOf(Math.max(...nearbyAnglesDeg)) === Math.min(index, countSamples(PEAK_RADIUS_M));
 }
 
 /** Returns the whole change of heading between the roads on either side of a corner. */
@@ -86,10 +114,12 @@ function measureSweepDeg(line: MeasuredPolyline, distanceM: number): number {
 
 /** Returns the median angle nearby: about 0 on straight roads, however many corners join them, and high among bends. */
 function measureWindingDeg(anglesDeg: readonly number[], index: number): number {
-  const sortedAnglesDeg = sliceAround(anglesDeg, index, SURROUNDINGS_RADIUS_M)
-    .map(Math.abs)
-    .sort((first, second) => first - second);
+  const sortedAnglesDeg = sliceAround(anglesDeg, index, SURROUNDINGS_RADIUS_M).sort((first, second) => first - second);
   return sortedAnglesDeg[Math.floor(sortedAnglesDeg.length / 2)] ?? 0;
+}
+
+function findMaxIndex(values: readonly number[]): number {
+  return values.indexOf(Math.max(...values));
 }
 
 function sliceAround(values: readonly number[], index: number, radiusM: number): number[] {
