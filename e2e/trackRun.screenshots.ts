@@ -1,7 +1,7 @@
 import { HOUR_MS, type TrackOptions } from "../dev/seed/seedEvent";
 import { captureScreen } from "./support/captureScreen";
 import { openEvent, startTrack } from "./support/events";
-import { test } from "./support/fixtures";
+import { expect, test } from "./support/fixtures";
 import { createRider } from "./support/navigator";
 import { chooseRunAction, enterEvent, getTrack, logCheckpoint, startRun } from "./support/trackRun";
 
@@ -21,7 +21,8 @@ test("Track Run from start to finish", async ({ phone }) => {
   const event = await enterEvent(phone, { name: "Howqua Hills Rally", tracks: TRACKS });
   await phone.setDeviceState({ isOnline: false });
   const rider = await startRun(phone, getTrack(event));
-  await rider.rideRoute(0, 0);
+  await phone.setPosition(rider.getSidePosition(0, 600));
+  await phone.expectText("Ride to the start");
   await captureScreen(page, "track-run-start");
 
   for (const number of [1, 2]) {
@@ -34,6 +35,7 @@ test("Track Run from start to finish", async ({ phone }) => {
   await phone.pressButton("OK");
 
   await rider.rideRoute(rider.getCheckpointM(2), rider.getCheckpointM(3) - 40);
+  await expect(page.getByText("CP2 logged ·")).toBeHidden();
   await captureScreen(page, "track-run-in-range");
   await phone.pressButton("Show map");
   await captureScreen(page, "track-run-map");

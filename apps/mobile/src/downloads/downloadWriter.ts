@@ -14,7 +14,7 @@ export function formatRoadbookKey(id: string, version: string): string {
   return `${id}/${version}`;
 }
 
-/** A run resumes from the stored roadbook, which therefore must not change until the run ends. */
+/** A run shows the download's photos and map, which therefore must not change until the run ends. */
 async function throwIfRunUsesManifest(reader: Reader, manifest: Manifest | null): Promise<void> {
   const trackId = (await findRecording(reader))?.eventTrackId;
   if (manifest?.tracks.some(({ id }) => id === trackId)) {

@@ -24,7 +24,7 @@ export function CompactTile({ row, isLast }: { row: RoadbookRow; isLast: boolean
             <Text
               variant="display"
               color="navigator-hazard-text"
-              numberOfLines={1}
+              numberOfLines={2}
               className="text-[20px] uppercase leading-[23px]"
             >
               {hazard}

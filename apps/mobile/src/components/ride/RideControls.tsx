@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import Navigation from "lucide-react-native/icons/navigation";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import Square from "lucide-react-native/icons/square";
@@ -33,7 +32,6 @@ export function RideControls({ recording, isLocationBlocked }: RideControlsProps
         />
         <Button
           label="Back to track"
-          icon={Navigation}
           size="large"
           onPress={() => navigation.navigate("TrackRun", { eventId: run.eventId, trackId: run.trackId })}
           className="flex-1"

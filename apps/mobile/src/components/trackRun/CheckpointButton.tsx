@@ -19,13 +19,14 @@ export function CheckpointButton({ code, isLogged, onPress }: CheckpointButtonPr
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      className={`min-h-[76px] flex-row items-center justify-center gap-2 rounded-2xl px-4 py-2 active:opacity-70 ${background}`}
+      className={`min-h-[76px] flex-row items-center justify-center gap-2 rounded-2xl p-2 active:opacity-70 ${background}`}
     >
       <Icon icon={icon} size={26} color={color} />
       <Text
         variant="heavy"
         color={color}
-        maxFontSizeMultiplier={1.2}
+        numberOfLines={1}
+        adjustsFontSizeToFit
         className="shrink text-center text-[23px] leading-[28px]"
       >
         {label}

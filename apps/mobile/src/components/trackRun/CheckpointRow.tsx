@@ -1,7 +1,7 @@
 import { findCheckpointInRange } from "@gravelnote/domain/checkpoints";
 import { computeDistanceM } from "@gravelnote/domain/geometry";
-import Check from "lucide-react-native/icons/check";
-import { View } from "react-native";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import { Pressable, View } from "react-native";
 import { useStore } from "zustand";
 
 import { formatTime } from "../../formatting/dates";
@@ -9,10 +9,12 @@ import { formatCount, formatQuantity, getProximityQuantity } from "../../formatt
 import type { RunCheckpoint } from "../../recording/trackRunRepository";
 import type { RiderLog } from "../../repositories/events/checkpointLogRepository";
 import { Button } from "../common/Button";
+import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { ReviewBadge } from "../events/ReviewBadge";
 import type { NavigatorState, NavigatorStore } from "../navigator/navigatorStore";
 
+const ACTION_CLASSES = "min-h-16 w-[45%]";
 const IN_RANGE_TEXT = "In range";
 
 function describeProximity({ latestFix, signalStatus }: NavigatorState, checkpoint: RunCheckpoint): string {
@@ -50,14 +52,27 @@ export function CheckpointRow({ checkpoint, log, store, timeZone, onLog }: Check
           </Text>
         )}
       </View>
-      <Button
-        label={log ? formatTime(log.loggedAt, timeZone) : "Log Checkpoint"}
-        accessibilityLabel={log ? `Show log of ${code}` : `Log Checkpoint ${code}`}
-        icon={log && Check}
-        variant={isInRange ? "primary" : "secondary"}
-        className="min-h-16 w-[45%]"
-        onPress={onLog}
-      />
+      {log ? (
+        <Pressable
+          role="button"
+          aria-label={`Show log of ${code}`}
+          onPress={() => onLog()}
+          className={`${ACTION_CLASSES} flex-row items-center justify-center gap-2 rounded-2xl bg-success-muted active:opacity-70`}
+        >
+          <Icon icon={CircleCheck} color="success" />
+          <Text variant="bodyHeavy" color="success" maxFontSizeMultiplier={1.4}>
+            {formatTime(log.loggedAt, timeZone)}
+          </Text>
+        </Pressable>
+      ) : (
+        <Button
+          label="Log Checkpoint"
+          accessibilityLabel={`Log Checkpoint ${code}`}
+          variant={isInRange ? "primary" : "secondary"}
+          className={ACTION_CLASSES}
+          onPress={onLog}
+        />
+      )}
     </View>
   );
 }

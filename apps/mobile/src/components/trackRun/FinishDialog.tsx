@@ -48,7 +48,9 @@ export function FinishDialog({ run, onFinished, onCancel }: FinishDialogProps) {
       cancelLabel="Keep riding"
       isLoading={finishing.isPending}
       onConfirm={finishing.run}
-      onCancel={() => finishing.isPending || onCancel()}
+      onCancel={() => {
+        if (!finishing.isPending) onCancel();
+      }}
     >
       {unloggedCheckpoints.length > 0 ? (
         <Banner

@@ -1,8 +1,8 @@
 import { CHECKPOINT_REFUSAL_MESSAGES } from "@gravelnote/domain/checkpoints";
 import { StackActions, useNavigation } from "@react-navigation/native";
-import Bike from "lucide-react-native/icons/bike";
 import Download from "lucide-react-native/icons/download";
 import Flag from "lucide-react-native/icons/flag";
+import Motorbike from "lucide-react-native/icons/motorbike";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useEffect, useState } from "react";
 
@@ -82,7 +82,7 @@ function RecordingObstacle({ recording, onResolved }: { recording: Recording } &
 
   return (
     <EmptyState
-      icon={Bike}
+      icon={Motorbike}
       title={canSave ? "Save your ride first" : "A ride is being recorded"}
       message={
         canSave

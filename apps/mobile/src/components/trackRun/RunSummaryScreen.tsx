@@ -23,11 +23,16 @@ import { SyncBadge } from "../common/SyncBadge";
 import { Text } from "../common/Text";
 import { FINISH_OUTCOME_TITLES } from "./finishText";
 
-const OUTLINE_HEIGHT = 220;
-const GUTTERS_WIDTH = 32;
+const OUTLINE_HEIGHT = 190;
+const OUTLINE_MARGIN = 16;
+const GUTTER = 16;
 
 const OUTCOME_BANNERS = {
-  completed: { tone: "success", icon: CircleCheck, message: "Points count once the organiser accepts your logs." },
+  completed: {
+    tone: "success",
+    icon: CircleCheck,
+    message: "Your points count once the organiser has accepted your checkpoints.",
+  },
   alreadyCompleted: { tone: "neutral", icon: Info, message: "A track is completed once. New checkpoints still score." },
   noCheckpointLogged: {
     tone: "warning",
@@ -87,14 +92,16 @@ export function RunSummaryScreen({ navigation, route }: RootScreenProps<"RunSumm
           {ride === null && <Banner tone="neutral" icon={Info} message="The ride was too short to save." />}
           {ride && (
             <Card padding="none" className="overflow-hidden">
-              <View aria-hidden style={{ height: OUTLINE_HEIGHT }}>
+              <View aria-hidden>
                 <ContourBackground seed={rideId} />
-                <RouteOutline
-                  segments={decodePreviewLines(ride.previewLines)}
-                  width={width - GUTTERS_WIDTH}
-                  height={OUTLINE_HEIGHT}
-                  hasCasing
-                />
+                <View style={{ padding: OUTLINE_MARGIN }}>
+                  <RouteOutline
+                    segments={decodePreviewLines(ride.previewLines)}
+                    width={width - 2 * (GUTTER + OUTLINE_MARGIN)}
+                    height={OUTLINE_HEIGHT}
+                    hasCasing
+                  />
+                </View>
               </View>
               <View className="gap-3 p-4">
                 <View className="flex-row">

@@ -44,6 +44,11 @@ describe("describeAttempt", () => {
     expect(message).toBe("You logged it on Sat 14 Mar · 8:30 pm, Melbourne time. It's worth 10 points.");
   });
 
+  it("promises no points for a rejected log", () => {
+    const result = { outcome: "alreadyLogged", log: { ...LOG, review: "rejected" } } as const;
+    expect(describeAttempt({ checkpoint: CP1, result }, RALLY).message).toMatch(/It scores no points\.$/);
+  });
+
   it("attributes a manual log to the organiser", () => {
     const result = { outcome: "alreadyLogged", log: { ...LOG, isManual: true } } as const;
     expect(describeAttempt({ checkpoint: CP1, result }, RALLY).message).toMatch(/^The organiser recorded it/);

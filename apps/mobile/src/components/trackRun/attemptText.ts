@@ -14,10 +14,11 @@ function describeHours(event: EventHours | null): string {
   return `Checkpoints are open ${formatEventHours(event)}.`;
 }
 
-function describeLog({ loggedAt, isManual }: RiderLog, points: number, timeZone: string | undefined): string {
+function describeLog({ loggedAt, isManual, review }: RiderLog, points: number, timeZone: string | undefined): string {
   const timeText = [formatShortDateTime(loggedAt, timeZone), timeZone && formatTimeZone(timeZone)].filter(Boolean);
   const author = isManual ? "The organiser recorded it" : "You logged it";
-  return `${author} on ${timeText.join(", ")}. It's worth ${formatCount(points, "point")}.`;
+  const scoreText = review === "rejected" ? "It scores no points." : `It's worth ${formatCount(points, "point")}.`;
+  return `${author} on ${timeText.join(", ")}. ${scoreText}`;
 }
 
 /** Words a refusal, with the distance or the hours, or the log that already exists. */
