@@ -32,7 +32,9 @@ export function EventHeaderCard({ event, now, unsentChanges }: EventHeaderCardPr
           <EventStatusBadge event={event} now={now} />
           {unsentChanges && <SyncBadge state={getSyncState(unsentChanges)} />}
         </View>
-        <RouteOutline segments={segments} width={130} height={88} hasCasing />
+        <View>
+          <RouteOutline segments={segments} width={130} height={88} hasCasing />
+        </View>
       </View>
       <View className="px-4 pt-3 pb-3.5">
         <Text role="heading" variant="title">

@@ -1,0 +1,176 @@
+import { getLiveEventOptions } from "../dev/seed/sampleEvents";
+import { joinEvent } from "../dev/seed/seedEntry";
+import { seedEvent } from "../dev/seed/seedEvent";
+import { seedSampleEvents } from "../dev/seed/seedSampleEvents";
+import { captureScreen } from "./support/captureScreen";
+import { createAccount, getApiUrl, type TestAccount, test } from "./support/fixtures";
+import { chooseOption, fillField, goBack, openConsole, openPart, pressDialogButton } from "./support/organiser";
+import type { Phone } from "./support/phone";
+
+/** Waits for `text`, then captures the screen. */
+async function capture(phone: Phone, name: string, text: string | RegExp): Promise<void> {
+  await phone.expectText(text);
+  await captureScreen(phone.page, `organiser-${name}`);
+}
+
+async function seedSamples({ session }: TestAccount) {
+  return seedSampleEvents(getApiUrl(), { organiser: session, rider: (await createAccount()).session });
+}
+
+test("a new event", async ({ account, openPhone }) => {
+  await seedEvent(account.session, { ...getLiveEventOptions(), name: "Last year's draft", publication: "draft" });
+  const phone = await openPhone({ account, timezoneId: "Australia/Melbourne" });
+  await openConsole(phone, "Last year's draft");
+  await capture(phone, "console-ready", "Ready to publish");
+  await phone.pressButton("Publish event");
+  await capture(phone, "publish-dialog", "Publish this event?");
+  await pressDialogButton(phone, "Not yet");
+
+  await phone.pressButton("Create another event");
+  await fillField(phone, "Event name", "Snowy River Roadbook Rally");
+  await fillField(phone, "Location", "Buchan, VIC");
+  await capture(phone, "event-form", "New event");
+  await phone.pressButton(/^Time zone: Melbourne/);
+  await fillField(phone, "Search by city or country", "australia");
+  await capture(phone, "time-zones", "Adelaide");
+  await pressDialogButton(phone, "Close");
+  await phone.page.getByLabel("Safety information").scrollIntoViewIfNeeded();
+  await capture(phone, "event-form-safety", "Recovery on site");
+  await phone.pressButton("Create draft");
+  await capture(phone, "console-draft", "Before you publish");
+
+  await openPart(phone, "Categories");
+  await capture(phone, "categories-empty", "No categories yet");
+  await goBack(phone);
+  await openPart(phone, "Tracks and checkpoints");
+  await capture(phone, "tracks-empty", "No tracks yet");
+  await phone.pressButton("Add track");
+  await fillField(phone, "Track name", "River Loop");
+  await capture(phone, "track-sheet", "Difficulty");
+  await phone.pressButton("Continue");
+  await capture(phone, "track-empty", "No roadbook yet");
+  await phone.pressButton("Choose a roadbook");
+  await capture(phone, "roadbook-choice", "Ridge Run");
+  await phone.pressButton(/^Valley Cruise/);
+  await capture(phone, "roadbook-preview", "Everyone who joins");
+  await phone.pressButton("Attach roadbook");
+  await capture(phone, "track-no-checkpoints", "Riders won't see this track");
+  await phone.pressButton("Add checkpoint");
+  await phone.pressButton("Save checkpoint");
+  await capture(phone, "checkpoint-unplaced", "Tap the map or choose a waypoint");
+  await phone.pressButton("Place at a waypoint");
+  await capture(phone, "checkpoint-waypoints", "Waypoint 2");
+  await phone.pressButton(/^Waypoint 4 /);
+  await phone.page.getByRole("radio", { name: "250 m" }).click();
+  await capture(phone, "checkpoint-placed", "Tap to move it");
+  await goBack(phone);
+  await capture(phone, "discard-dialog", "Discard your changes?");
+});
+
+test("a live event's set-up", async ({ account, openPhone }) => {
+  await seedSamples(account);
+  const phone = await openPhone({ account });
+  await openConsole(phone, "High Country Rally");
+  await capture(phone, "console-live", /^Review \d+ logs/);
+  await phone.page.getByRole("button", { name: "Cancel event" }).scrollIntoViewIfNeeded();
+  await capture(phone, "console-live-end", "Close early");
+
+  await openPart(phone, "Categories");
+  await capture(phone, "categories", "Classic");
+  await goBack(phone);
+  await openPart(phone, "Tracks and checkpoints");
+  await capture(phone, "tracks", "The Staircase");
+  await phone.pressButton(/^Ridge Run/);
+  await capture(phone, "track", "m radius");
+  await phone.pressButton("More actions for CP2");
+  await capture(phone, "checkpoint-menu", "Move up");
+  await pressDialogButton(phone, "Remove");
+  await capture(phone, "checkpoint-removal", "Remove CP2?");
+  await pressDialogButton(phone, "Keep it");
+  await goBack(phone);
+  await goBack(phone);
+
+  await openPart(phone, "Entrants");
+  await capture(phone, "entrants", "Hana Sato");
+  await goBack(phone);
+  await openPart(phone, "Updates");
+  await capture(phone, "updates", "Rider briefing");
+  await phone.pressButton("Write an update");
+  await fillField(phone, "Title", "Storm due at 3 pm");
+  await fillField(
+    phone,
+    "Message",
+    "**The Staircase** closes early.\n\n- Be off the ridge by 2 pm\n- The ford may rise",
+  );
+  await capture(phone, "update-form", "Formatting");
+  await phone.page.getByRole("tab", { name: "Preview" }).click();
+  await capture(phone, "update-preview", "As riders see it");
+});
+
+test("review and results", async ({ account, openPhone }) => {
+  await seedSamples(account);
+  const phone = await openPhone({ account });
+  await openConsole(phone, "High Country Rally");
+  await openPart(phone, "Checkpoint logs");
+  await capture(phone, "logs", "Phone reported a simulated location");
+  await phone.pressButton("Filter logs");
+  await chooseOption(phone, "Rider", "Mia Kowalski");
+  await capture(phone, "logs-filter", "No flags");
+  await phone.pressButton(/^Show \d+ logs/);
+  await capture(phone, "logs-filtered", "Clear");
+  await phone.page
+    .getByRole("button", { name: /^Reject: / })
+    .first()
+    .click();
+  await phone.page.getByRole("radio", { name: "Simulated location" }).click();
+  await capture(phone, "logs-rejection", "The rider sees this.");
+  await pressDialogButton(phone, "Reject");
+  await phone.pressButton("Clear");
+  await phone.pressButton(/^Accept \d+ logs$/);
+  await capture(phone, "logs-undo", /logs accepted/);
+  await phone.page.getByRole("tab", { name: "Accepted" }).click();
+  await capture(phone, "logs-accepted", "Recorded by you");
+  await phone.page.getByRole("tab", { name: "Rejected" }).click();
+  await capture(phone, "logs-rejected", "Rejected logs");
+  await phone.pressButton("More log actions");
+  await phone.pressButton(/^Record a checkpoint/);
+  await capture(phone, "manual-log", "When they passed it");
+  await goBack(phone);
+  await goBack(phone);
+
+  await phone.setDeviceState({ isOnline: false });
+  await openPart(phone, "Results and prizes");
+  await capture(phone, "results-offline", "Results need a connection");
+  await phone.setDeviceState({ isOnline: true });
+  await capture(phone, "results-preview", "still to review");
+  await phone.pressButton("Publish results");
+  await capture(phone, "results-dialog", "Publish the results?");
+  await pressDialogButton(phone, "Publish");
+  await phone.page
+    .getByRole("button", { name: /^Rank 1,/ })
+    .first()
+    .click();
+  await fillField(phone, "Prize", "A set of rally tyres");
+  await capture(phone, "prize-sheet", "Prize for");
+  await phone.pressButton("Save");
+  await capture(phone, "results-published", "Publish again");
+});
+
+test("a change that the server rejected", async ({ account, openPhone }) => {
+  const event = await seedEvent(account.session, { name: "Wombat State Forest Night Navigation Trial 2027" });
+  const phone = await openPhone({ account });
+  await openConsole(phone, event.record.data.name);
+  await openPart(phone, "Checkpoint logs");
+  await capture(phone, "logs-empty", "No logs yet");
+  await goBack(phone);
+
+  await phone.setDeviceState({ isOnline: false });
+  await joinEvent(event, (await createAccount()).session, 1);
+  await openPart(phone, "Categories");
+  await phone.pressButton("More actions for Enduro");
+  await pressDialogButton(phone, "Remove");
+  await pressDialogButton(phone, "Remove");
+  await goBack(phone);
+  await phone.setDeviceState({ isOnline: true });
+  await capture(phone, "console-rejected", "Couldn't remove Enduro");
+});
