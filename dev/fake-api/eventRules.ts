@@ -118,12 +118,7 @@ export const eventRules: RulesByType = {
           state.findRecord({ type: "checkpointLog", id: deriveCheckpointLogId(id, userId) }) ||
           manualLogs.some(({ checkpointId }) => checkpointId === id),
       );
-      const hasManualLog = state
-        .listData("manualLog")
-        .some(
-          (log) => log.riderId === userId && !log.withdrawn && checkpoints.some(({ id }) => id === log.checkpointId),
-        );
-      if (!hasLog && !hasManualLog) throw createConflictError("parent_missing");
+      if (!hasLog) throw createConflictError("parent_missing");
     },
   },
 };
