@@ -81,7 +81,9 @@ test("ride: warnings", async ({ phone }) => {
   await phone.pressButton("OK");
   await changeInSettings(phone, { batteryLevel: 0.12 });
   await captureState(phone, "battery-low", "Battery at 12%");
-  await changeInSettings(phone, { batteryLevel: 0.8, availableBytes: 0 });
+  await changeInSettings(phone, { batteryLevel: 0.8, availableBytes: 20e6 });
+  await captureState(phone, "storage-low", "Storage is almost full");
+  await changeInSettings(phone, { availableBytes: 0 });
   await captureState(phone, "storage-full", "Storage is full");
   await changeInSettings(phone, { availableBytes: 10e9, isCameraAllowed: false });
   await phone.pressButton("Photo");

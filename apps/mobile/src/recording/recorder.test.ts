@@ -134,6 +134,15 @@ describe("after a kill", () => {
     expect(await account.rides.getRide(await recorder.save({ title: "Ridge" }))).toMatchObject({ durationS: 60 });
   });
 
+  it("keeps a delayed batch that arrives after the launch", async () => {
+    const { driver } = await recordOneMinute();
+    const { recorder, account, deliverFixes } = await launchRecorder({ driver, elapsedS: 1800 });
+    await recorder.recover();
+    await deliverFixes(createStraightFixes({ fromS: 61, fromM: 732, durationS: 1739 }));
+    const ride = await account.rides.getRide(await recorder.save({ title: "Ridge" }));
+    expect(ride).toMatchObject({ distanceM: expect.closeTo(21_600, -1), durationS: 1800 });
+  });
+
   it("holds exactly one complete ride, whichever write of the save was the last", async () => {
     let isSaved = false;
     for (let writeCount = 0; !isSaved; writeCount++) {

@@ -1,7 +1,7 @@
 import { closeInterval, createTrackState, openInterval } from "@gravelnote/domain/recording";
 import { v4 as createUuid } from "uuid";
 
-import type { Transaction } from "../db/database";
+import type { Reader, Transaction } from "../db/database";
 import type { Account } from "../openAccount";
 import type { Services } from "../platform/services";
 import { createMediaCapture } from "./mediaCapture";
@@ -39,8 +39,9 @@ export function createRecorder({ account, services }: Dependencies) {
     });
   }
 
-  async function findCurrentRecording(transaction: Transaction): Promise<Recording | null> {
-    const recording = await findRecording(transaction);
+  /** Returns the recording with any downtime before this launch excluded. */
+  async function findCurrentRecording(reader: Reader): Promise<Recording | null> {
+    const recording = await findRecording(reader);
     return recording && registerActivity(runtime, recording, clock.now());
   }
 
@@ -66,6 +67,7 @@ export function createRecorder({ account, services }: Dependencies) {
   return {
     ...mediaCommands,
     writeStatus: runtime.writeStatus,
+    findRecording: () => findCurrentRecording(database),
 
     /** Resolves with the new ride's id. */
     start: ({ eventTrackId = null }: { eventTrackId?: string | null } = {}) =>
@@ -112,6 +114,8 @@ export function createRecorder({ account, services }: Dependencies) {
       runtime.mutex.runExclusive(async () => {
         const media = await listRecordingMedia(database);
         await database.runTransaction(deleteRecording);
+        // Without a recording this writes nothing. It drops the waiting batches and clears writeStatus.
+        await flushUnstoredBatches(runtime);
         await stopUpdates();
         await deletePhotoFiles(media);
       }),
@@ -122,8 +126,9 @@ export function createRecorder({ account, services }: Dependencies) {
         // Updates restart before any write, which fails while storage is full.
         const recording = await findRecording(database);
         if (recording?.status === "recording") await location.startRecordingUpdates();
+        // Downtime is not stored here: the system can still deliver delayed batches that fill it.
+        await flushUnstoredBatches(runtime);
       });
-      await runCommand(() => updateRecording(() => ({})));
       await recoverPendingPhoto();
     },
   };

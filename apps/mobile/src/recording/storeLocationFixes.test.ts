@@ -130,6 +130,12 @@ describe("full storage", () => {
     expect(phone.recorder.writeStatus.getState().hasFailed).toBe(false);
   });
 
+  it("stops reporting the failure once the ride is discarded", async () => {
+    const { recorder } = await failOneBatch();
+    await recorder.discard();
+    expect(recorder.writeStatus.getState().hasFailed).toBe(false);
+  });
+
   it("saves the failed batch with the ride", async () => {
     const { recorder, account } = await failOneBatch();
     const rideId = await recorder.save({ title: "Ridge" });

@@ -27,7 +27,7 @@ export function RideControls({ recording, isLocationBlocked }: RideControlsProps
           variant="secondary"
           size="large"
           isDisabled={!isRecording && isLocationBlocked}
-          onPress={isRecording ? controls.pause : controls.startOrResume}
+          onPress={controls.toggleRecording}
           className="min-w-28"
         />
         <Button
@@ -42,7 +42,7 @@ export function RideControls({ recording, isLocationBlocked }: RideControlsProps
   return (
     <>
       {recording?.status === "recording" ? (
-        <Button label="Pause" icon={Pause} size="large" onPress={controls.pause} className="flex-[2]" />
+        <Button label="Pause" icon={Pause} size="large" onPress={controls.toggleRecording} className="flex-[2]" />
       ) : (
         <Button
           label={recording ? "Resume" : "Start"}
@@ -50,7 +50,7 @@ export function RideControls({ recording, isLocationBlocked }: RideControlsProps
           size="large"
           isDisabled={isLocationBlocked}
           isLoading={controls.isStarting}
-          onPress={controls.startOrResume}
+          onPress={controls.toggleRecording}
           className="flex-[2]"
         />
       )}

@@ -80,6 +80,16 @@ describe("recording", () => {
     await waitFor(() => expect(getMapProps("Ride map").lines?.flatMap((line) => line.segments)).toHaveLength(2));
   });
 
+  it("keeps recording after a double tap on Start", async () => {
+    const phone = await openRideTab();
+    await pressButton("Start");
+    phone.services.clock.advanceTime(300);
+    await pressButton("Pause");
+    await rideFixes(phone, createStraightFixes({ durationS: 100 }));
+
+    expect(await screen.findByLabelText("Distance 1.2 km")).toBeOnTheScreen();
+  });
+
   it("restarts location updates on returning to the foreground", async () => {
     const phone = await startRide();
     await leaveAndReturn(phone, phone.services.location.stopRecordingUpdates);
@@ -105,6 +115,15 @@ describe("recording", () => {
 
     expect(await screen.findByText("Ride recovered")).toBeOnTheScreen();
     expect(screen.getByLabelText("Distance 1.2 km")).toBeOnTheScreen();
+  });
+
+  it("shows the time without the downtime before the first new fix", async () => {
+    const { driver, recorder, deliverFixes } = await launchRecorder();
+    await recorder.start();
+    await deliverFixes(createStraightFixes({ durationS: 100 }));
+    await openRideTab({ driver, elapsedS: 12 * 3600 });
+
+    expect(await screen.findByLabelText("Time 0:01:40")).toBeOnTheScreen();
   });
 
   it("stops, saves and says so at the point limit", async () => {
@@ -133,6 +152,15 @@ describe("warnings", () => {
     await leaveAndReturn(phone, () => phone.services.battery.setLevel(0.14));
 
     expect(await screen.findByText("Battery at 14%")).toBeOnTheScreen();
+  });
+
+  it("warns below 50 MB of free storage", async () => {
+    const phone = await startRide();
+    await leaveAndReturn(phone, () => {
+      phone.services.files.getAvailableBytes = async () => 49_000_000;
+    });
+
+    expect(await screen.findByText("Storage is almost full")).toBeOnTheScreen();
   });
 
   it("says so when a fix cannot be stored", async () => {

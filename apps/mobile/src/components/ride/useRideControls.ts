@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import { useServices } from "../../contexts/ServicesContext";
 import { useRecorder } from "../../hooks/useRecorder";
@@ -7,11 +7,15 @@ import type { Recording } from "../../recording/recordingRepository";
 import { canSaveRecording } from "../../recording/saveRecording";
 import { useAsyncAction } from "../common/useAsyncAction";
 
+/** Start, Pause and Resume replace each other on screen, so the second press of a double tap would undo the first. */
+const DOUBLE_TAP_INTERVAL_MS = 700;
+
 export function useRideControls(recording: Recording | null) {
   const navigation = useNavigation();
-  const { haptics } = useServices();
+  const { clock, haptics } = useServices();
   const recorder = useRecorder();
   const [isOfferingDiscard, setIsOfferingDiscard] = useState(false);
+  const lastToggledAt = useRef(-Infinity);
 
   const starting = useAsyncAction(async () => {
     await (recording ? recorder.resume() : recorder.start());
@@ -29,11 +33,18 @@ export function useRideControls(recording: Recording | null) {
     navigation.navigate("SaveRide");
   }, "Couldn't stop. Free up space on your phone and try again.");
 
+  function toggleRecording(): void {
+    const now = clock.now();
+    if (Math.abs(now - lastToggledAt.current) < DOUBLE_TAP_INTERVAL_MS) return;
+    lastToggledAt.current = now;
+    if (recording?.status === "recording") pausing.run();
+    else starting.run();
+  }
+
   return {
     isStarting: starting.isPending,
     isOfferingDiscard,
-    startOrResume: starting.run,
-    pause: pausing.run,
+    toggleRecording,
     stop: () => (recording && canSaveRecording(recording) ? stopping.run() : setIsOfferingDiscard(true)),
     closeDiscardOffer: () => setIsOfferingDiscard(false),
   };
