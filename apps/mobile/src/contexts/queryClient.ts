@@ -20,11 +20,27 @@ export function createQueryClient(): QueryClient {
 
 /** Reruns each query after a commit to one of its tables, until the returned function is called. */
 export function refetchOnChanges(queryClient: QueryClient, { database, sync }: Account): () => void {
-  function refetchQueries(isChanged: (table: string) => boolean): void {
-    const filters = { predicate: (query: Query) => query.meta?.tables.some(isChanged) ?? false };
+  const queriesAwaitingRefetch = new Set<Query>();
+
+  async function refetchQuery(query: Query): Promise<void> {
+    if (queriesAwaitingRefetch.has(query)) return;
+    // A reload finishes first. Otherwise a run of commits, as in a first sync, would cancel every attempt.
+    queriesAwaitingRefetch.add(query);
+    while (query.state.fetchStatus === "fetching" && query.state.data !== undefined) {
+      await query.fetch().catch(() => undefined);
+    }
+    queriesAwaitingRefetch.delete(query);
+
     // Invalidation alone would reuse a first load that is in flight and may predate the commit.
+    const filters = { queryKey: query.queryKey, exact: true };
     queryClient.cancelQueries(filters);
     queryClient.invalidateQueries(filters);
+  }
+
+  function refetchQueries(isChanged: (table: string) => boolean): void {
+    for (const query of queryClient.getQueryCache().getAll()) {
+      if (query.meta?.tables.some(isChanged)) refetchQuery(query);
+    }
   }
 
   const unsubscribeFromDatabase = database.subscribe((tables) => refetchQueries((table) => tables.has(table)));

@@ -1,20 +1,33 @@
-import { type InfiniteData, useInfiniteQuery } from "@tanstack/react-query";
+import { type InfiniteData, useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
 
 import { useAccount } from "../contexts/AccountContext";
 import type { HistoryCursor, HistoryMonth, HistoryPage } from "../repositories/historyRepository";
 import { RIDE_TABLES } from "../repositories/rideRepository";
 
-/** `data` lists the loaded months, newest first. `fetchNextPage` loads older rides. */
+/** `data` lists the loaded months, newest first. */
 export function useRideHistory() {
   const { id, history } = useAccount();
-  return useInfiniteQuery({
-    queryKey: [id, "history"],
+  const queryClient = useQueryClient();
+  const queryKey = [id, "history"];
+  const { data, isPending, isError, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey,
     meta: { tables: RIDE_TABLES },
     queryFn: ({ pageParam }: { pageParam: HistoryCursor | null }) => history.getPage(pageParam),
     initialPageParam: null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: mergeMonths,
   });
+
+  async function loadOlderRides(): Promise<void> {
+    const state = queryClient.getQueryState(queryKey);
+    const isLoadingOlderRides = state?.fetchStatus === "fetching" && state.fetchMeta?.fetchMore !== undefined;
+    if (!hasNextPage || isLoadingOlderRides) return;
+    await fetchNextPage();
+    // fetchNextPage cancels a reload of the earlier pages, so that reload runs again.
+    if (state?.isInvalidated) await queryClient.invalidateQueries({ queryKey });
+  }
+
+  return { data, isPending, isError, refetch, loadOlderRides };
 }
 
 function mergeMonths({ pages }: InfiniteData<HistoryPage>): HistoryMonth[] {

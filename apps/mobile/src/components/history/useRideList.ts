@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 
 import { useServices } from "../../contexts/ServicesContext";
 import { formatMonth } from "../../formatting/dates";
@@ -27,16 +27,8 @@ export function useRideList() {
     [history.data, clock],
   );
 
-  // A commit cancels a page in flight, and the list reports its end only once, so the request stands until it is met.
-  const [itemCountAtEnd, setItemCountAtEnd] = useState(0);
-  const { fetchNextPage, hasNextPage, isFetching, isError } = history;
-  const shouldFetchPage = items.length <= itemCountAtEnd && hasNextPage && !isFetching && !isError;
-  useEffect(() => {
-    if (shouldFetchPage) fetchNextPage({ cancelRefetch: false });
-  });
-
   function getStatus() {
-    if (isError) return "error";
+    if (history.isError) return "error";
     // On a new phone, an empty list means nothing until the first pull has finished.
     const isFirstSyncRunning = isSyncing && summary?.lastSyncedAt === null;
     return history.isPending || (items.length === 0 && isFirstSyncRunning) ? "loading" : "ready";
@@ -46,7 +38,7 @@ export function useRideList() {
     status: getStatus(),
     items,
     hasSyncError: items.some((item) => item.type === "ride" && item.ride.syncState === "error"),
-    loadOlderRides: () => setItemCountAtEnd(items.length),
+    loadOlderRides: history.loadOlderRides,
     reloadRides: () => history.refetch(),
   };
 }
