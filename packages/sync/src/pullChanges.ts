@@ -1,4 +1,3 @@
-import { throwIfAborted } from "./steps";
 import type { PageFetcher, SyncStore } from "./types";
 
 /** Pulls pages until the server has no more. An interrupted pull resumes after the last stored page. */
@@ -6,7 +5,7 @@ export async function pullChanges(store: SyncStore, fetchPage: PageFetcher, sign
   let hasMore = true;
   while (hasMore) {
     const page = await fetchPage(await store.getCursor(), signal);
-    throwIfAborted(signal);
+    signal.throwIfAborted();
     await store.adoptEpoch(page.epoch);
     await store.applyPullPage(page);
     hasMore = page.hasMore;

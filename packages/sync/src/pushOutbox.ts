@@ -1,6 +1,6 @@
 import { splitIntoBatches } from "./batches";
 import { isRefusal } from "./requestError";
-import { runAllSteps, throwIfAborted } from "./steps";
+import { runAllSteps } from "./steps";
 import type { OutboxEntry, PushRoute, RecordKey, SyncStore } from "./types";
 
 /** Lists edits with parents first, then deletions with children first, so a reference never outlives its target. */
@@ -23,11 +23,11 @@ export async function pushOutbox(store: SyncStore, route: PushRoute, signal: Abo
     if (records.length === 0) return;
     try {
       const { epoch, results } = await route.sendRecords(records, signal);
-      throwIfAborted(signal);
+      signal.throwIfAborted();
       if (epoch !== undefined) await store.adoptEpoch(epoch);
       await store.applyPushResults(records, results);
     } catch (error) {
-      throwIfAborted(signal);
+      signal.throwIfAborted();
       if (!isRefusal(error)) throw error;
       if (keys.length > 1) {
         // The server refused the request as a whole. Bisect it, so that only the record at fault is rejected.

@@ -1,5 +1,5 @@
 import { computeDownloadArea } from "@gravelnote/domain/events";
-import { hasErrorCode, throwIfAborted } from "@gravelnote/sync";
+import { hasErrorCode } from "@gravelnote/sync";
 
 import type { ApiClient } from "../api/apiClient";
 import { UserFacingError } from "../api/describeError";
@@ -92,7 +92,7 @@ async function downloadMap(context: Context, { tracks }: Manifest): Promise<void
   const { accountId, offlineMaps, writer, eventId, signal, onProgress } = context;
   const bounds = computeDownloadArea(tracks);
   if (!offlineMaps.isAvailable || !bounds) return;
-  throwIfAborted(signal);
+  signal.throwIfAborted();
   onProgress({ stage: "map", fraction: 0 });
   const { byteCount } = await offlineMaps
     .downloadPack({
