@@ -15,6 +15,8 @@ export function useSession() {
     status: selectSessionStatus(state),
     /** Set while the session has expired: sign-in then offers `continueOffline`, and Profile `requestSignIn`. */
     expiredEmail: state.current?.status === "expired" ? state.current.account.email : null,
+    /** True from a deletion on another phone until the recording here ends and the account's data is erased. */
+    isErasurePending: state.current?.status === "deleted",
     wasAccountDeleted: state.wasAccountDeleted,
     ...actions,
   };

@@ -5,6 +5,7 @@ import { HistoryScreen } from "../components/history/HistoryScreen";
 import { useResumeNavigator } from "../components/navigator/useResumeNavigator";
 import { ProfileScreen } from "../components/profile/ProfileScreen";
 import { RideScreen } from "../components/ride/RideScreen";
+import { useRefusedDeletionNotice } from "../components/root/useRefusedDeletionNotice";
 import { TabBar } from "./TabBar";
 
 export type TabRoutes = { Ride: undefined; Events: undefined; History: undefined; Profile: undefined };
@@ -13,6 +14,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function MainTabs() {
   useResumeNavigator();
+  useRefusedDeletionNotice();
   return (
     <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Ride" component={RideScreen} />

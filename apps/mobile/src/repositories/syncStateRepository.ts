@@ -87,6 +87,14 @@ export function createSyncStateRepository({ database, isSyncEnabled }: Dependenc
       return summary;
     },
 
+    /** Returns the error code of a refused deletion that the rider has not been told about, or null. */
+    async findRefusedDeletionCode(): Promise<string | null> {
+      const sql = "SELECT refused_deletion_code AS code FROM sync_progress";
+      return (await database.selectFirstRow(z.object({ code: z.string().nullable() }), sql))?.code ?? null;
+    },
+
+    clearRefusedDeletionCode: () => database.runStatement("UPDATE sync_progress SET refused_deletion_code = NULL"),
+
     /** Makes every rejected record and photo pending again. */
     retryRejected(): Promise<void> {
       return database.runTransaction(async (transaction) => {

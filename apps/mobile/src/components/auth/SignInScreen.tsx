@@ -42,15 +42,14 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">) {
       />
       <FormErrorBanner message={form.formState.errors.root?.message} />
       <Button label="Sign in" isLoading={form.formState.isSubmitting} onPress={submitForm} className="mt-2" />
-      {isExpired ? (
+      {isExpired && (
         <Button label="Continue offline" variant="secondary" onPress={continueOffline} className="-mt-1.5" />
-      ) : (
-        <AuthSwitchLink
-          question="New here?"
-          label="Create an account"
-          onPress={() => navigation.navigate("SignUp", { email: form.getValues("email") })}
-        />
       )}
+      <AuthSwitchLink
+        question="New here?"
+        label="Create an account"
+        onPress={() => navigation.navigate("SignUp", { email: form.getValues("email") })}
+      />
     </AuthLayout>
   );
 }

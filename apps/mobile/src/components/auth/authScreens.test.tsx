@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { createMemoryServices } from "../../../../../test/memory/memoryServices";
 import { TEST_USER } from "../../../../../test/memory/testAccount";
@@ -117,6 +117,7 @@ describe("after a 401", () => {
     await saveTestRide(phone);
     await renderApp(phone.services);
     await screen.findByRole("button", { name: "Continue offline" });
+    return server;
   }
 
   it("asks for the password of the same account", async () => {
@@ -132,6 +133,15 @@ describe("after a 401", () => {
     await selectTab("History");
 
     expect(await screen.findByRole("button", { name: /^Pine Ridge loop.*On this phone$/ })).toBeOnTheScreen();
+  });
+
+  it("recreates an account that the server lost under its previous id", async () => {
+    const server = await launchWithExpiredSession();
+    await pressButton("Create an account");
+
+    await submitCredentials("Create account");
+
+    await waitFor(() => expect(server.listRequests("POST /auth/signup")[0]?.config.data).toContain(TEST_USER.id));
   });
 
   it("returns to Sign in from Profile", async () => {

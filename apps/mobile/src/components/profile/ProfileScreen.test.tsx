@@ -107,6 +107,17 @@ describe("Delete account", () => {
     expect(await screen.findByText("Your account and its data have been deleted.")).toBeOnTheScreen();
   });
 
+  it("says so during a recording when another phone deleted the account", async () => {
+    const server = createStubServer();
+    const phone = await openProfile({ server });
+    await act(() => createRecorder(phone).start());
+    server.stubError("", 401, "account_deleted");
+
+    await pressButton("Sync now");
+
+    expect(await screen.findByText("This account was deleted")).toBeOnTheScreen();
+  });
+
   it("reports a wrong password in the dialog", async () => {
     const server = createStubServer();
     server.stubError("DELETE /account", 403, "wrong_password");

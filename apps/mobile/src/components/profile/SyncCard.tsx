@@ -1,4 +1,5 @@
 import { clsx } from "clsx";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { View } from "react-native";
 
 import { describeError } from "../../api/describeError";
@@ -6,6 +7,7 @@ import { useSession } from "../../contexts/SessionContext";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useNow } from "../../hooks/useNow";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
+import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
@@ -19,12 +21,22 @@ import { describeSyncStatus } from "./syncDescription";
 const AGE_REFRESH_INTERVAL_MS = 30_000;
 
 export function SyncCard() {
-  const { expiredEmail, requestSignIn } = useSession();
+  const { expiredEmail, isErasurePending, requestSignIn } = useSession();
   const { summary, error } = useSyncStatus();
   const isOnline = useIsOnline();
   const now = useNow(AGE_REFRESH_INTERVAL_MS);
   const { syncNow, isSyncing } = useSyncNow();
   const signInRequest = useAsyncAction(requestSignIn, describeError);
+  if (isErasurePending) {
+    return (
+      <Banner
+        tone="danger"
+        icon={CircleAlert}
+        title="This account was deleted"
+        message="When this ride ends, it's erased from this phone with the rest of the account."
+      />
+    );
+  }
   if (!summary) return null;
 
   const isExpired = expiredEmail !== null;

@@ -27,7 +27,9 @@ export const createSyncTables = `
     singleton INTEGER PRIMARY KEY CHECK (singleton = 1),
     epoch TEXT,
     cursor TEXT,
-    pulled_at INTEGER
+    pulled_at INTEGER,
+  -- The error code of the last deletion that the server refused, until the rider has been told.
+  refused_deletion_code TEXT
   ) STRICT;
   INSERT INTO sync_progress (singleton) VALUES (1);
 `;

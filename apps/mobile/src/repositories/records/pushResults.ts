@@ -1,4 +1,4 @@
-import type { PushResult, RecordKey, SyncRecord } from "@gravelnote/sync";
+import type { PushResult, SyncRecord } from "@gravelnote/sync";
 
 import type { Transaction } from "../../db/database";
 import { clearOutboxEntries, deleteVersions, formatKey, loadVersions } from "./recordTables";
@@ -42,10 +42,13 @@ async function markRejected(transaction: Transaction, { type, id, error }: PushR
 }
 
 /** The records and their descendants are already erased here, so a pull from the start has to restore them. */
-async function undoDeletions(transaction: Transaction, keys: readonly RecordKey[]): Promise<void> {
-  if (keys.length === 0) return;
-  await deleteVersions(transaction, keys);
-  await transaction.runStatement("UPDATE sync_progress SET cursor = NULL");
+async function undoDeletions(transaction: Transaction, results: readonly PushResult[]): Promise<void> {
+  const lastResult = results.at(-1);
+  if (!lastResult) return;
+  await deleteVersions(transaction, results);
+  await transaction.runStatement("UPDATE sync_progress SET cursor = NULL, refused_deletion_code = ?", [
+    lastResult.error?.code ?? lastResult.status,
+  ]);
 }
 
 function listWinners(results: readonly PushResult[]): SyncRecord[] {
