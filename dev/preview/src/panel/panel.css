@@ -13,6 +13,7 @@
 
   & iframe {
     flex: none;
+    box-sizing: content-box;
     width: 390px;
     height: min(844px, 100%);
     border: 8px solid #1c1917;
