@@ -57,9 +57,9 @@ test("navigator", async ({ account, openPhone }) => {
 
   await phone.pressButton("Show map");
   await captureScreen(page, "navigator-map-off-route");
-  await phone.setDeviceState({ isOnline: false });
-  await rider.rideRoute(approachM, approachM + 30);
-  await captureScreen(page, "navigator-map-offline");
+  await phone.setDeviceState({ isOnline: false, hasMapTiles: false });
+  await rider.rideRoute(approachM - 150, approachM + 30);
+  await captureScreen(page, "navigator-map-no-tiles");
   await phone.pressButton("Show roadbook");
 
   await phone.setPosition(null);

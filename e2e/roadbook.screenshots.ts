@@ -6,6 +6,7 @@ import { SAMPLE_ROUTE_OPTIONS } from "../dev/sample-rides/sampleRouteOptions";
 import { seedRide } from "../dev/seed/seedRide";
 import { createTrackPoints, removePointsBetween } from "../test/roadbookTracks";
 import { captureScreen } from "./support/captureScreen";
+import { injectDatabaseFault } from "./support/databaseFaults";
 import { expect, test } from "./support/fixtures";
 import { buildSampleRoadbook, uploadRoadbook } from "./support/navigator";
 import {
@@ -101,6 +102,32 @@ test("passes, gaps and too few waypoints", async ({ account, openPhone }) => {
   }
   await captureScreen(page, "roadbook-editor-one-waypoint");
 });
+
+const UNOPENED_STATES = [
+  { fault: "stall", name: "loading", editorText: "Reading the route", navigatorText: "Opening the roadbook" },
+  { fault: "fail", name: "error", editorText: "Couldn't open", navigatorText: "Couldn't open" },
+  { fault: "empty", name: "missing", editorText: "This roadbook was deleted", navigatorText: "This roadbook is gone" },
+] as const;
+
+for (const { fault, name, editorText, navigatorText } of UNOPENED_STATES) {
+  test(`editor and Navigator: ${name}`, async ({ account, openPhone }) => {
+    await uploadRoadbook(account, buildSampleRoadbook("Valley Cruise", 3000));
+    const phone = await openPhone({ account });
+    const screens = [
+      { prefix: "roadbook-editor", buttonName: /^Valley Cruise, /, expectedText: editorText },
+      { prefix: "navigator", buttonName: "Navigate Valley Cruise", expectedText: navigatorText },
+    ];
+    for (const { prefix, buttonName, expectedText } of screens) {
+      await phone.launchApp();
+      await openRoadbookList(phone);
+      await phone.expectText("Valley Cruise");
+      await injectDatabaseFault(phone.page, "SELECT data FROM roadbooks WHERE id = ?", fault);
+      await phone.pressButton(buttonName);
+      await phone.expectText(expectedText);
+      await captureScreen(phone.page, `${prefix}-${name}`);
+    }
+  });
+}
 
 test("roadbook list", async ({ account, phone }) => {
   const { page } = phone;

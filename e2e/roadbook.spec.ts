@@ -119,6 +119,15 @@ test.describe("editing 40 waypoints", () => {
     await expect(getWaypointRow(phone, 40)).toHaveAccessibleName(/leg 19\.00 km.*doubles back/);
   });
 
+  editorTest("a press that slips a few points on a header button is not a drag", async ({ phone }) => {
+    const { x, y } = await getCenter(phone.page.getByRole("button", { name: "More actions" }));
+    await phone.page.mouse.move(x, y);
+    await phone.page.mouse.down();
+    await phone.page.mouse.move(x, y + 6, { steps: 3 });
+    await phone.page.mouse.up();
+    await phone.expectText("Sort by distance");
+  });
+
   editorTest("pressing a marker scrolls its row into view", async ({ phone }) => {
     await phone.page.getByRole("button", { name: "Marker 40", exact: true }).dispatchEvent("click");
     await expect(getWaypointRow(phone, 40)).toBeInViewport();

@@ -18,6 +18,7 @@ export type DeviceState = LocationAccess & {
   isLocationMocked: boolean;
   isRecordingTaskStarted: boolean;
   mapDownload: "succeed" | "fail" | "stall";
+  hasMapTiles: boolean;
 };
 
 /** What the app asked the device to do since the page loaded. */

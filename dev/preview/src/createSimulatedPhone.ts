@@ -3,6 +3,7 @@ import type { Services } from "@gravelnote/mobile/src/platform/services";
 import { createSqliteDriver } from "@gravelnote/mobile/src/platform/sqliteDriver";
 import { storeLocationFixes } from "@gravelnote/mobile/src/recording/storeLocationFixes";
 import axios from "axios";
+import { createElement } from "react";
 
 import type { DeviceActivity, PreviewControls } from "./controls";
 import { BrowserDateTimeInput } from "./standIns/BrowserDateTimeInput";
@@ -64,7 +65,7 @@ export function createSimulatedPhone(apiUrl: string): { services: Services; cont
       openSettings: async () => void activity.openedUrls.push("app-settings:"),
       openUrl: async (url) => void activity.openedUrls.push(url),
     },
-    MapView: PreviewMap,
+    MapView: (props) => createElement(PreviewMap, { ...props, device }),
     DateTimeInput: BrowserDateTimeInput,
   };
 

@@ -17,6 +17,7 @@ const SETTINGS: { key: keyof DeviceState; label: string; options: Record<string,
   { key: "isCameraAllowed", label: "Camera permission", options: { Granted: true, Denied: false } },
   { key: "batteryLevel", label: "Battery", options: { "80%": 0.8, "15%": 0.15, "9%": 0.09 } },
   { key: "availableBytes", label: "Storage", options: { "8 GB free": 8e9, Full: 0 } },
+  { key: "hasMapTiles", label: "Map tiles", options: { Available: true, Missing: false } },
   { key: "mapDownload", label: "Map download", options: { Succeeds: "succeed", Fails: "fail", Stalls: "stall" } },
 ];
 

@@ -3,9 +3,13 @@ import { Text } from "@gravelnote/mobile/src/components/common/Text";
 import { SvgMap } from "@gravelnote/mobile/src/components/map/SvgMap";
 import type { MapViewProps } from "@gravelnote/mobile/src/platform/viewTypes";
 import type { ReactElement } from "react";
+import { useStore } from "zustand";
+
+import type { DeviceStore } from "./deviceStore";
 
 /** The app's tileless map over decorative contours, labelled so that nobody takes them for terrain. */
-export function PreviewMap(props: MapViewProps): ReactElement {
+export function PreviewMap({ device, ...props }: MapViewProps & { device: DeviceStore }): ReactElement {
+  const hasMapTiles = useStore(device, (state) => state.hasMapTiles);
   const background = (
     <>
       <ContourBackground regionSize={560} />
@@ -14,5 +18,5 @@ export function PreviewMap(props: MapViewProps): ReactElement {
       </Text>
     </>
   );
-  return <SvgMap {...props} background={background} />;
+  return <SvgMap {...props} background={hasMapTiles ? background : undefined} />;
 }

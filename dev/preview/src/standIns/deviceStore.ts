@@ -22,6 +22,7 @@ const NEW_DEVICE_STATE: DeviceState = {
   isLocationMocked: false,
   isRecordingTaskStarted: false,
   mapDownload: "succeed",
+  hasMapTiles: true,
 };
 
 export function createDeviceStore(): DeviceStore {

@@ -10,6 +10,11 @@ export const MIN_WAYPOINT_COUNT = 2;
 
 type RoadbookContent = Pick<Roadbook, "title" | "status" | "sourceRideId"> & { waypoints: readonly Waypoint[] };
 
+/** False for fewer than two waypoints, and for waypoints that all share one position: neither can be navigated. */
+export function hasRouteLength(waypoints: readonly Waypoint[]): boolean {
+  return waypoints.some((waypoint) => waypoint.routeDistanceM !== waypoints[0]?.routeDistanceM);
+}
+
 /** Builds the record, with its own copy of the part of `track` between the outermost waypoints. */
 export function buildRoadbook(
   track: RoadbookTrack,

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
-import { Button } from "./Button";
+import { Button, type ButtonProps } from "./Button";
 import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 
@@ -14,6 +14,8 @@ type ConfirmDialogProps = {
   isLoading?: boolean;
   onConfirm(): void;
   onCancel(): void;
+  /** A third choice, shown between the confirm and cancel buttons. */
+  alternativeAction?: ButtonProps;
   /** Shown between the message and the buttons. */
   children?: ReactNode;
 };
@@ -39,6 +41,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
               isLoading={isLoading}
               onPress={onConfirm}
             />
+            {props.alternativeAction && <Button {...props.alternativeAction} />}
             <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
           </View>
         </ScrollView>

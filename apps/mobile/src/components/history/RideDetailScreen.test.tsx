@@ -193,6 +193,16 @@ describe("delete", () => {
     expect(screen.getByText(/completed tracks still count/)).toBeOnTheScreen();
   });
 
+  it("warns that an unsaved roadbook is deleted with the ride", async () => {
+    const { account, rideId } = await openRide();
+    const draft = { title: "Creek road", waypoints: [], dismissedSuggestionDistancesM: [] };
+    await act(() => account.roadbookDrafts.storeDraft(rideId, { draft, sourceOffsetM: 0 }));
+
+    await chooseRideOption("Delete ride");
+
+    expect(await screen.findByText(/isn't saved yet/)).toBeOnTheScreen();
+  });
+
   it("says so when the open ride is deleted elsewhere", async () => {
     const { account, rideId } = await openRide();
 

@@ -6,6 +6,7 @@ import Trash from "lucide-react-native/icons/trash-2";
 import { useState } from "react";
 
 import { useAccount } from "../../contexts/AccountContext";
+import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
 import type { Ride } from "../../repositories/rideRepository";
 import { ActionMenu } from "../common/ActionMenu";
 import { ConfirmDialog } from "../common/ConfirmDialog";
@@ -14,11 +15,22 @@ import { TextEditSheet } from "../common/TextEditSheet";
 import { useAsyncAction } from "../common/useAsyncAction";
 
 const DELETION_MESSAGE = "Its track, photos and notes are removed from all your phones. This can't be undone.";
+const ROADBOOK_DRAFT_MESSAGE = "The roadbook you started from it isn't saved yet. Save it first to keep it.";
 const EVENT_RIDE_MESSAGE = "You rode it in an event. Your checkpoints and completed tracks still count.";
 
 export function RideMenu({ ride }: { ride: Ride }) {
   const navigation = useNavigation();
-  const { rides } = useAccount();
+  const { rides, roadbookDrafts } = useAccount();
+  const { data: hasRoadbookDraft } = useDatabaseQuery({
+    queryKey: ["hasRoadbookDraft", ride.id],
+    tables: ["roadbook_drafts"],
+    queryFn: () => roadbookDrafts.hasDraft(ride.id),
+  });
+  const deletionMessages = [
+    DELETION_MESSAGE,
+    hasRoadbookDraft && ROADBOOK_DRAFT_MESSAGE,
+    ride.eventTrackId && EVENT_RIDE_MESSAGE,
+  ];
   const [overlay, setOverlay] = useState<"menu" | "rename" | "delete" | null>(null);
   const closeOverlay = () => setOverlay(null);
   const deletion = useAsyncAction(async () => {
@@ -53,7 +65,7 @@ export function RideMenu({ ride }: { ride: Ride }) {
       {overlay === "delete" && (
         <ConfirmDialog
           title="Delete this ride?"
-          message={ride.eventTrackId ? `${DELETION_MESSAGE}\n\n${EVENT_RIDE_MESSAGE}` : DELETION_MESSAGE}
+          message={deletionMessages.filter(Boolean).join("\n\n")}
           confirmLabel="Delete ride"
           isDestructive
           isLoading={deletion.isPending}

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { Text } from "../common/Text";
-import { formatRoadbookKm } from "../roadbook/waypointLabels";
+import { formatLegKm, formatRoadbookKm } from "../roadbook/waypointLabels";
 
 const SIZES = {
   large: { cell: "w-[36%] p-2", leg: "text-[22px] leading-[28px]", totalFontSize: 50, compactTotalFontSize: 36 },
@@ -43,7 +43,7 @@ export function DistanceCell({ row, size }: DistanceCellProps) {
       <View className="flex-row flex-wrap items-end justify-between gap-1">
         <View className="border-2 border-navigator-text px-1.5">
           <Text variant="display" color="navigator-text" className={leg}>
-            {formatRoadbookKm(row.legM)}
+            {formatLegKm(row)}
           </Text>
         </View>
         <View className="min-w-6 items-center bg-navigator-text px-1">

@@ -9,7 +9,7 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useLocationAccess } from "../../hooks/useLocationAccess";
 import { useAsyncAction } from "../common/useAsyncAction";
 import { findLocationBlocker } from "../ride/locationBlockers";
-import { formatHeading } from "../roadbook/waypointLabels";
+import { formatHeading, getCompassPoint } from "../roadbook/waypointLabels";
 import type { NavigatorState, NavigatorStore } from "./navigatorStore";
 import { StatusBand } from "./StatusBand";
 
@@ -19,7 +19,6 @@ const GUIDANCE_BANDS = {
   offRoute: { tone: "danger", title: "Off route" },
   inGap: { tone: "neutral", title: "Unrecorded section" },
 } as const;
-const COMPASS_POINTS = ["north", "north-east", "east", "south-east", "south", "south-west", "west", "north-west"];
 
 function selectStatus({ navigation: { phase }, readout: { guidance }, signalStatus, latestFix }: NavigatorState) {
   const bearingDeg = Math.round(guidance?.bearingDeg ?? 0) % 360;
@@ -65,13 +64,12 @@ export function NavigatorStatus({ store, finishMessage }: { store: NavigatorStor
     );
   }
   if (phase === "onRoute") return null;
-  const compassPoint = COMPASS_POINTS[Math.round(bearingDeg / 45) % COMPASS_POINTS.length];
   return (
     <StatusBand
       {...GUIDANCE_BANDS[phase]}
       icon={ArrowUp}
       iconRotationDeg={arrowDeg}
-      message={`Head ${compassPoint} · ${formatHeading(bearingDeg)}`}
+      message={`Head ${getCompassPoint(bearingDeg)} · ${formatHeading(bearingDeg)}`}
     />
   );
 }

@@ -149,6 +149,15 @@ describe("saving", () => {
     expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
   });
 
+  it("refuses waypoints that all share one position", async () => {
+    await openEditorOnRide();
+    await pressButton(/^Waypoint 2,/);
+    await pressButton("Delete waypoint");
+    await addWaypointAt(-10);
+    expect(listRowTotals()).toEqual(["0.00", "0.00"]);
+    expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+  });
+
   it("keeps the changes when saving fails", async () => {
     const { services } = await openEditorOnRide({ photoCount: 1 });
     services.files.copyFile = () => Promise.reject(new Error("ENOSPC"));

@@ -4,7 +4,9 @@ export const createRoadbookTables = `
     title TEXT AS (data ->> 'title') STORED,
     distance_m REAL AS (data ->> 'distanceM') STORED,
     waypoint_count INTEGER AS (json_array_length(data, '$.waypoints')) STORED,
-    data TEXT NOT NULL
+    data TEXT NOT NULL,
+    -- A JSON array of distances along the source ride. It is not part of the record, so it never syncs.
+    dismissed_suggestion_distances_m TEXT NOT NULL DEFAULT '[]'
   ) STRICT;
 
   -- Unsaved edits, which never sync. id is the roadbook's, or the ride's until the first save.

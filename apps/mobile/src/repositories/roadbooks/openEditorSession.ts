@@ -86,7 +86,9 @@ async function loadRoadbook({ rides, roadbooks }: Dependencies, roadbookId: stri
   const { title, waypoints, sourceRideId, sourceOffsetM } = roadbook;
   const points = sourceRideId === null ? null : await rides.getTrack(sourceRideId);
   const track = points ? buildRideTrack(points) : decodeRoadbookTrack(roadbook);
-  const savedDraft = { title, waypoints, dismissedSuggestionDistancesM: [] };
+  const dismissedDistancesM = await roadbooks.listDismissedDistancesM(roadbookId);
+  const dismissedSuggestionDistancesM = dismissedDistancesM.map((distanceM) => distanceM - sourceOffsetM);
+  const savedDraft = { title, waypoints, dismissedSuggestionDistancesM };
   return { sourceRideId, track, baseDraft: rebaseDraft(savedDraft, sourceOffsetM, track) };
 }
 

@@ -47,6 +47,11 @@ export function createRoadbookDraftRepository({ accountId, database, files, cloc
         [draftId],
       ),
 
+    async hasDraft(draftId: string): Promise<boolean> {
+      const sql = "SELECT id FROM roadbook_drafts WHERE id = ?";
+      return (await database.selectFirstRow(z.object({ id: z.string() }), sql, [draftId])) !== null;
+    },
+
     async storeDraft(draftId: string, { draft, sourceOffsetM }: StoredDraft): Promise<void> {
       await database.runStatement(
         `INSERT INTO roadbook_drafts (id, updated_at, source_offset_m, data) VALUES (?, ?, ?, ?)

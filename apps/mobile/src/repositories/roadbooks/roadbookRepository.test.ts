@@ -1,4 +1,10 @@
-import { applyDraftEdit, decodeRoadbookTrack, type RoadbookDraft } from "@gravelnote/domain/roadbook";
+import {
+  applyDraftEdit,
+  type DraftEdit,
+  decodeRoadbookTrack,
+  listOpenSuggestions,
+  type RoadbookDraft,
+} from "@gravelnote/domain/roadbook";
 import { describe, expect, it } from "vitest";
 
 import { createMemoryServices } from "../../../../../test/memory/memoryServices";
@@ -103,6 +109,25 @@ describe("openEditorSession", () => {
     await account.roadbookDrafts.storeDraft(roadbookId, { draft: movedDraft, sourceOffsetM: track.sourceOffsetM });
     await account.rides.deleteRide(ride.id);
     expect((await openSession({ roadbookId })).draft.waypoints[0]?.routeDistanceM).toBeCloseTo(50, 0);
+  });
+
+  it.each([
+    ["exists", false],
+    ["is deleted", true],
+  ])("keeps a suggestion dismissed after saving, when the ride %s", async (_, isRideDeleted) => {
+    const { account, ride, session, openSession } = await createEditingPhone();
+    const edits: DraftEdit[] = [
+      { type: "move", waypointId: session.draft.waypoints[0]?.id ?? "", offsetM: 300 },
+      { type: "move", waypointId: session.draft.waypoints[1]?.id ?? "", offsetM: 500 },
+      { type: "dismiss", suggestions: session.suggestions },
+    ];
+    const draft = edits.reduce((edited, edit) => applyDraftEdit(session.track, edited, edit), session.draft);
+    const { roadbookId } = await account.roadbooks.saveRoadbook({ ...session, draft });
+    if (isRideDeleted) await account.rides.deleteRide(ride.id);
+
+    const reopened = await openSession({ roadbookId });
+    expect(reopened.suggestions).toHaveLength(1);
+    expect(listOpenSuggestions(reopened.suggestions, reopened.draft)).toEqual([]);
   });
 
   it("attaches a photo that was taken while Android destroyed the app", async () => {

@@ -2,6 +2,7 @@ import type { LatLon } from "@gravelnote/domain/geometry";
 import { decodeRoutePreview, type Roadbook } from "@gravelnote/domain/roadbook";
 import { z } from "zod";
 
+import { createJsonColumn } from "../../db/parseRows";
 import { roadbookDescriptor } from "../../sync/descriptors/roadbook";
 import { SYNC_STATE_TABLES, type SyncStateRepository } from "../syncStateRepository";
 import { findAttachment, type ListAttachments, listNewDrafts, listRoadbooks } from "./listRoadbooks";
@@ -39,6 +40,16 @@ export function createRoadbookRepository(dependencies: Dependencies) {
       const sql = "SELECT data ->> 'route' AS route FROM roadbooks WHERE id = ?";
       const row = await database.selectFirstRow(z.object({ route: z.string() }), sql, [id]);
       return row ? decodeRoutePreview(row.route) : [];
+    },
+
+    /** Returns the distances along the source ride of the suggestions that were dismissed on this phone. */
+    async listDismissedDistancesM(id: string): Promise<number[]> {
+      const row = await database.selectFirstRow(
+        z.object({ distancesM: createJsonColumn(z.array(z.number())) }),
+        "SELECT dismissed_suggestion_distances_m AS distances_m FROM roadbooks WHERE id = ?",
+        [id],
+      );
+      return row?.distancesM ?? [];
     },
 
     saveRoadbook: (input: SaveRoadbookInput) => saveRoadbook(dependencies, input),

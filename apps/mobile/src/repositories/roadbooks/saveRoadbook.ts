@@ -74,6 +74,10 @@ export async function saveRoadbook(dependencies: SaveRoadbookDependencies, input
     const usedPhotoIds = new Set(waypoints.map(({ photoId }) => photoId));
     await database.runTransaction(async (transaction) => {
       await records.saveRecords(transaction, roadbookDescriptor, [{ id: roadbookId, data }]);
+      await transaction.runStatement("UPDATE roadbooks SET dismissed_suggestion_distances_m = ? WHERE id = ?", [
+        JSON.stringify(draft.dismissedSuggestionDistancesM.map((distanceM) => distanceM + track.sourceOffsetM)),
+        roadbookId,
+      ]);
       await insertMedia(transaction, records, copiedPhotos);
       for (const photoId of previousPhotoIds) {
         if (!usedPhotoIds.has(photoId)) await records.deleteRecord(transaction, mediaDescriptor, photoId);

@@ -3,7 +3,6 @@ import ArrowDown01 from "lucide-react-native/icons/arrow-down-0-1";
 import Pencil from "lucide-react-native/icons/pencil";
 
 import { ActionMenu } from "../../common/ActionMenu";
-import { Button } from "../../common/Button";
 import { ConfirmDialog } from "../../common/ConfirmDialog";
 import { TextEditSheet } from "../../common/TextEditSheet";
 import { WaypointSheet } from "../sheet/WaypointSheet";
@@ -35,15 +34,13 @@ export function EditorSheets({
         isLoading={exits.isSaving}
         onConfirm={exits.saveAndLeave}
         onCancel={exits.cancelLeave}
-      >
-        <Button
-          label="Discard changes"
-          variant="danger"
-          isDisabled={exits.isSaving}
-          onPress={exits.discardAndLeave}
-          className="-mb-3"
-        />
-      </ConfirmDialog>
+        alternativeAction={{
+          label: "Discard changes",
+          variant: "danger",
+          isDisabled: exits.isSaving,
+          onPress: exits.discardAndLeave,
+        }}
+      />
     );
   }
 

@@ -39,7 +39,9 @@ export function EditorSummary({ editing, view }: { editing: DraftEditing; view: 
         <Banner
           icon={MapPinPlus}
           title="A roadbook needs two waypoints"
-          message="Tap the track to add one."
+          message={
+            rows.length > 1 ? "These are all at one spot. Tap the track to add another." : "Tap the track to add one."
+          }
           className="mb-2"
         />
       )}

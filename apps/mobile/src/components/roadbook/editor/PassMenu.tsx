@@ -9,19 +9,19 @@ import ArrowUpLeft from "lucide-react-native/icons/arrow-up-left";
 import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
 
 import { ActionMenu } from "../../common/ActionMenu";
-import { formatRoadbookKm } from "../waypointLabels";
+import type { IconGlyph } from "../../common/Icon";
+import { type CompassPoint, formatRoadbookKm, getCompassPoint } from "../waypointLabels";
 
-const NORTH = { name: "north", icon: ArrowUp };
-const COMPASS_POINTS = [
-  NORTH,
-  { name: "north-east", icon: ArrowUpRight },
-  { name: "east", icon: ArrowRight },
-  { name: "south-east", icon: ArrowDownRight },
-  { name: "south", icon: ArrowDown },
-  { name: "south-west", icon: ArrowDownLeft },
-  { name: "west", icon: ArrowLeft },
-  { name: "north-west", icon: ArrowUpLeft },
-];
+const COMPASS_ICONS: Record<CompassPoint, IconGlyph> = {
+  north: ArrowUp,
+  "north-east": ArrowUpRight,
+  east: ArrowRight,
+  "south-east": ArrowDownRight,
+  south: ArrowDown,
+  "south-west": ArrowDownLeft,
+  west: ArrowLeft,
+  "north-west": ArrowUpLeft,
+};
 
 type PassMenuProps = {
   track: RoadbookTrack;
@@ -33,12 +33,11 @@ type PassMenuProps = {
 /** Asks which pass the author meant, where the track goes through the tapped spot more than once. */
 export function PassMenu({ track, distancesM, onChoose, onClose }: PassMenuProps) {
   const actions = distancesM.map((distanceM, index) => {
-    const { exitHeadingDeg } = measureRiddenTurn(track.line, distanceM);
-    const { name, icon } = COMPASS_POINTS[Math.round(exitHeadingDeg / 45)] ?? NORTH;
+    const compassPoint = getCompassPoint(measureRiddenTurn(track.line, distanceM).exitHeadingDeg);
     return {
-      label: `Pass ${index + 1}, heading ${name}`,
+      label: `Pass ${index + 1}, heading ${compassPoint}`,
       description: `${formatRoadbookKm(distanceM)} km along the track`,
-      icon,
+      icon: COMPASS_ICONS[compassPoint],
       onPress: () => onChoose(distanceM),
     };
   });

@@ -8,7 +8,7 @@ import { type AccessibilityActionEvent, Pressable, View } from "react-native";
 import { Icon } from "../../common/Icon";
 import { Text } from "../../common/Text";
 import { TulipTile } from "../TulipTile";
-import { formatHeading, formatRoadbookKm, INSTRUCTION_LABELS, SURFACE_LABELS } from "../waypointLabels";
+import { formatHeading, formatLegKm, formatRoadbookKm, INSTRUCTION_LABELS, SURFACE_LABELS } from "../waypointLabels";
 import { WaypointBadges } from "./WaypointBadges";
 
 const MOVE_UP = { name: "moveUp", label: "Move up" };
@@ -27,7 +27,7 @@ function describeRow({ waypoint, number, totalM, legM, exitHeadingDeg, isDoublin
     `Waypoint ${number}`,
     INSTRUCTION_LABELS[waypoint.instruction],
     `total ${formatRoadbookKm(totalM)} km`,
-    `leg ${formatRoadbookKm(legM)} km`,
+    `leg ${formatLegKm({ totalM, legM })} km`,
     `heading ${formatHeading(exitHeadingDeg)}`,
     isDoublingBack && "doubles back",
     hasGap && "gap in the track",
@@ -68,7 +68,7 @@ function WaypointRowContent({ row, isSelected, isLast, onOpen, onReorder }: Wayp
           <Text variant="heading">{formatRoadbookKm(row.totalM)}</Text>
           <View className="rounded border border-text-muted px-1">
             <Text variant="display" numberOfLines={1} className="text-[14px] leading-[18px]">
-              {formatRoadbookKm(row.legM)}
+              {formatLegKm(row)}
             </Text>
           </View>
         </View>

@@ -7,8 +7,8 @@ import {
   type DraftEdit,
   type DraftLimit,
   findExceededLimit,
+  hasRouteLength,
   listOpenSuggestions,
-  MIN_WAYPOINT_COUNT,
   recordDraftEdit,
   undoDraftEdit,
 } from "@gravelnote/domain/roadbook";
@@ -39,6 +39,7 @@ export function useDraftEditing(session: EditorSession) {
   const { draftId } = base;
   const hasChanges = draft !== base.draft;
   const isNew = draftId === sourceRideId;
+  const hasEnoughWaypoints = hasRouteLength(draft.waypoints);
 
   const { run: storeDraft } = useAsyncAction(
     (write: () => Promise<void>) => write(),
@@ -69,7 +70,7 @@ export function useDraftEditing(session: EditorSession) {
   /** Saves if anything is unsaved, and returns the roadbook's id. Saving replaces photo ids, so it ends the history. */
   async function saveDraft(): Promise<string> {
     if (!hasChanges && !isNew) return draftId;
-    if (draft.waypoints.length < MIN_WAYPOINT_COUNT) throw new UserFacingError("A roadbook needs two waypoints.");
+    if (!hasEnoughWaypoints) throw new UserFacingError("A roadbook needs two waypoints.");
     const limit = findExceededLimit(draft, trackBytes);
     if (limit) throw new UserFacingError(LIMIT_MESSAGES[limit]);
     const saved = await roadbooks.saveRoadbook({ draftId, sourceRideId, track, draft });
@@ -86,7 +87,7 @@ export function useDraftEditing(session: EditorSession) {
     suggestions: useMemo(() => listOpenSuggestions(session.suggestions, draft), [session.suggestions, draft]),
     isNew,
     hasChanges,
-    hasEnoughWaypoints: draft.waypoints.length >= MIN_WAYPOINT_COUNT,
+    hasEnoughWaypoints,
     canUndo: history.previousDrafts.length > 0,
     applyEdit,
     /** Keeps its identity between renders, so that memoized rows can hold it. */

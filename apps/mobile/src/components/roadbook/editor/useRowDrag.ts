@@ -1,7 +1,7 @@
 import type { RoadbookRow } from "@gravelnote/domain/roadbook";
 import type { FlashListRef } from "@shopify/flash-list";
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from "react";
-import { usePanGesture } from "react-native-gesture-handler";
+import { GestureStateManager, usePanGesture } from "react-native-gesture-handler";
 import { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
 import { useServices } from "../../../contexts/ServicesContext";
@@ -30,7 +30,7 @@ export function useRowDrag({ listRef, rows, rowHeight, onReorder }: RowDragOptio
   const [draggedRow, setDraggedRow] = useState<RoadbookRow | null>(null);
   const [targetIndex, setTargetIndex] = useState(0);
   const touchedRow = useRef<RoadbookRow | undefined>(undefined);
-  const fingerY = useSharedValue(0);
+  const pointerY = useSharedValue(0);
 
   /** `y` is measured from the top of the list's container. The result can lie outside `rows`. */
   function getIndexAt(y: number): number {
@@ -43,7 +43,7 @@ export function useRowDrag({ listRef, rows, rowHeight, onReorder }: RowDragOptio
   }
 
   function moveDrag(y: number): void {
-    fingerY.set(y);
+    pointerY.set(y);
     setTargetIndex(getTargetIndex(y));
   }
 
@@ -51,8 +51,10 @@ export function useRowDrag({ listRef, rows, rowHeight, onReorder }: RowDragOptio
     disableReanimated: true,
     hitSlop: { right: 0, width: HANDLE_STRIP_WIDTH },
     minDistance: ACTIVATION_DISTANCE,
-    onBegin: ({ y }) => {
+    onBegin: ({ y, handlerTag }) => {
       touchedRow.current = rows[getIndexAt(y)];
+      // The strip also covers the header's buttons, and an active gesture would cancel a press on them.
+      if (!touchedRow.current) GestureStateManager.fail(handlerTag);
     },
     onActivate: ({ y }) => {
       moveDrag(y);
@@ -70,7 +72,7 @@ export function useRowDrag({ listRef, rows, rowHeight, onReorder }: RowDragOptio
   const scrollNearEdge = useEffectEvent(() => {
     const list = listRef.current;
     if (!list) return;
-    const y = fingerY.get();
+    const y = pointerY.get();
     const overshoot =
       Math.min(0, y - AUTO_SCROLL_EDGE) + Math.max(0, y + AUTO_SCROLL_EDGE - list.getWindowSize().height);
     if (overshoot === 0) return;
@@ -95,7 +97,7 @@ export function useRowDrag({ listRef, rows, rowHeight, onReorder }: RowDragOptio
     draggedRow,
     /** The rows in the order that dropping now would give. */
     displayedRows: draggedRow ? moveRow(rows, draggedRow, targetIndex) : rows,
-    draggedRowStyle: useAnimatedStyle(() => ({ transform: [{ translateY: fingerY.get() - rowHeight / 2 }] })),
+    draggedRowStyle: useAnimatedStyle(() => ({ transform: [{ translateY: pointerY.get() - rowHeight / 2 }] })),
   };
 }
 

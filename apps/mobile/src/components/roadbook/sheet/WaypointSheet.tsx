@@ -12,7 +12,7 @@ import { SegmentedControl } from "../../common/SegmentedControl";
 import { Text } from "../../common/Text";
 import type { DraftEditing } from "../editor/useDraftEditing";
 import { TulipTile } from "../TulipTile";
-import { formatHazardMarks, formatHeading, formatRoadbookKm, SURFACE_LABELS } from "../waypointLabels";
+import { formatHazardMarks, formatHeading, formatLegKm, formatRoadbookKm, SURFACE_LABELS } from "../waypointLabels";
 import { InstructionPicker } from "./InstructionPicker";
 import { PhotoSection } from "./PhotoSection";
 import { PositionSection } from "./PositionSection";
@@ -51,7 +51,7 @@ export function WaypointSheet({ row, editing, onDelete, onClose }: WaypointSheet
           {title}
         </Text>
         <Text variant="caption" color="text-muted" aria-live="polite">
-          {`${formatRoadbookKm(row.totalM)} km · +${formatRoadbookKm(row.legM)} km · heading ${formatHeading(row.exitHeadingDeg)}`}
+          {`${formatRoadbookKm(row.totalM)} km · +${formatLegKm(row)} km · heading ${formatHeading(row.exitHeadingDeg)}`}
         </Text>
       </View>
       <IconButton icon={Trash2} label="Delete waypoint" color="danger" onPress={() => onDelete(waypoint.id)} />
