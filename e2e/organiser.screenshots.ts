@@ -153,7 +153,14 @@ test("review and results", async ({ account, openPhone }) => {
   await fillField(phone, "Prize", "A set of rally tyres");
   await capture(phone, "prize-sheet", "Prize for");
   await phone.pressButton("Save");
-  await capture(phone, "results-published", "Publish again");
+  await capture(phone, "results-published", "Published just now");
+  await phone.pressButton("Review");
+  await phone.pressButton(/^Accept \d+ flagged logs$/);
+  await capture(phone, "logs-done", "All reviewed");
+  await phone.pressButton("Preview results");
+  await capture(phone, "results-changed", "Changed since you published");
+  await phone.setDeviceState({ isOnline: false });
+  await capture(phone, "results-published-offline", "Showing the published results");
 });
 
 test("a change that the server rejected", async ({ account, openPhone }) => {
@@ -172,5 +179,6 @@ test("a change that the server rejected", async ({ account, openPhone }) => {
   await pressDialogButton(phone, "Remove");
   await goBack(phone);
   await phone.setDeviceState({ isOnline: true });
+  await phone.page.getByRole("button", { name: "Keep it" }).scrollIntoViewIfNeeded();
   await capture(phone, "console-rejected", "Couldn't remove Enduro");
 });

@@ -16,8 +16,8 @@ type SegmentedControlProps<Value> = {
 };
 
 export function SegmentedControl<Value extends string | number>(props: SegmentedControlProps<Value>) {
-  // Four equal segments clip a long label on a narrow phone, so those are sized by their labels.
-  const widthClasses = props.options.length > 3 ? "shrink grow" : "flex-1";
+  // Three or more equal segments clip a long label on a narrow phone, so those are sized by their labels.
+  const widthClasses = props.options.length > 2 ? "shrink grow" : "flex-1";
   return (
     <View
       role="tablist"

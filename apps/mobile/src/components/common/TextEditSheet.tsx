@@ -5,7 +5,7 @@ import { z } from "zod";
 
 import { BottomSheet } from "./BottomSheet";
 import { Button } from "./Button";
-import { ConfirmDialog } from "./ConfirmDialog";
+import { DiscardChangesDialog } from "./DiscardChangesDialog";
 import { FormTextField } from "./FormTextField";
 import { useAsyncAction } from "./useAsyncAction";
 
@@ -58,15 +58,7 @@ export function TextEditSheet(props: TextEditSheetProps) {
       />
       {props.children}
       {isConfirmingDiscard && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          message="What you typed hasn't been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
+        <DiscardChangesDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
       )}
     </BottomSheet>
   );

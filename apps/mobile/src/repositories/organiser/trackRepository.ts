@@ -28,8 +28,7 @@ export function createTrackRepository({ database, records }: OrganiserDependenci
 
     updateTrack: (id: string, fields: TrackFields) => changeTrack(id, fields),
 
-    /** A null `roadbookId` detaches the roadbook. */
-    setRoadbook: (id: string, roadbookId: string | null) => changeTrack(id, { roadbookId }),
+    setRoadbook: (id: string, roadbookId: string) => changeTrack(id, { roadbookId }),
 
     moveTrack: ({ id, eventId }: EventTrack, offset: MoveOffset) =>
       database.runTransaction(async (transaction) => {

@@ -15,6 +15,7 @@ import { Chip } from "../../common/Chip";
 import { Field } from "../../common/Field";
 import { FormTextField } from "../../common/FormTextField";
 import { ScrollContent } from "../../common/ScrollContent";
+import { Text } from "../../common/Text";
 import { FormScreen } from "../shared/FormScreen";
 import { QueryScreen } from "../shared/QueryScreen";
 import { FIT_CAMERA } from "../tracks/mapMarkers";
@@ -127,6 +128,12 @@ function CheckpointForm({ plan, checkpointId }: { plan: TrackPlan; checkpointId:
               />
             ))}
           </View>
+          {checkpointId !== undefined && plan.event.publication !== "draft" && (
+            <Text variant="caption" color="text-muted">
+              Riders who are offline keep the old position and radius. Their logs are flagged if they fall outside the
+              new circle.
+            </Text>
+          )}
         </ScrollContent>
       </View>
       {isChoosingWaypoint && route && (

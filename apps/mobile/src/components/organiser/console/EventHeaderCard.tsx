@@ -28,12 +28,12 @@ export function EventHeaderCard({ event, now, unsentChanges }: EventHeaderCardPr
     <Card padding="none">
       <View className="min-h-[88px] flex-row justify-between gap-2 px-3">
         <ContourBackground seed={event.id} />
-        <View className="shrink items-start gap-1.5 py-3">
+        <View className="shrink items-start justify-center gap-1.5 py-3">
           <EventStatusBadge event={event} now={now} />
           {unsentChanges && <SyncBadge state={getSyncState(unsentChanges)} />}
         </View>
         <View>
-          <RouteOutline segments={segments} width={130} height={88} hasCasing />
+          <RouteOutline segments={segments} width={112} height={88} hasCasing />
         </View>
       </View>
       <View className="px-4 pt-3 pb-3.5">

@@ -1,8 +1,10 @@
 import { isTrackVisibleToRiders } from "@gravelnote/domain/events";
 import { useNavigation } from "@react-navigation/native";
+import CalendarX from "lucide-react-native/icons/calendar-x";
 import EyeOff from "lucide-react-native/icons/eye-off";
 
 import { useAccount } from "../../../contexts/AccountContext";
+import { useServices } from "../../../contexts/ServicesContext";
 import { formatCount } from "../../../formatting/quantities";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import type { OrganisedEvent } from "../../../repositories/organiser/organisedEvent";
@@ -65,6 +67,7 @@ type TransitionDialogProps = { event: OrganisedEvent; transition: EventTransitio
 export function TransitionDialog({ event, transition, onClose }: TransitionDialogProps) {
   const navigation = useNavigation();
   const showToast = useShowToast();
+  const { clock } = useServices();
   const isOnline = useIsOnline();
   const { events } = useAccount().organiser;
   const { runSave, isSaving } = useSaveAction();
@@ -88,6 +91,9 @@ export function TransitionDialog({ event, transition, onClose }: TransitionDialo
           icon={EyeOff}
           message={`${formatCount(hiddenTrackCount, "track")} without a roadbook or a checkpoint will stay hidden.`}
         />
+      )}
+      {transition === "publish" && event.endsAt !== null && event.endsAt < clock.now() && (
+        <Banner icon={CalendarX} message="Its hours have already passed, so nobody will be able to join." />
       )}
     </ConfirmDialog>
   );

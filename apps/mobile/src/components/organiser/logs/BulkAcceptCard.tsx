@@ -16,8 +16,8 @@ export function BulkAcceptCard({ state: { logs }, onAccept }: BulkAcceptCardProp
   const flaggedCount = logs.length - unflaggedLogs.length;
   return (
     <Card className="gap-2">
-      <View className="flex-row flex-wrap gap-x-7 gap-y-1">
-        <Figure label="In range and on time" value={formatNumber(unflaggedLogs.length)} />
+      <View className="flex-row items-end gap-7">
+        <Figure label="In range and on time" value={formatNumber(unflaggedLogs.length)} className="shrink" />
         <Figure label="Need a look" value={formatNumber(flaggedCount)} />
       </View>
       {unflaggedLogs.length > 0 ? (

@@ -17,7 +17,7 @@ import type { LogLookups } from "./logFilter";
 import { listFlagBadges } from "./logFlags";
 
 const BUTTONS = {
-  pending: { label: "Review again", icon: Undo2, variant: "secondary" },
+  pending: { label: "Reopen", icon: Undo2, variant: "secondary" },
   rejected: { label: "Reject", icon: X, variant: "secondary" },
   accepted: { label: "Accept", icon: Check, variant: "strong" },
 } as const;

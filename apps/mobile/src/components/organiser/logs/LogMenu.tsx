@@ -18,7 +18,7 @@ export function LogMenu({ eventId, state: { logs, review, filter }, decisions, o
   const bulkDecisions = [
     { target: "accepted", label: `Accept ${listedLogs}`, icon: CheckCheck },
     { target: "rejected", label: `Reject ${listedLogs}`, icon: X, isDestructive: true },
-    { target: "pending", label: `Review ${listedLogs} again`, icon: Undo2 },
+    { target: "pending", label: `Reopen ${listedLogs}`, icon: Undo2 },
   ] as const;
   return (
     <ActionMenu

@@ -30,6 +30,16 @@ export function ResultsHeader({ eventId, state }: { eventId: string; state: Resu
         <Banner tone="neutral" icon={CloudOff} title="Showing the published results" message={message} action={retry} />
       );
     }
+    if (state.hasUnpublishedChanges && publishedAt !== null) {
+      return (
+        <Banner
+          tone="info"
+          icon={Eye}
+          title="Changed since you published"
+          message="Riders see the earlier results until you publish again."
+        />
+      );
+    }
     if (publishedAt === null) {
       return (
         <Banner tone="info" icon={Eye} title="Preview" message="Only you can see this. Tap a rider to award a prize." />
@@ -40,7 +50,7 @@ export function ResultsHeader({ eventId, state }: { eventId: string; state: Resu
         tone="success"
         icon={CircleCheck}
         title={`Published ${formatTimeAgo(publishedAt, now)}`}
-        message="These standings include any reviews since. Tap a rider to award a prize."
+        message="Tap a rider to award a prize."
       />
     );
   }

@@ -88,6 +88,7 @@ function Results({ event }: { event: OrganisedEvent }) {
           <Button
             label={state.publishedAt === null ? "Publish results" : "Publish again"}
             icon={Send}
+            variant={state.publishedAt === null || state.hasUnpublishedChanges ? "primary" : "secondary"}
             isLoading={state.isComputing}
             onPress={() => setIsConfirming(true)}
             className="flex-1"

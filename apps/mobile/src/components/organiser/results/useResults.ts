@@ -16,6 +16,15 @@ export type ResultWithChange = Schemas["Result"] & {
 
 export type ResultsState = ReturnType<typeof useResults>;
 
+function haveStandingsChanged(published: readonly Schemas["Result"][], preview: readonly Schemas["Result"][]): boolean {
+  const serializeStanding = ({ riderId, rank, points, tracksCompleted }: Schemas["Result"]) =>
+    `${riderId} ${rank} ${points} ${tracksCompleted}`;
+  const publishedStandings = new Set(published.map(serializeStanding));
+  return (
+    published.length !== preview.length || preview.some((result) => !publishedStandings.has(serializeStanding(result)))
+  );
+}
+
 /** A fresh preview while online, and otherwise the published results. Either carries this phone's prizes. */
 export function useResults(eventId: string) {
   const { id: accountId, organiser, refreshEvent } = useAccount();
@@ -56,6 +65,7 @@ export function useResults(eventId: string) {
   }, [previewPage, publishedResults, prizes]);
 
   return {
+    hasUnpublishedChanges: Boolean(rows && published?.results && haveStandingsChanged(published.results, rows)),
     /** Undefined while there is nothing to show. */
     rows,
     isOnline,

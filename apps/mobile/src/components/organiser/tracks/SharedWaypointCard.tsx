@@ -23,7 +23,7 @@ export function SharedWaypointCard({ row, waypointCount }: SharedWaypointCardPro
         </View>
         <Figure size="small" value={formatRoadbookKm(row.totalM)} unit="km" />
       </View>
-      {waypoint.note ? <Text>{waypoint.note}</Text> : null}
+      {waypoint.note && waypoint.note !== name ? <Text>{waypoint.note}</Text> : null}
       {waypoint.photoId !== null && (
         <StoredPhoto
           mediaId={waypoint.photoId}

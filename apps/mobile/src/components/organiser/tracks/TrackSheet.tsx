@@ -3,18 +3,19 @@ import { nameSchema } from "@gravelnote/domain/limits";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import { useController, useForm } from "react-hook-form";
+import { View } from "react-native";
 import { z } from "zod";
 
 import { useAccount } from "../../../contexts/AccountContext";
 import type { EventTrack } from "../../../repositories/organiser/organisedEvent";
 import type { TrackFields } from "../../../repositories/organiser/trackRepository";
-import { ChoiceChips } from "../../common/ChoiceChips";
+import { Chip } from "../../common/Chip";
+import { Field } from "../../common/Field";
 import { FormTextField } from "../../common/FormTextField";
 import { DIFFICULTY_LABELS } from "../../events/DifficultyMeter";
 import { FormSheet } from "../shared/FormSheet";
 
 const trackSchema = z.object({ name: nameSchema, difficulty: z.enum(DIFFICULTIES) });
-const DIFFICULTY_OPTIONS = DIFFICULTIES.map((value) => ({ value, label: DIFFICULTY_LABELS[value] }));
 
 type TrackSheetProps = { eventId: string; track: EventTrack | null; onClose(): void };
 
@@ -43,12 +44,19 @@ export function TrackSheet({ eventId, track, onClose }: TrackSheetProps) {
       onClose={onClose}
     >
       <FormTextField control={control} name="name" label="Track name" autoCapitalize="words" autoFocus={!track} />
-      <ChoiceChips
-        label="Difficulty"
-        options={DIFFICULTY_OPTIONS}
-        value={difficulty.value}
-        onChange={difficulty.onChange}
-      />
+      <Field label="Difficulty">
+        <View role="radiogroup" aria-label="Difficulty" className="flex-row flex-wrap gap-2">
+          {DIFFICULTIES.map((value) => (
+            <Chip
+              key={value}
+              label={DIFFICULTY_LABELS[value]}
+              isSelected={value === difficulty.value}
+              onPress={() => difficulty.onChange(value)}
+              className="grow basis-2/5"
+            />
+          ))}
+        </View>
+      </Field>
     </FormSheet>
   );
 }
