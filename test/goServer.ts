@@ -15,73 +15,95 @@ const LISTENING_PATTERN = /msg=listening address=127\.0\.0\.1:(\d+)/;
 
 const runProgram = promisify(execFile);
 
-export type GoServerOptions = {
-  /** Defaults to a free port. */
-  port?: number;
+type InstallationOptions = {
+  /** Any database of the MySQL server to use. Defaults to DATABASE_URL. */
+  mysqlUrl?: string;
   /** The origins of browser clients, for CORS. */
   allowedOrigins?: string[];
 };
 
-export type GoServer = {
-  url: string;
-  databaseUrl: string;
-  mediaDirectory: string;
-  processId: number | undefined;
-  /** Runs an operator subcommand against the server's database, and returns its output. */
-  runCommand(...args: string[]): Promise<string>;
-  /** Stops the server, drops its database and deletes its files. */
-  stop(): Promise<void>;
+type ProcessOptions = {
+  /** Defaults to a free port. */
+  port?: number;
+  /** On Linux, the process crashes if it allocates more. */
+  memoryLimitMb?: number;
+  /** Whether the server's error log goes to the console. Defaults to true. */
+  printsErrors?: boolean;
 };
 
-/** Builds and starts the real server on loopback, with a temporary database on the MySQL of DATABASE_URL. */
-export async function startGoServer({ port = 0, allowedOrigins = [] }: GoServerOptions = {}): Promise<GoServer> {
+export type GoServerInstallation = Awaited<ReturnType<typeof installGoServer>>;
+export type GoServerProcess = Awaited<ReturnType<GoServerInstallation["startProcess"]>>;
+export type GoServer = Awaited<ReturnType<typeof startGoServer>>;
+
+/** Builds and starts one process of the real server on loopback, with a temporary database. */
+export async function startGoServer(options: InstallationOptions & ProcessOptions = {}) {
+  const { startProcess, remove, ...installation } = await installGoServer(options);
+  const { url, processId } = await startProcess(options);
+  return { ...installation, url, processId, stop: remove };
+}
+
+/** Builds the real server, and reserves a temporary database and a media directory that its processes share. */
+export async function installGoServer({ mysqlUrl, allowedOrigins = [] }: InstallationOptions) {
   const directory = await mkdtemp(path.join(tmpdir(), "gravelnote-server-"));
   const executable = path.join(directory, "server");
   const mediaDirectory = path.join(directory, "media");
-  const databaseUrl = createTemporaryDatabaseUrl();
+  const databaseUrl = createTemporaryDatabaseUrl(mysqlUrl || process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
   const env = {
     ...process.env,
     DATABASE_URL: databaseUrl,
     HOST: "127.0.0.1",
-    PORT: String(port),
     MEDIA_DIRECTORY: mediaDirectory,
     CORS_ALLOWED_ORIGINS: allowedOrigins.join(","),
   };
-
+  const stopFunctions: (() => Promise<void>)[] = [];
   await runProgram("go", ["build", "-o", executable, "./cmd/server"], { cwd: SERVER_DIRECTORY });
-  const child = spawn(executable, { env, stdio: ["ignore", "pipe", "inherit"] });
-  const closed = once(child, "close");
-  const listeningPort = await waitForPort(child);
+
+  async function startProcess({ port = 0, memoryLimitMb, printsErrors = true }: ProcessOptions = {}) {
+    // Thread stacks count towards the data limit, and take their size from the stack limit.
+    const limits = memoryLimitMb ? `ulimit -s 1024 && ulimit -d ${memoryLimitMb * 1024} &&` : "";
+    const child = spawn("sh", ["-c", `${limits} exec "$0"`, executable], {
+      env: { ...env, PORT: String(port) },
+      stdio: ["ignore", "pipe", "inherit"],
+    });
+    const closed = once(child, "close");
+    async function stop(signal: NodeJS.Signals = "SIGTERM"): Promise<void> {
+      child.kill(signal);
+      await closed;
+    }
+    stopFunctions.push(stop);
+    const listeningPort = await waitForPort(child, printsErrors);
+    return { url: `http://127.0.0.1:${listeningPort}`, port: listeningPort, processId: child.pid, stop };
+  }
 
   return {
-    url: `http://127.0.0.1:${listeningPort}`,
     databaseUrl,
     mediaDirectory,
-    processId: child.pid,
-    runCommand: async (...args) => (await runProgram(executable, args, { env })).stdout.trim(),
-    async stop() {
-      child.kill("SIGTERM");
-      await closed;
+    startProcess,
+    /** Runs an operator subcommand against the database, and returns its output. */
+    runCommand: async (...args: string[]) => (await runProgram(executable, args, { env })).stdout.trim(),
+    /** Stops every process, drops the database and deletes the files. */
+    async remove(): Promise<void> {
+      await Promise.all(stopFunctions.map((stop) => stop()));
       await dropDatabase(databaseUrl);
       await rm(directory, { recursive: true });
     },
   };
 }
 
-function createTemporaryDatabaseUrl(): string {
-  const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
+function createTemporaryDatabaseUrl(mysqlUrl: string): string {
+  const url = new URL(mysqlUrl);
   url.pathname = `/gravelnote_test_${randomUUID().replaceAll("-", "")}`;
   return url.toString();
 }
 
-/** Reads the server's log for as long as it runs, and forwards its errors. */
-function waitForPort(child: ChildProcess & { stdout: NodeJS.ReadableStream }): Promise<number> {
+/** Reads the server's log for as long as it runs. */
+function waitForPort(child: ChildProcess & { stdout: NodeJS.ReadableStream }, printsErrors: boolean): Promise<number> {
   return new Promise((resolve, reject) => {
     child.once("exit", (exitCode) => reject(new Error(`the Go server exited with code ${exitCode} before listening`)));
     createInterface({ input: child.stdout }).on("line", (line) => {
       const port = LISTENING_PATTERN.exec(line)?.[1];
       if (port) resolve(Number(port));
-      if (line.includes("level=ERROR")) console.error(line);
+      if (printsErrors && line.includes("level=ERROR")) console.error(line);
     });
   });
 }

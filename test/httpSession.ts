@@ -5,7 +5,7 @@ import type { Schemas } from "../apps/mobile/src/api/schemas";
 export const TEST_PASSWORD = "correct horse";
 
 export type JsonResponse<Body> = { status: number; body: Body };
-export type HttpSession = Awaited<ReturnType<typeof openHttpSession>>;
+export type HttpSession = ReturnType<typeof createHttpSession>;
 
 /** Calls the API directly, with none of the app's retries or error handling. */
 export function createHttpCaller(baseUrl: string, token?: string) {
@@ -54,7 +54,11 @@ export function logIn(baseUrl: string, email: string, password = TEST_PASSWORD):
 }
 
 async function openHttpSession(baseUrl: string, path: string, credentials: Schemas["SignUpRequest"]) {
-  const { token, user } = await createHttpCaller(baseUrl).requestJson<Schemas["Session"]>("POST", path, credentials);
+  const session = await createHttpCaller(baseUrl).requestJson<Schemas["Session"]>("POST", path, credentials);
+  return createHttpSession(baseUrl, session);
+}
+
+export function createHttpSession(baseUrl: string, { token, user }: Schemas["Session"]) {
   const caller = createHttpCaller(baseUrl, token);
 
   async function pushRecords(records: unknown[], route = "/sync/push"): Promise<Schemas["PushResult"][]> {
