@@ -105,6 +105,23 @@ describe("setting up an event", () => {
     expect(getMapProps("Checkpoint map").circles?.at(-1)).toMatchObject({ lon: expect.closeTo(lon, 5), radiusM: 250 });
   });
 
+  it("lists an update as soon as it is posted", async () => {
+    await openConsole();
+    await pressButton(/^Updates/);
+    await pressButton("Write an update");
+    await fillField("Title", "Bridge closed");
+    await pressButton("Post update");
+    expect(await screen.findByRole("heading", { name: "Bridge closed" })).toBeOnTheScreen();
+  });
+
+  it("returns to the Events tab after deleting a draft", async () => {
+    await openConsole();
+    await pressButton("Delete draft");
+    await pressButton("Delete");
+    expect(await screen.findByRole("tab", { name: "Events", selected: true })).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText("Club Rally")).toBeNull());
+  });
+
   it("cancels an event only after a confirmation", async () => {
     const { getEvent } = await openConsole([]);
     await pressButton("Cancel event");
