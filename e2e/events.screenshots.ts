@@ -133,3 +133,37 @@ test("the Events tab without events", async ({ openPhone, account }) => {
   await phone.expectText("No events yet");
   await captureScreen(phone.page, "events-empty");
 });
+
+test("the Events tab before its first fetch", async ({ openPhone, account }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  const failure = Promise.withResolvers<void>();
+  await page.route("**/events?scope=*", async (route) => {
+    await failure.promise;
+    await route.abort();
+  });
+  await phone.signIn(account);
+
+  await phone.openTab("Events");
+  await phone.expectText("Looking for events");
+  await captureScreen(page, "events-loading");
+  failure.resolve();
+  await phone.expectText("Couldn't get events");
+  await captureScreen(page, "events-failed");
+  await phone.setDeviceState({ isOnline: false });
+  await phone.expectText("Connect once to see");
+  await captureScreen(page, "events-never-fetched");
+});
+
+test("an event that is gone", async ({ openPhone, account }) => {
+  const organiser = await createAccount("Folded Club");
+  await seedEvent(organiser.session, { name: "Last Gasp Enduro" });
+  const phone = await openPhone({ account });
+  await openEvent(phone, "Last Gasp Enduro");
+  await phone.setDeviceState({ isOnline: false });
+
+  await organiser.session.requestJson("DELETE", "/account", { password: organiser.password });
+  await phone.setDeviceState({ isOnline: true });
+  await phone.expectText("This event is gone");
+  await captureScreen(phone.page, "event-gone");
+});

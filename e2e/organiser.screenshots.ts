@@ -156,6 +156,7 @@ test("review and results", async ({ account, openPhone }) => {
   await capture(phone, "results-published", "Published just now");
   await phone.pressButton("Review");
   await phone.pressButton(/^Accept \d+ flagged logs$/);
+  await pressDialogButton(phone, "Accept");
   await capture(phone, "logs-done", "All reviewed");
   await phone.pressButton("Preview results");
   await capture(phone, "results-changed", "Changed since you published");

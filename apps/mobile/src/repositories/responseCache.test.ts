@@ -89,3 +89,12 @@ it("clears a resource that the server no longer shows to the account", async () 
 
   expect(await cache.readItems(NUMBERS)).toBeNull();
 });
+
+it("keeps a resource after a refusal that does not concern access", async () => {
+  const { cache, network } = await setUpCache([[1]]);
+  network.intercept("GET", async () => buildErrorResponse(400, "invalid_request"));
+
+  await expect(cache.refreshResource(NUMBERS)).rejects.toMatchObject({ code: "invalid_request" });
+
+  expect(await cache.readItems(NUMBERS)).toEqual([1]);
+});

@@ -1,4 +1,4 @@
-import { isRefusal } from "@gravelnote/sync";
+import { hasErrorCode } from "@gravelnote/sync";
 import { z } from "zod";
 
 import type { ApiClient } from "../api/apiClient";
@@ -56,8 +56,8 @@ export function createResponseCache({ database, api }: { database: Database; api
       } while (cursor !== null && pages.length !== resource.maxPageCount);
       return pages;
     } catch (error) {
-      // 403 or 404: the account may no longer read the resource.
-      if (isRefusal(error)) return [];
+      // Only these two mean that the account may no longer read the resource. Logging offline depends on the cache.
+      if (hasErrorCode(error, "forbidden") || hasErrorCode(error, "not_found")) return [];
       throw error;
     }
   }
@@ -77,6 +77,11 @@ export function createResponseCache({ database, api }: { database: Database; api
     });
   }
 
+  function readPageHeaders<Body>({ url }: Resource<Body>): Promise<PageHeader[]> {
+    const sql = "SELECT cursor, next_cursor, etag FROM cached_pages WHERE url = ? ORDER BY page_index";
+    return database.selectRows(pageHeaderSchema, sql, [url]);
+  }
+
   async function readPages<Body>({ url, expectedField }: Resource<Body>): Promise<Body[]> {
     const sql = "SELECT body FROM cached_pages WHERE url = ? ORDER BY page_index";
     const rows = await database.selectRows(bodyRowSchema, sql, [url]);
@@ -86,15 +91,13 @@ export function createResponseCache({ database, api }: { database: Database; api
   return {
     /** Revalidates every page and replaces the set atomically. An unchanged resource causes no write. */
     async refreshResource<Body>(resource: Resource<Body>, signal?: AbortSignal): Promise<void> {
-      const storedPages = await database.selectRows(
-        pageHeaderSchema,
-        "SELECT cursor, next_cursor, etag FROM cached_pages WHERE url = ? ORDER BY page_index",
-        [resource.url],
-      );
+      const storedPages = await readPageHeaders(resource);
       const pages = await fetchPages(resource, storedPages, signal);
       const hasChanged = pages.length !== storedPages.length || pages.some(({ body }) => body !== null);
       if (hasChanged) await storePages(resource.url, pages);
     },
+
+    countPages: async <Body>(resource: Resource<Body>): Promise<number> => (await readPageHeaders(resource)).length,
 
     /** Returns null if the resource has not been fetched. */
     readBody: async <Body>(resource: Resource<Body>): Promise<Body | null> => (await readPages(resource))[0] ?? null,

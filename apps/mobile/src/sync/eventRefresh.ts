@@ -13,6 +13,13 @@ import type { ResponseCache } from "../repositories/responseCache";
 /** After this time past `endsAt`, an event is refreshed only when opened, so a cycle's cost does not grow with history. */
 const ACTIVE_PERIOD_MS = 14 * 24 * 60 * 60 * 1000;
 
+/**
+ * The list of upcoming events grows with the whole service. Each full group of pages postpones its next refresh by one
+ * period, which bounds the rate of requests. A list shorter than one group is refreshed in every cycle.
+ */
+const UPCOMING_GROUP_PAGE_COUNT = 10;
+const UPCOMING_GROUP_PERIOD_MS = 2 * 60 * 1000;
+
 export function isEventActive({ endsAt }: { endsAt: number | null }, now: number): boolean {
   return endsAt !== null && now - endsAt < ACTIVE_PERIOD_MS;
 }
@@ -25,9 +32,17 @@ type Dependencies = {
 };
 
 export function createEventRefresh({ cache, events, participations, clock }: Dependencies) {
-  async function refreshLists(signal?: AbortSignal): Promise<void> {
-    await cache.refreshResource(JOINED_EVENTS, signal);
+  let upcomingRefreshedAt = -Infinity;
+
+  async function refreshUpcomingEvents(signal?: AbortSignal): Promise<void> {
     await cache.refreshResource(UPCOMING_EVENTS, signal);
+    upcomingRefreshedAt = clock.now();
+  }
+
+  async function isUpcomingRefreshDue(): Promise<boolean> {
+    const groupCount = Math.floor((await cache.countPages(UPCOMING_EVENTS)) / UPCOMING_GROUP_PAGE_COUNT);
+    // The difference is negative after the clock is set back.
+    return Math.abs(clock.now() - upcomingRefreshedAt) >= groupCount * UPCOMING_GROUP_PERIOD_MS;
   }
 
   async function refreshUnlistedEvent(eventId: string, signal?: AbortSignal): Promise<void> {
@@ -47,7 +62,8 @@ export function createEventRefresh({ cache, events, participations, clock }: Dep
   return {
     /** The sync cycle's step. */
     async refreshEvents(signal: AbortSignal): Promise<void> {
-      await refreshLists(signal);
+      await cache.refreshResource(JOINED_EVENTS, signal);
+      if (await isUpcomingRefreshDue()) await refreshUpcomingEvents(signal);
       // An event that ends with a join still unsent or rejected is in neither list, yet the rider must see it.
       for (const { eventId, isUnsent } of await participations.listParticipations()) {
         if (isUnsent) await refreshUnlistedEvent(eventId, signal);
@@ -60,7 +76,8 @@ export function createEventRefresh({ cache, events, participations, clock }: Dep
 
     /** Refreshes all that Event Detail shows of one event. */
     async refreshEvent(eventId: string, signal?: AbortSignal): Promise<void> {
-      await refreshLists(signal);
+      await cache.refreshResource(JOINED_EVENTS, signal);
+      await refreshUpcomingEvents(signal);
       await refreshUnlistedEvent(eventId, signal);
       const event = await events.getEvent(eventId);
       if (event) await refreshContent(event, signal);

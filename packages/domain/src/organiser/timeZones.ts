@@ -1,5 +1,5 @@
+import { dayjs } from "../time";
 import { COUNTRIES_BY_TIME_ZONE } from "./timeZones.gen";
-import { getUtcOffsetMs, MINUTE_MS } from "./wallClock";
 
 export type TimeZone = { id: string; city: string; country: string | undefined };
 
@@ -18,7 +18,7 @@ export function listTimeZones(firstIds: readonly string[]): TimeZone[] {
 
 /** "UTC+11" or "UTC−3:30". */
 export function formatUtcOffset(instant: number, timeZone: string): string {
-  const offsetMinutes = getUtcOffsetMs(instant, timeZone) / MINUTE_MS;
+  const offsetMinutes = dayjs(instant).tz(timeZone).utcOffset();
   const [hours, minutes] = [Math.floor(Math.abs(offsetMinutes) / 60), Math.abs(offsetMinutes) % 60];
   return `UTC${offsetMinutes < 0 ? "−" : "+"}${hours}${minutes > 0 ? `:${String(minutes).padStart(2, "0")}` : ""}`;
 }

@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
 
 import { formatUtcOffset, listTimeZones } from "./timeZones";
 import { MINUTE_MS, parseWallClock, toWallClock } from "./wallClock";
@@ -18,6 +18,14 @@ describe("parseWallClock", () => {
 
   it("returns the earlier instant of a repeated time", () => {
     expect(parseWallClock({ date: "2027-04-04", time: "02:30" }, MELBOURNE)).toBe(Date.parse("2027-04-04T02:30+11:00"));
+  });
+
+  it("accepts a time that the phone's own zone skips", () => {
+    vi.stubEnv("TZ", MELBOURNE);
+    onTestFinished(() => void vi.unstubAllEnvs());
+    const wallClock = { date: "2027-10-03", time: "02:30" };
+
+    expect(parseWallClock(wallClock, "Australia/Perth")).toBe(Date.parse("2027-10-03T02:30+08:00"));
   });
 
   it("inverts toWallClock in any zone", async () => {

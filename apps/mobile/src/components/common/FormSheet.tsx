@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 
-import { BottomSheet } from "../../common/BottomSheet";
-import { Button } from "../../common/Button";
-import { DiscardChangesDialog } from "../../common/DiscardChangesDialog";
+import { BottomSheet } from "./BottomSheet";
+import { Button } from "./Button";
+import { DiscardChangesDialog } from "./DiscardChangesDialog";
 import { useSaveAction } from "./useSaveAction";
 
 type FormSheetProps = {

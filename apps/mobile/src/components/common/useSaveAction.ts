@@ -1,4 +1,4 @@
-import { useAsyncAction } from "../../common/useAsyncAction";
+import { useAsyncAction } from "./useAsyncAction";
 
 /** Runs any write to this phone's database, and reports a failure. */
 export function useSaveAction() {

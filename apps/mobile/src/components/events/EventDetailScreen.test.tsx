@@ -1,17 +1,31 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 
 import { INITIAL_TIME } from "../../../../../test/memory/memoryServices";
-import { createSignedInPhone, pressButton, renderApp, selectTab } from "../../../../../test/mobile/renderApp";
+import { cacheRally } from "../../../../../test/memory/rallyFixture";
+import {
+  createSignedInPhone,
+  fillField,
+  pressButton,
+  renderApp,
+  selectTab,
+} from "../../../../../test/mobile/renderApp";
 import { buildEventDetail, createEventStubServer } from "../../../../../test/mobile/stubEvents";
+import {
+  chooseRunAction,
+  createRallyPhone,
+  findCurrentTile,
+  pressStartTrack,
+} from "../../../../../test/mobile/trackRunPhone";
 import type { Schemas } from "../../api/schemas";
 
 async function openEvent(fields?: Partial<Schemas["EventDetail"]>, updates?: Schemas["Update"][]) {
-  const phone = await createSignedInPhone(createEventStubServer(buildEventDetail(fields), updates));
+  const server = createEventStubServer(buildEventDetail(fields), updates);
+  const phone = await createSignedInPhone(server);
   await renderApp(phone.services);
   await selectTab("Events");
   await pressButton(/^High Country Rally/);
   await screen.findByRole("tab", { name: "About" });
-  return phone;
+  return { ...phone, server };
 }
 
 async function openUpdate(body: string) {
@@ -39,6 +53,39 @@ it("asks for a category and a missing display name before joining", async () => 
   expect(await screen.findByText("Choose a category")).toBeOnTheScreen();
   expect(screen.getByText("Enter the name to show in the results")).toBeOnTheScreen();
   expect(await account.participations.listParticipations()).toEqual([]);
+});
+
+it("asks before the Join sheet discards a typed name", async () => {
+  await openEvent();
+  await pressButton("Join");
+  await fillField("Display name", "Zoë");
+
+  await pressButton("Close");
+  await pressButton("Keep editing");
+
+  expect(await screen.findByLabelText("Display name")).toHaveDisplayValue("Zoë");
+});
+
+it("says that an event is gone once the server no longer has it", async () => {
+  const { server, account } = await openEvent();
+  server.stubError("GET /events", 404, "not_found");
+
+  await account.refreshEvent(buildEventDetail().id);
+
+  expect(await screen.findByText("This event is gone")).toBeOnTheScreen();
+});
+
+it("offers no update of the download during a run", async () => {
+  const phone = await createRallyPhone();
+  await cacheRally(phone.account, { downloadVersion: "2" });
+  await phone.launchApp();
+  await pressStartTrack("Creek Road");
+  await findCurrentTile(1);
+
+  await chooseRunAction("Leave");
+
+  expect(await screen.findByText(/Update once you finish this one/)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Update" })).not.toBeOnTheScreen();
 });
 
 it("says that a download is needed when offline without one", async () => {

@@ -146,6 +146,16 @@ describe("reviewing logs", () => {
     expect(await listReviews()).toEqual(["accepted", "pending", "pending", "accepted"]);
   });
 
+  it("accepts the remaining flagged logs only after a confirmation", async () => {
+    const { listReviews } = await openLogs();
+    await pressButton("Accept 2 logs");
+    await pressButton("Accept 2 flagged logs");
+    await screen.findByText("Accept 2 flagged logs?");
+    expect(await listReviews()).toEqual(["accepted", "pending", "pending", "accepted"]);
+    await pressButton("Accept");
+    expect(await screen.findByText("All reviewed")).toBeOnTheScreen();
+  });
+
   it("undoes the last decision", async () => {
     await openLogs();
     await pressButton("Accept 2 logs");
@@ -159,7 +169,8 @@ describe("reviewing logs", () => {
     await pressButton("Filter logs");
     await userEvent.press(await screen.findByRole("radio", { name: "Weak GPS" }));
     await pressButton("Show 1 log");
-    await pressButton("Accept 1 flagged log");
+    await pressButton("More log actions");
+    await pressButton("Accept 1 listed log");
     await screen.findByText("1 log accepted");
     expect(await listReviews()).toEqual(["pending", "accepted", "pending", "pending"]);
   });

@@ -17,14 +17,21 @@ import { DOWNLOAD_NEEDED_MESSAGE } from "../eventMessages";
 import { DownloadProgressCard } from "./DownloadProgressCard";
 import type { EventDetails } from "./useEventDetail";
 
-export function DownloadPanel({ details: { event, download }, canJoin }: { details: EventDetails; canJoin: boolean }) {
+type DownloadPanelProps = {
+  details: EventDetails;
+  canJoin: boolean;
+  /** True during a run of one of the event's tracks, when the download cannot be updated. */
+  isRiding: boolean;
+};
+
+export function DownloadPanel({ details: { event, download }, canJoin, isRiding }: DownloadPanelProps) {
   const { downloader } = useAccount();
   const attempt = useStore(downloader.attempts, (attempts) => attempts[event.id]);
   const isOnline = useIsOnline();
   const startDownload = () => void downloader.downloadEvent(event.id);
   const trackCount = event.tracks.filter(({ hasRoadbook }) => hasRoadbook).length;
   const isJoined = event.categoryId !== null;
-  const isRunning = attempt?.status === "running";
+  const isDownloading = attempt?.status === "running";
   const isCancelledWithoutDownload = event.publication === "cancelled" && download.state === "none";
 
   if (trackCount === 0 || isCancelledWithoutDownload || !(isJoined || canJoin)) return null;
@@ -33,7 +40,7 @@ export function DownloadPanel({ details: { event, download }, canJoin }: { detai
     const message = "Join to download the roadbooks and checkpoints.";
     return event.isOrganiser ? null : <Banner tone="neutral" icon={Lock} message={message} />;
   }
-  if (download.state === "complete" && !isRunning) {
+  if (download.state === "complete" && !isDownloading) {
     const roadbooks = formatCount(download.trackIds.length, "roadbook");
     const { mapByteCount } = download;
     const message = mapByteCount === null ? roadbooks : `${roadbooks} and the map · ${formatByteCount(mapByteCount)}`;
@@ -55,8 +62,8 @@ export function DownloadPanel({ details: { event, download }, canJoin }: { detai
         tone="info"
         icon={RefreshCw}
         title="Update available"
-        message="The organiser changed the tracks. Your copy still works offline."
-        action={{ label: "Update", onPress: startDownload }}
+        message={`The organiser changed the tracks. ${isRiding ? "Update once you finish this one." : "Your copy still works offline."}`}
+        action={isRiding ? undefined : { label: "Update", onPress: startDownload }}
       />
     );
   }

@@ -4,9 +4,8 @@ import { View } from "react-native";
 
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { Banner } from "../../common/Banner";
-import { BottomSheet } from "../../common/BottomSheet";
-import { Button } from "../../common/Button";
 import { Field } from "../../common/Field";
+import { FormSheet } from "../../common/FormSheet";
 import { FormTextField } from "../../common/FormTextField";
 import { CategoryOption } from "./CategoryOption";
 import { type JoinFormOptions, useJoinForm } from "./useJoinForm";
@@ -14,16 +13,16 @@ import { type JoinFormOptions, useJoinForm } from "./useJoinForm";
 /** Joins an event, or changes the category of a rider who has joined. */
 export function JoinSheet(props: JoinFormOptions) {
   const { event, displayName, onClose } = props;
-  const { control, categories, isSaving, submitForm } = useJoinForm(props);
+  const { control, categories, hasTypedName, submitForm } = useJoinForm(props);
   const isOnline = useIsOnline();
   const isJoined = event.categoryId !== null;
   return (
-    <BottomSheet
+    <FormSheet
       title={isJoined ? "Change category" : "Join this event"}
       onClose={onClose}
-      footer={
-        <Button label={isJoined ? "Save" : "Join event"} isLoading={isSaving} onPress={submitForm} className="flex-1" />
-      }
+      submitLabel={isJoined ? "Save" : "Join event"}
+      hasChanges={hasTypedName}
+      onSubmit={submitForm}
     >
       <Controller
         control={control}
@@ -51,12 +50,11 @@ export function JoinSheet(props: JoinFormOptions) {
           hint="Other riders see this name, never your email."
           autoComplete="name"
           autoCapitalize="words"
-          onSubmitEditing={() => submitForm()}
         />
       )}
       {!isOnline && (
         <Banner icon={CloudOff} message="You're offline. This reaches the organiser when you're back in range." />
       )}
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -1,8 +1,6 @@
 import Route from "lucide-react-native/icons/route";
 
-import { useAccount } from "../../../contexts/AccountContext";
-import { useDatabaseQuery } from "../../../hooks/useDatabaseQuery";
-import { findRecording } from "../../../recording/recordingRepository";
+import { useActiveRun } from "../../../hooks/useActiveRun";
 import { DownloadPanel } from "./DownloadPanel";
 import { OwnLogsRow } from "./OwnLogsRow";
 import { SupportRow } from "./SupportRow";
@@ -11,20 +9,11 @@ import { TrackCard } from "./TrackCard";
 import type { EventDetails } from "./useEventDetail";
 import { useStartTrack } from "./useStartTrack";
 
-function useRunningTrackId(): string | null {
-  const { database } = useAccount();
-  const { data } = useDatabaseQuery({
-    queryKey: ["runningTrackId"],
-    tables: ["active_recording"],
-    queryFn: async () => (await findRecording(database))?.eventTrackId ?? null,
-  });
-  return data ?? null;
-}
-
 export function TracksTab({ details, onJoin }: { details: EventDetails; onJoin: (() => void) | null }) {
   const { event, download, completedTrackIds } = details;
   const startTrack = useStartTrack(details, onJoin);
-  const runningTrackId = useRunningTrackId();
+  const run = useActiveRun().data;
+  const runningTrackId = run?.trackId;
   // A cancelled event's download still works, so a rider who is out on a track can find the way back.
   const isRideable = event.publication === "published" || download.trackIds.length > 0;
   const readyTrackIds = event.publication === "published" ? download.trackIds : [];
@@ -33,7 +22,7 @@ export function TracksTab({ details, onJoin }: { details: EventDetails; onJoin: 
 
   return (
     <>
-      <DownloadPanel details={details} canJoin={onJoin !== null} />
+      <DownloadPanel details={details} canJoin={onJoin !== null} isRiding={run?.eventId === event.id} />
       {event.tracks.length === 0 && (
         <TabNotice
           icon={Route}

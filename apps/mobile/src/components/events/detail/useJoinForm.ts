@@ -6,7 +6,6 @@ import { z } from "zod";
 import { useAccount } from "../../../contexts/AccountContext";
 import { useServices } from "../../../contexts/ServicesContext";
 import type { RiderEvent } from "../../../repositories/events/riderEvent";
-import { useAsyncAction } from "../../common/useAsyncAction";
 
 const joinSchema = z.object({
   categoryId: z.string().min(1, "Choose a category"),
@@ -20,17 +19,22 @@ export function useJoinForm({ event, displayName, onClose }: JoinFormOptions) {
   const { haptics } = useServices();
   const categories = event.categories.filter(({ archived }) => !archived);
   const initialCategory = categories.find(({ id }) => id === event.categoryId || categories.length === 1);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(joinSchema),
     defaultValues: { categoryId: initialCategory?.id ?? "", displayName: displayName ?? "" },
   });
 
-  const saving = useAsyncAction(async (values: z.output<typeof joinSchema>) => {
+  async function saveEntry(values: z.output<typeof joinSchema>): Promise<void> {
     if (displayName === null) await profile.setDisplayName(values.displayName);
     if (values.categoryId !== event.categoryId) await participations.joinEvent(event.id, values.categoryId);
     haptics.playFeedback("success");
     onClose();
-  }, "Couldn't save your entry. Try again.");
+  }
 
-  return { control, categories, isSaving: saving.isPending, submitForm: handleSubmit((values) => saving.run(values)) };
+  return {
+    control,
+    categories,
+    hasTypedName: Boolean(formState.dirtyFields.displayName),
+    submitForm: handleSubmit(saveEntry),
+  };
 }

@@ -1,7 +1,9 @@
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Flag from "lucide-react-native/icons/flag";
+import LogIn from "lucide-react-native/icons/log-in";
 
 import { describeError } from "../../../api/describeError";
+import { useSession } from "../../../contexts/SessionContext";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { useSyncStatus } from "../../../hooks/useSyncStatus";
 import { EmptyState } from "../../common/EmptyState";
@@ -14,12 +16,22 @@ type EmptyEventListProps = { hasFetched: boolean; onCreate(): void; onRetry(): v
 export function EmptyEventList({ hasFetched, onCreate, onRetry }: EmptyEventListProps) {
   const isOnline = useIsOnline();
   const { isSyncing, error } = useSyncStatus();
+  const { expiredEmail } = useSession();
   if (!hasFetched && !isOnline) {
     return (
       <EmptyState
         icon={CloudOff}
         title="You're offline"
         message="Connect once to see what's coming up. After that, events are here even with no signal."
+      />
+    );
+  }
+  if (!hasFetched && expiredEmail !== null) {
+    return (
+      <EmptyState
+        icon={LogIn}
+        title="Sign in to see events"
+        message="Your session has ended. Sign in again from Profile."
       />
     );
   }

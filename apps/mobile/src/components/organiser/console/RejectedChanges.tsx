@@ -3,8 +3,8 @@ import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import { useAccount } from "../../../contexts/AccountContext";
 import type { UnsentChange } from "../../../repositories/organiser/rejectionRepository";
 import { Banner } from "../../common/Banner";
+import { useSaveAction } from "../../common/useSaveAction";
 import { useSyncNow } from "../../common/useSyncNow";
-import { useSaveAction } from "../shared/useSaveAction";
 
 const SUBJECTS: Record<UnsentChange["type"], string> = {
   event: "the event",

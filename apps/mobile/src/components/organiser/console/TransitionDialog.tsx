@@ -11,7 +11,7 @@ import type { OrganisedEvent } from "../../../repositories/organiser/organisedEv
 import { Banner } from "../../common/Banner";
 import { ConfirmDialog } from "../../common/ConfirmDialog";
 import { useShowToast } from "../../common/ToastProvider";
-import { useSaveAction } from "../shared/useSaveAction";
+import { useSaveAction } from "../../common/useSaveAction";
 
 const TRANSITIONS = {
   publish: {

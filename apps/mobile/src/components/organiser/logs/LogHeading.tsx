@@ -1,4 +1,3 @@
-import { toWallClock } from "@gravelnote/domain/organiser";
 import { dayjs } from "@gravelnote/domain/time";
 import { View } from "react-native";
 
@@ -41,6 +40,5 @@ export function LogHeading({ riderName, checkpoint, details }: LogHeadingProps) 
 
 /** "Sat 11:42 am". */
 export function formatLogTime(instant: number, timeZone: string): string {
-  const { date, time } = toWallClock(instant, timeZone);
-  return dayjs.utc(`${date}T${time}`).format("ddd h:mm a");
+  return dayjs(instant).tz(timeZone).format("ddd h:mm a");
 }

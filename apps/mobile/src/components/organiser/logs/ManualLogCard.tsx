@@ -7,8 +7,8 @@ import { Button } from "../../common/Button";
 import { Card } from "../../common/Card";
 import { Text } from "../../common/Text";
 import { useShowToast } from "../../common/ToastProvider";
+import { useSaveAction } from "../../common/useSaveAction";
 import { formatRiderName } from "../../events/ResultRow";
-import { useSaveAction } from "../shared/useSaveAction";
 import { formatLogTime, LogHeading } from "./LogHeading";
 import type { LogLookups } from "./logFilter";
 

@@ -6,9 +6,9 @@ import { z } from "zod";
 import { formatCount } from "../../../formatting/quantities";
 import type { EventLog } from "../../../repositories/organiser/entryRepository";
 import { ChoiceChips } from "../../common/ChoiceChips";
+import { FormSheet } from "../../common/FormSheet";
 import { FormTextField } from "../../common/FormTextField";
 import { formatRiderName } from "../../events/ResultRow";
-import { FormSheet } from "../shared/FormSheet";
 
 const rejectionSchema = z.object({ reason: noteSchema });
 

@@ -6,7 +6,7 @@ import { useAccount } from "../../../contexts/AccountContext";
 import { useServices } from "../../../contexts/ServicesContext";
 import { formatCount } from "../../../formatting/quantities";
 import type { EventLog } from "../../../repositories/organiser/entryRepository";
-import { useSaveAction } from "../shared/useSaveAction";
+import { useSaveAction } from "../../common/useSaveAction";
 
 const OUTCOMES: Record<Review, string> = {
   accepted: "accepted",

@@ -4,7 +4,7 @@ import { type ReactNode, useRef, useState } from "react";
 import { Button } from "../../common/Button";
 import { DiscardChangesDialog } from "../../common/DiscardChangesDialog";
 import { StackScreen } from "../../common/StackScreen";
-import { useSaveAction } from "./useSaveAction";
+import { useSaveAction } from "../../common/useSaveAction";
 
 type FormScreenProps = {
   title: string;

@@ -11,7 +11,7 @@ import { ConfirmDialog } from "../../common/ConfirmDialog";
 import type { IconGlyph } from "../../common/Icon";
 import { IconButton } from "../../common/IconButton";
 import { useShowToast } from "../../common/ToastProvider";
-import { useSaveAction } from "./useSaveAction";
+import { useSaveAction } from "../../common/useSaveAction";
 
 type ItemActionsProps = {
   name: string;

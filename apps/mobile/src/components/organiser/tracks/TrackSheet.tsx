@@ -11,9 +11,9 @@ import type { EventTrack } from "../../../repositories/organiser/organisedEvent"
 import type { TrackFields } from "../../../repositories/organiser/trackRepository";
 import { Chip } from "../../common/Chip";
 import { Field } from "../../common/Field";
+import { FormSheet } from "../../common/FormSheet";
 import { FormTextField } from "../../common/FormTextField";
 import { DIFFICULTY_LABELS } from "../../events/DifficultyMeter";
-import { FormSheet } from "../shared/FormSheet";
 
 const trackSchema = z.object({ name: nameSchema, difficulty: z.enum(DIFFICULTIES) });
 
