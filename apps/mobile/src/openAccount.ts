@@ -92,7 +92,11 @@ export async function openAccount(
       downloads: rider.downloads,
       flushJoins: () => sync.flushOutbox([participationDescriptor.type]),
     }),
-    organiser: { ...organiser, refreshEntries, ...createResultsPublisher({ api, sync }) },
+    organiser: {
+      ...organiser,
+      refreshEntries,
+      ...createResultsPublisher({ api, sync, listUnsentChanges: organiser.rejections.listUnsentChanges }),
+    },
     profile: createProfileRepository({ accountId, database, records }),
   };
 }

@@ -97,6 +97,13 @@ describe("reviews and results", () => {
     });
   });
 
+  it("previews with one request when nothing is unsent", async () => {
+    const { phone, organiser, eventId } = await setUpLoggedRally();
+    phone.network.clearRequests();
+    await organiser.previewResults(eventId);
+    expect(phone.network.listRequests()).toMatchObject([{ route: `GET /events/${eventId}/results/preview` }]);
+  });
+
   it("pushes unsent reviews before it publishes", async () => {
     const { organiser, eventId, logs } = await setUpLoggedRally();
     await organiser.entries.reviewLogs(eventId, logs, { review: "accepted", reason: null });

@@ -1,15 +1,26 @@
 import type { ApiClient } from "../api/apiClient";
 import type { Schemas } from "../api/schemas";
+import type { UnsentChange } from "../repositories/organiser/rejectionRepository";
 
 /** The record types from which the server computes results. */
 const SCORING_TYPES = ["event", "category", "eventTrack", "checkpoint", "logReview", "manualLog", "prize"];
 
 export type ResultsPreview = Omit<Schemas["ResultPreviewPage"], "nextCursor">;
 
-type Dependencies = { api: ApiClient; sync: { flushOutbox(types: readonly string[]): Promise<void> } };
+type Dependencies = {
+  api: ApiClient;
+  sync: { flushOutbox(types: readonly string[]): Promise<void> };
+  listUnsentChanges(eventId: string): Promise<UnsentChange[]>;
+};
 
 /** Both operations need a connection, and first push the organiser's unsent changes. */
-export function createResultsPublisher({ api, sync }: Dependencies) {
+export function createResultsPublisher({ api, sync, listUnsentChanges }: Dependencies) {
+  /** A flush waits for a whole sync cycle, which also fetches every page of logs, so it runs only when needed. */
+  async function pushPendingChanges(eventId: string): Promise<void> {
+    const changes = await listUnsentChanges(eventId);
+    if (changes.some(({ errorCode }) => errorCode === null)) await sync.flushOutbox(SCORING_TYPES);
+  }
+
   function fetchPreviewPage(eventId: string, cursor: string | null) {
     const url = `/events/${eventId}/results/preview`;
     return api.requestJson<Schemas["ResultPreviewPage"]>({ method: "GET", url, params: { cursor } }, "items");
@@ -17,7 +28,7 @@ export function createResultsPublisher({ api, sync }: Dependencies) {
 
   return {
     async previewResults(eventId: string): Promise<ResultsPreview> {
-      await sync.flushOutbox(SCORING_TYPES);
+      await pushPendingChanges(eventId);
       let page = await fetchPreviewPage(eventId, null);
       const pages = [page];
       while (page.nextCursor !== null) {
@@ -28,7 +39,7 @@ export function createResultsPublisher({ api, sync }: Dependencies) {
     },
 
     async publishResults(eventId: string): Promise<Schemas["ResultPublication"]> {
-      await sync.flushOutbox(SCORING_TYPES);
+      await pushPendingChanges(eventId);
       const url = `/events/${eventId}/results/publish`;
       return api.requestJson<Schemas["ResultPublication"]>({ method: "POST", url }, "publishedAt");
     },
