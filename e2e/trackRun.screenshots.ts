@@ -1,5 +1,6 @@
 import { HOUR_MS, type TrackOptions } from "../dev/seed/seedEvent";
 import { captureScreen } from "./support/captureScreen";
+import { injectDatabaseFault } from "./support/databaseFaults";
 import { openEvent, startTrack } from "./support/events";
 import { expect, test } from "./support/fixtures";
 import { createRider } from "./support/navigator";
@@ -21,6 +22,12 @@ test("Track Run from start to finish", async ({ phone }) => {
   const event = await enterEvent(phone, { name: "Howqua Hills Rally", tracks: TRACKS });
   await phone.setDeviceState({ isOnline: false });
   const rider = await startRun(phone, getTrack(event));
+  await chooseRunAction(phone, "Checkpoints");
+  await phone.pressButton("Log Checkpoint CP1");
+  await phone.expectText("Waiting for a GPS position");
+  await captureScreen(page, "track-run-no-position");
+  await phone.pressButton("OK");
+  await page.getByRole("dialog").getByRole("button", { name: "Close" }).click();
   await phone.setPosition(rider.getSidePosition(0, 600));
   await phone.expectText("Ride to the start");
   await captureScreen(page, "track-run-start");
@@ -110,3 +117,16 @@ test("Track Run's obstacles and warnings", async ({ phone }) => {
   await phone.expectText("Ride saved to History");
   await captureScreen(page, "track-run-not-completed");
 });
+
+for (const { fault, name, text } of [
+  { fault: "stall", name: "loading", text: "Opening the track" },
+  { fault: "fail", name: "error", text: "Couldn't start this track" },
+] as const) {
+  test(`Track Run's ${name} state`, async ({ phone }) => {
+    await enterEvent(phone, { name: `Rally with a ${name} state` });
+    await injectDatabaseFault(phone.page, "ON event_track_id = track_id", fault);
+    await startTrack(phone, "Creek Road");
+    await phone.expectText(text);
+    await captureScreen(phone.page, `track-run-${name}`);
+  });
+}
