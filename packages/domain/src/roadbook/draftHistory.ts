@@ -34,7 +34,8 @@ export function undoDraftEdit(history: DraftHistory): DraftHistory {
   return draft ? { draft, previousDrafts: history.previousDrafts.slice(0, -1), typingKey: null } : history;
 }
 
-function getTypingKey(edit: DraftEdit): string | null {
+/** Identifies the text field that `edit` types into. Returns null for any other edit. */
+export function getTypingKey(edit: DraftEdit): string | null {
   if (edit.type !== "update") return null;
   const fields = Object.keys(edit.details);
   return fields.every((field) => TYPED_FIELDS.has(field)) ? `${edit.waypointId}:${fields.join()}` : null;

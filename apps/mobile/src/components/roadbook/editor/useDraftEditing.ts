@@ -7,24 +7,26 @@ import {
   type DraftEdit,
   type DraftLimit,
   findExceededLimit,
+  getTypingKey,
   hasRouteLength,
   listOpenSuggestions,
   recordDraftEdit,
   undoDraftEdit,
 } from "@gravelnote/domain/roadbook";
-import { useCallback, useEffect, useMemo, useState } from "react";
+import { startTransition, useCallback, useEffect, useMemo, useState } from "react";
 
 import { UserFacingError } from "../../../api/describeError";
 import { useAccount } from "../../../contexts/AccountContext";
 import { formatNumber } from "../../../formatting/quantities";
 import type { EditorSession } from "../../../repositories/roadbooks/openEditorSession";
 import { useShowToast } from "../../common/ToastProvider";
-import { useAsyncAction } from "../../common/useAsyncAction";
+import { createDraftWriteQueue } from "./draftWriteQueue";
 
 const LIMIT_MESSAGES: Record<DraftLimit, string> = {
   waypointCount: `A roadbook holds up to ${formatNumber(MAX_WAYPOINT_COUNT)} waypoints.`,
   byteCount: "This roadbook is full. Shorten some notes or delete some waypoints.",
 };
+const WRITE_ERROR_MESSAGE = "Couldn't keep a copy of your changes. Save before you leave.";
 
 export type DraftEditing = ReturnType<typeof useDraftEditing>;
 
@@ -41,14 +43,15 @@ export function useDraftEditing(session: EditorSession) {
   const isNew = draftId === sourceRideId;
   const hasEnoughWaypoints = hasRouteLength(draft.waypoints);
 
-  const { run: storeDraft } = useAsyncAction(
-    (write: () => Promise<void>) => write(),
-    "Couldn't keep a copy of your changes. Save before you leave.",
-  );
+  const [writeQueue] = useState(createDraftWriteQueue);
   useEffect(() => {
     const stored = { draft, sourceOffsetM: track.sourceOffsetM };
-    storeDraft(() => (hasChanges ? roadbookDrafts.storeDraft(draftId, stored) : roadbookDrafts.discardDraft(draftId)));
-  }, [storeDraft, roadbookDrafts, draftId, draft, hasChanges, track]);
+    writeQueue
+      .scheduleWrite(() =>
+        hasChanges ? roadbookDrafts.storeDraft(draftId, stored) : roadbookDrafts.discardDraft(draftId),
+      )
+      .catch(() => showToast({ tone: "danger", message: WRITE_ERROR_MESSAGE }));
+  }, [writeQueue, showToast, roadbookDrafts, draftId, draft, hasChanges, track]);
 
   const recordEdit = useCallback(
     (edit: DraftEdit) => setHistory((current) => recordDraftEdit(track, current, edit)),
@@ -63,7 +66,9 @@ export function useDraftEditing(session: EditorSession) {
       showToast({ tone: "danger", message: LIMIT_MESSAGES[limit] });
       return false;
     }
-    recordEdit(edit);
+    // A text field shows its own value, so a keystroke need not wait for the rows and the maps to render.
+    if (getTypingKey(edit) === null) recordEdit(edit);
+    else startTransition(() => recordEdit(edit));
     return true;
   }
 
@@ -73,7 +78,9 @@ export function useDraftEditing(session: EditorSession) {
     if (!hasEnoughWaypoints) throw new UserFacingError("A roadbook needs two waypoints.");
     const limit = findExceededLimit(draft, trackBytes);
     if (limit) throw new UserFacingError(LIMIT_MESSAGES[limit]);
-    const saved = await roadbooks.saveRoadbook({ draftId, sourceRideId, track, draft });
+    const saved = await writeQueue.runAfterWrites(() =>
+      roadbooks.saveRoadbook({ draftId, sourceRideId, track, draft }),
+    );
     setBase({ draftId: saved.roadbookId, draft: saved.draft });
     setHistory(createDraftHistory(saved.draft));
     return saved.roadbookId;
@@ -97,6 +104,6 @@ export function useDraftEditing(session: EditorSession) {
     ),
     undoEdit: () => setHistory(undoDraftEdit),
     saveDraft,
-    discardDraft: () => roadbookDrafts.discardDraft(draftId),
+    discardDraft: () => writeQueue.runAfterWrites(() => roadbookDrafts.discardDraft(draftId)),
   };
 }
