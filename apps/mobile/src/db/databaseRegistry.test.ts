@@ -29,3 +29,10 @@ it("finds the current account database without the token", async () => {
   services.secureStorage.secrets.clear();
   expect(await services.databases.openCurrentAccountDatabase()).toBe(account.database);
 });
+
+it("does not open the current account database again after its deletion", async () => {
+  const services = createMemoryServices();
+  const account = await openTestAccount(services);
+  await services.databases.deleteAccountDatabase(account.id);
+  expect(await services.databases.openCurrentAccountDatabase()).toBeNull();
+});

@@ -19,6 +19,8 @@ const DEVICE_FILE_NAME = "device.db";
 /** Opens each database on first use and shares its one connection between all callers. */
 export function createDatabaseRegistry(driver: SqliteDriver): DatabaseRegistry {
   const databasesByFileName = new Map<string, Promise<Database>>();
+  // An account stays current until its erasure ends. A location batch must not create its file again meanwhile.
+  const deletedAccountIds = new Set<string>();
 
   function openSharedDatabase(fileName: string, migrations: readonly string[]): Promise<Database> {
     let database = databasesByFileName.get(fileName);
@@ -45,9 +47,10 @@ export function createDatabaseRegistry(driver: SqliteDriver): DatabaseRegistry {
     async openCurrentAccountDatabase() {
       const device = await openDeviceDatabase();
       const account = await device.selectFirstRow(z.object({ id: z.string() }), "SELECT id FROM current_account");
-      return account && openAccountDatabase(account.id);
+      return account && !deletedAccountIds.has(account.id) ? openAccountDatabase(account.id) : null;
     },
     async deleteAccountDatabase(accountId) {
+      deletedAccountIds.add(accountId);
       const fileName = getAccountFileName(accountId);
       const database = await databasesByFileName.get(fileName);
       databasesByFileName.delete(fileName);
