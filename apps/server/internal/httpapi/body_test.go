@@ -115,15 +115,19 @@ func FuzzCountJSONValuesAgreesWithTheDecoder(f *testing.F) {
 }
 
 func FuzzPushBodyNeverCausesAServerError(f *testing.F) {
-	ride, roadbook := newRide(), newRoadbook()
-	records := []any{ride, newChunk(ride.ID, 0, 2), newRidePhoto(ride.ID), roadbook, newTombstone(roadbook)}
+	server := newTestServer(f)
+	r, ride, roadbook := newUnsentRally(f, server), newRide(), newRoadbook()
+	phone := r.organiser
+	records := []any{
+		ride, newChunk(ride.ID, 0, 2), newRidePhoto(ride.ID), roadbook, newTombstone(roadbook),
+		r.roadbook, r.event, r.category, r.track, r.checkpoints[0], r.newUpdate("Fuel", 0), r.newPrize(phone),
+		newManualLog(phone, r.checkpoints[0]), r.newReview(api.ReviewAccepted, 0, r.newLog(phone, r.checkpoints[0])), r.newCompletion(phone),
+	}
 	f.Add(encodeJSON(f, map[string]any{"records": records}))
 	for _, pushed := range records {
 		f.Add(encodeJSON(f, map[string]any{"records": []any{pushed}}))
 	}
 	f.Add([]byte(`{"records":[null,[],{"type":7},{"type":"ride","updatedAt":1e999}]}`))
-	server := newTestServer(f)
-	phone := server.signUp()
 
 	f.Fuzz(func(t *testing.T, body []byte) {
 		server.t = t

@@ -27,7 +27,7 @@ type (
 
 // testRally is an event with one category, and one track whose checkpoints are worth 10 and 20 points.
 type testRally struct {
-	t           *testing.T
+	t           testing.TB
 	server      *testServer
 	organiser   *testClient
 	event       record.Envelope[api.EventData]
@@ -43,7 +43,7 @@ func newIsolatedTestServer(t *testing.T) *testServer {
 }
 
 // newUnsentRally returns a published rally of a new organiser, of which the server holds nothing.
-func newUnsentRally(t *testing.T, server *testServer) *testRally {
+func newUnsentRally(t testing.TB, server *testServer) *testRally {
 	r := &testRally{t: t, server: server, organiser: server.signUp(), roadbook: newRoadbook()}
 	r.event = newRecord(event.TypeEvent, api.EventData{
 		Name: "High Country Rally", Description: "Two days of ridges", LocationText: "Mansfield", Timezone: "Australia/Melbourne",

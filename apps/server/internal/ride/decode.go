@@ -66,7 +66,10 @@ func parseDeltas(encoded []byte) (deltas []*int64, isValid bool) {
 	}
 	values := make([]int64, elementCount)
 	deltas = make([]*int64, elementCount)
-	for index, element := range bytes.Split(encoded[1:len(encoded)-1], []byte(",")) {
+	elements := encoded[1 : len(encoded)-1]
+	for index := range deltas {
+		var element []byte
+		element, elements, _ = bytes.Cut(elements, []byte(","))
 		element = bytes.TrimSpace(element)
 		if string(element) == "null" {
 			continue
