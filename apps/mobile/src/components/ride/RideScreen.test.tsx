@@ -80,6 +80,15 @@ describe("recording", () => {
     await waitFor(() => expect(getMapProps("Ride map").lines?.flatMap((line) => line.segments)).toHaveLength(2));
   });
 
+  it("removes the line when the ride ends", async () => {
+    const { recorder } = await startRide();
+    const listSegments = () => getMapProps("Ride map").lines?.flatMap((line) => line.segments);
+    await waitFor(() => expect(listSegments()).toHaveLength(1));
+    await recorder.save({ title: "Ridge" });
+
+    await waitFor(() => expect(listSegments()).toEqual([]));
+  });
+
   it("keeps recording after a double tap on Start", async () => {
     const phone = await openRideTab();
     await pressButton("Start");
