@@ -10,7 +10,7 @@ import type { Account, FakeState } from "./state";
 import { parseValue, readJson } from "./validation";
 
 /** Returns the caller's account, or fails with a 401. */
-export function authenticate(state: FakeState, context: Context): Account {
+export function authenticateRequest(state: FakeState, context: Context): Account {
   const userId = state.userIdsByToken.get(getToken(context));
   if (!userId) throw new ApiError(401, { code: "unauthorized", message: "the bearer token is absent or unknown" });
   const account = state.accountsById.get(userId);
@@ -58,12 +58,12 @@ export function createAccountRoutes(state: FakeState): Hono {
       return context.json(createSession(account));
     })
     .post("/auth/logout", (context) => {
-      authenticate(state, context);
+      authenticateRequest(state, context);
       state.userIdsByToken.delete(getToken(context));
       return context.body(null, 204);
     })
     .delete("/account", async (context) => {
-      const { user, password } = authenticate(state, context);
+      const { user, password } = authenticateRequest(state, context);
       if (parseValue("DeleteAccountRequest", await readJson(context)).password !== password) {
         throw new ApiError(403, { code: "wrong_password", message: "the password is incorrect" });
       }

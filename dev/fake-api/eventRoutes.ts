@@ -2,7 +2,7 @@ import { canJoinEvent } from "@gravelnote/domain/events";
 import { type Context, Hono } from "hono";
 import { etag } from "hono/etag";
 
-import { authenticate } from "./accountRoutes";
+import { authenticateRequest } from "./accountRoutes";
 import { ApiError } from "./errors";
 import { listEventLogs, listRiderLogs } from "./eventLogs";
 import { type FakeEvent, findEntry, findEvent, listEvents } from "./eventModel";
@@ -28,14 +28,14 @@ export function createEventRoutes(state: FakeState): Hono {
   function createPushHandler(route: string) {
     return async (context: Context) =>
       context.json(
-        pushRecords({ state, userId: authenticate(state, context).user.id, route }, await readJson(context)),
+        pushRecords({ state, userId: authenticateRequest(state, context).user.id, route }, await readJson(context)),
       );
   }
 
   /** Answers with `getBody` if the caller has at least `minimumRole` in the event of the path. */
   function createHandler(minimumRole: Role, getBody: (event: FakeEvent, userId: string, context: Context) => object) {
     return (context: Context) => {
-      const userId = authenticate(state, context).user.id;
+      const userId = authenticateRequest(state, context).user.id;
       const event = findEvent(state, context.req.param("id") ?? "") ?? throwNotFound();
       if (event.ownerId !== userId) {
         if (!event.isListed) throwNotFound();
@@ -63,7 +63,7 @@ export function createEventRoutes(state: FakeState): Hono {
   return new Hono()
     .on("GET", ["/events/*", "/updates"], etag())
     .get("/events", (context) => {
-      const userId = authenticate(state, context).user.id;
+      const userId = authenticateRequest(state, context).user.id;
       const scope = context.req.query("scope");
       const events = listEvents(state)
         .filter(
@@ -75,7 +75,7 @@ export function createEventRoutes(state: FakeState): Hono {
       return context.json(toPage(events.map((event) => toEventDetail(state, event, userId))));
     })
     .get("/updates", (context) => {
-      const userId = authenticate(state, context).user.id;
+      const userId = authenticateRequest(state, context).user.id;
       const joinedEvents = listEvents(state).filter((event) => findEntry(event, userId));
       return context.json(toPage(listUpdates(state, joinedEvents)));
     })

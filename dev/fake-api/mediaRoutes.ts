@@ -1,6 +1,6 @@
 import { Hono } from "hono";
 
-import { authenticate } from "./accountRoutes";
+import { authenticateRequest } from "./accountRoutes";
 import { ApiError } from "./errors";
 import { findEntry, listEvents } from "./eventModel";
 import type { FakeState } from "./state";
@@ -12,7 +12,7 @@ export function createMediaRoutes(state: FakeState): Hono {
     .post("/media", async (context) => {
       const id = context.req.query("id") ?? "";
       const content = await context.req.arrayBuffer();
-      state.getOwnedRecord(authenticate(state, context).user.id, { type: "media", id });
+      state.getOwnedRecord(authenticateRequest(state, context).user.id, { type: "media", id });
       if (!JPEG_SIGNATURE.equals(Buffer.from(content.slice(0, JPEG_SIGNATURE.length)))) {
         throw new ApiError(415, { code: "unsupported_media_type", message: "the body must be a JPEG image" });
       }
@@ -21,7 +21,7 @@ export function createMediaRoutes(state: FakeState): Hono {
     })
     .get("/media/:id", (context) => {
       const id = context.req.param("id");
-      authorizeDownload(state, authenticate(state, context).user.id, id);
+      authorizeDownload(state, authenticateRequest(state, context).user.id, id);
       const content = state.photosById.get(id);
       if (!content) throw new ApiError(404, { code: "file_not_uploaded", message: "the file has not been uploaded" });
       return context.body(content, 200, { "Content-Type": "image/jpeg" });

@@ -1,7 +1,7 @@
 import { Hono } from "hono";
 
 import type { Schemas } from "../../apps/mobile/src/api/schemas";
-import { authenticate } from "./accountRoutes";
+import { authenticateRequest } from "./accountRoutes";
 import { createInvalidFieldError } from "./errors";
 import { MAX_BATCH_RECORD_COUNT, pushRecords, SYNC_PUSH_ROUTE } from "./pushRecords";
 import type { FakeState, SyncRecord } from "./state";
@@ -12,16 +12,16 @@ const MAX_PAGE_BYTES = 64_000;
 export function createSyncRoutes(state: FakeState): Hono {
   return new Hono()
     .post(SYNC_PUSH_ROUTE, async (context) => {
-      const userId = authenticate(state, context).user.id;
+      const userId = authenticateRequest(state, context).user.id;
       return context.json(pushRecords({ state, userId, route: SYNC_PUSH_ROUTE }, await readJson(context)));
     })
     .get("/sync/pull", (context) => {
-      const userId = authenticate(state, context).user.id;
+      const userId = authenticateRequest(state, context).user.id;
       return context.json(pullPage(state, userId, context.req.query("since") ?? ""));
     })
     .get("/rides/:id/track", (context) => {
       const rideId = context.req.param("id");
-      state.getOwnedRecord(authenticate(state, context).user.id, { type: "ride", id: rideId });
+      state.getOwnedRecord(authenticateRequest(state, context).user.id, { type: "ride", id: rideId });
       return context.json(getTrackPage(state, rideId, Number(context.req.query("fromChunkIndex") ?? 0)));
     });
 }
@@ -35,7 +35,7 @@ function pullPage(state: FakeState, userId: string, since: string): Schemas["Pul
     .filter(
       ({ ownerId, revision, record }) => ownerId === userId && revision > startRevision && record.type !== "trackChunk",
     );
-  const records = cutPage(changes.map(({ record }) => record));
+  const records = sliceToPageLimits(changes.map(({ record }) => record));
   const endRevision = changes[records.length - 1]?.revision ?? startRevision;
   return {
     epoch: state.epoch,
@@ -53,11 +53,11 @@ function getTrackPage(state: FakeState, rideId: string, fromChunkIndex: number):
     .filter((record) => record.type === "trackChunk")
     .filter((chunk) => chunk.data?.rideId === rideId && getIndex(chunk) >= fromChunkIndex)
     .sort((first, second) => getIndex(first) - getIndex(second));
-  const chunks = cutPage(remaining);
+  const chunks = sliceToPageLimits(remaining);
   return { chunks, nextChunkIndex: remaining[chunks.length]?.data?.chunkIndex ?? null };
 }
 
-function cutPage<Item extends SyncRecord>(records: Item[]): Item[] {
+function sliceToPageLimits<Item extends SyncRecord>(records: Item[]): Item[] {
   let pageBytes = 0;
   return records.slice(0, MAX_BATCH_RECORD_COUNT).filter((record, index) => {
     pageBytes += Buffer.byteLength(JSON.stringify(record));

@@ -23,7 +23,7 @@ function createChooser(seed: number): Chooser {
   return { pickInteger, pickItem: (items) => items[pickInteger(0, items.length - 1)] };
 }
 
-async function reconnect(phone: TestPhone, credentials: SignInInput): Promise<void> {
+async function reconnectPhone(phone: TestPhone, credentials: SignInInput): Promise<void> {
   if (!phone.services.network.isOnline()) phone.services.network.setOnline(true);
   if (phone.getStatus() === "signedOut") await phone.session.actions.signIn(credentials);
   await phone.waitUntilIdle();
@@ -91,10 +91,10 @@ it.each(seeds)("three phones converge on exactly what was saved, with seed %i", 
       const phone = phones[phoneIndex];
       phone.services.clock.advanceTime(chooser.pickInteger(0, 2));
       await chooser.pickItem(actions)?.(phone, phones[(phoneIndex + 1) % 3]);
-      if (chooser.pickInteger(1, 3) === 1) await reconnect(phone, credentials);
+      if (chooser.pickInteger(1, 3) === 1) await reconnectPhone(phone, credentials);
     }
     for (const phone of [...phones, ...phones]) {
-      await reconnect(phone, credentials);
+      await reconnectPhone(phone, credentials);
       await phone.sync();
     }
     await expectConvergence(phones);

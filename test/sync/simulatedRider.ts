@@ -29,7 +29,7 @@ export function createSimulatedRider(chooser: Chooser) {
   const versionsById = new Map<string, TextVersion[]>();
   let editCount = 0;
 
-  async function rememberVersions(account: Account, ids: string[]): Promise<void> {
+  async function recordVersions(account: Account, ids: string[]): Promise<void> {
     for (const { id, ...version } of await listTexts(account)) {
       if (ids.includes(id)) versionsById.set(id, [...(versionsById.get(id) ?? []), version]);
     }
@@ -49,14 +49,14 @@ export function createSimulatedRider(chooser: Chooser) {
       photoCount: chooser.pickInteger(0, 2),
     });
     savedRides.push(ride);
-    await rememberVersions(phone.account, [ride.id, ...ride.media.map(({ id }) => id)]);
+    await recordVersions(phone.account, [ride.id, ...ride.media.map(({ id }) => id)]);
   }
 
   async function editText({ account }: TestPhone, table: "rides" | "media"): Promise<void> {
     const id = await pickId(account, table);
     if (!id) return;
     await (table === "rides" ? account.rides.renameRide : account.media.updateText)(id, `Edit ${++editCount}`);
-    await rememberVersions(account, [id]);
+    await recordVersions(account, [id]);
   }
 
   async function deleteRecord({ account }: TestPhone, table: "rides" | "media"): Promise<void> {

@@ -1,8 +1,7 @@
-import { randomUUID } from "node:crypto";
-
 import { createSession } from "../../apps/mobile/src/auth/session";
 import { selectSessionStatus } from "../../apps/mobile/src/auth/sessionState";
 import type { Account } from "../../apps/mobile/src/openAccount";
+import { createTestEmail } from "../httpSession";
 import { createMemoryServices } from "../memory/memoryServices";
 import { createNodeSqliteDriver } from "../nodeSqliteDriver";
 import { createKillableProcess } from "./killableProcess";
@@ -11,7 +10,7 @@ import { createTestNetwork } from "./testNetwork";
 export type TestPhone = Awaited<ReturnType<typeof launchPhone>>;
 
 export function createCredentials() {
-  return { email: `${randomUUID()}@example.com`, password: "gravel-road", displayName: "" };
+  return { email: createTestEmail(), password: "gravel-road", displayName: "" };
 }
 
 /** The app without its screens: the real session, sync engine and SQLite, against the server at `serverUrl`. */

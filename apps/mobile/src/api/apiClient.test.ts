@@ -15,7 +15,7 @@ const REQUEST = { method: "GET", url: "/healthz" } as const;
 const CREDENTIALS = { email: "rider@example.com", password: "gravel-road" };
 
 /** `respond` answers every request; none reaches a socket. */
-function setUp(respond: Interceptor) {
+function setUpApiClient(respond: Interceptor) {
   const network = createTestNetwork("https://api.invalid");
   network.intercept("", respond);
   const services = createMemoryServices({ httpClient: network.httpClient });
@@ -32,18 +32,18 @@ afterEach(() => vi.useRealTimers());
 
 describe("requests", () => {
   it("sends the token as a bearer token", async () => {
-    const { api, network } = setUp(async () => buildJsonResponse({}));
+    const { api, network } = setUpApiClient(async () => buildJsonResponse({}));
     await api.sendRequest(REQUEST);
     expect(network.listRequests()[0].config.headers.Authorization).toBe("Bearer secret");
   });
 
   it("returns the ETag of a 304", async () => {
-    const { api } = setUp(async () => ({ status: 304, data: "", headers: { etag: '"1"' } }));
+    const { api } = setUpApiClient(async () => ({ status: 304, data: "", headers: { etag: '"1"' } }));
     expect(await api.sendRequest(REQUEST)).toMatchObject({ status: 304, etag: '"1"' });
   });
 
   it.each(["request", "upload", "download"] as const)("ends a %s after 15 s", async (kind) => {
-    const { api, services } = setUp(waitForAbort);
+    const { api, services } = setUpApiClient(waitForAbort);
     const file = { url: "/media", path: "photo.jpg" };
     services.files.contents.set(file.path, Buffer.from("JPEG"));
     const senders = {
@@ -60,13 +60,13 @@ describe("requests", () => {
   });
 
   it("reports a 401 with the token that was sent", async () => {
-    const { api, onTokenRejected } = setUp(async () => buildErrorResponse(401, "account_deleted"));
+    const { api, onTokenRejected } = setUpApiClient(async () => buildErrorResponse(401, "account_deleted"));
     await expect(api.sendRequest(REQUEST)).rejects.toMatchObject({ kind: "unauthorized" });
     expect(onTokenRejected).toHaveBeenCalledWith("secret", "account_deleted");
   });
 
   it("does not report a captive portal's 401", async () => {
-    const { api, onTokenRejected } = setUp(async () => ({ ...CAPTIVE_PORTAL_PAGE, status: 401 }));
+    const { api, onTokenRejected } = setUpApiClient(async () => ({ ...CAPTIVE_PORTAL_PAGE, status: 401 }));
     await expect(api.sendRequest(REQUEST)).rejects.toMatchObject({ kind: "unreachable" });
     expect(onTokenRejected).not.toHaveBeenCalled();
   });
@@ -76,7 +76,7 @@ describe("sign-in retries", () => {
   async function listAttemptTimes(code: string): Promise<number[]> {
     const startedAt = Date.now();
     const attemptTimes: number[] = [];
-    const { api } = setUp(async () => {
+    const { api } = setUpApiClient(async () => {
       attemptTimes.push(Date.now() - startedAt);
       return buildErrorResponse(429, code);
     });

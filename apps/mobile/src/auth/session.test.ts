@@ -9,7 +9,7 @@ import { createRecorder } from "../recording/recorder";
 
 const { signUpPhone, launchSignedOutPhone } = setUpSyncSuite();
 
-function cutNetwork(phone: TestPhone): () => void {
+function failAllRequests(phone: TestPhone): () => void {
   return phone.network.intercept("", () => Promise.reject(new Error("Network Error")));
 }
 
@@ -20,7 +20,7 @@ describe("launch", () => {
 
   it("opens a stored session offline", async () => {
     const { phone } = await signUpPhone();
-    cutNetwork(phone);
+    failAllRequests(phone);
     await phone.relaunch();
     expect(phone.getStatus()).toBe("signedIn");
   });
@@ -75,7 +75,7 @@ describe("sign-in", () => {
 describe("sign-out", () => {
   it("works offline and lasts across a launch", async () => {
     const { phone } = await signUpPhone();
-    cutNetwork(phone);
+    failAllRequests(phone);
     await phone.session.actions.signOut();
     await phone.relaunch();
     expect(phone.getStatus()).toBe("signedOut");

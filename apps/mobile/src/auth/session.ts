@@ -28,7 +28,7 @@ export function createSession(services: HeadlessServices) {
     }
   }
 
-  function enterSession({ token, user }: Schemas["Session"]): Promise<void> {
+  function startSession({ token, user }: Schemas["Session"]): Promise<void> {
     return mutex.runExclusive(async () => {
       const stored = { id: user.id, email: user.email, status: "active" } as const;
       await storage.setToken(user.id, token);
@@ -55,14 +55,14 @@ export function createSession(services: HeadlessServices) {
   }
 
   const actions = {
-    signIn: async (input: SignInInput) => enterSession(await authApi.logIn(input)),
+    signIn: async (input: SignInInput) => startSession(await authApi.logIn(input)),
 
     async signUp({ email, password, displayName }: SignUpInput): Promise<void> {
       // A restored backup can lack the expired account. Recreating it under its old id keeps this phone's data.
       const stored = await storage.getAccount();
       const isSameAccount = stored?.status === "expired" && stored.email === email.toLowerCase();
       const previousUserId = isSameAccount ? stored.id : undefined;
-      await enterSession(await authApi.signUp({ email, password, displayName: displayName || null, previousUserId }));
+      await startSession(await authApi.signUp({ email, password, displayName: displayName || null, previousUserId }));
     },
 
     /** Works offline. The account's data stays on this phone for its next sign-in. */

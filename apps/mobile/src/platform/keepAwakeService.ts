@@ -12,13 +12,13 @@ export function createKeepAwakeService(): KeepAwakeService {
       const uniqueTag = `${tag}-${lockCount}`;
 
       // Android rejects both calls while the app has no activity.
-      function warnOfFailure(error: unknown): void {
+      function logFailure(error: unknown): void {
         console.warn(`Changing the keep-awake lock ${uniqueTag} failed`, error);
       }
 
-      activateKeepAwakeAsync(uniqueTag).catch(warnOfFailure);
+      activateKeepAwakeAsync(uniqueTag).catch(logFailure);
       return () => {
-        deactivateKeepAwake(uniqueTag).catch(warnOfFailure);
+        deactivateKeepAwake(uniqueTag).catch(logFailure);
       };
     },
   };

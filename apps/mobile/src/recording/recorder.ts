@@ -52,10 +52,10 @@ export function createRecorder({ account, services }: Dependencies) {
     });
   }
 
-  function halt(status: "paused" | "stopped"): Promise<void> {
-    const haltedAt = clock.now();
+  function endInterval(status: "paused" | "stopped"): Promise<void> {
+    const intervalEndedAt = clock.now();
     return runCommand(() =>
-      updateRecording(({ intervals }) => ({ status, intervals: closeInterval(intervals, haltedAt) })),
+      updateRecording(({ intervals }) => ({ status, intervals: closeInterval(intervals, intervalEndedAt) })),
     );
   }
 
@@ -80,10 +80,10 @@ export function createRecorder({ account, services }: Dependencies) {
         return recording.rideId;
       }),
 
-    pause: () => halt("paused"),
+    pause: () => endInterval("paused"),
 
     /** Pauses for Save Ride, to which the next launch returns. */
-    stop: () => halt("stopped"),
+    stop: () => endInterval("stopped"),
 
     resume: () =>
       runCommand(async () => {

@@ -26,11 +26,11 @@ export async function storeLocationFixes(
   runtime.unstoredBatches.push(fixes.filter((fix) => fix.t <= clock.now() + MAX_CLOCK_SKEW_MS));
   await runtime.mutex.runExclusive(async () => {
     await flushUnstoredBatches(runtime);
-    if (!needsUpdates(await findRecording(database))) await location.stopRecordingUpdates();
+    if (!needsLocationUpdates(await findRecording(database))) await location.stopRecordingUpdates();
   });
 }
 
-function needsUpdates(recording: Recording | null): boolean {
+function needsLocationUpdates(recording: Recording | null): boolean {
   if (!recording || isTrackFull(recording.trackState)) return false;
   const pausedAt = recording.intervals[recording.intervals.length - 1]?.endedAt ?? Infinity;
   return recording.lastActiveAt < pausedAt + PAUSED_UPDATES_DURATION_MS;

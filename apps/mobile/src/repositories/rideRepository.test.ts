@@ -6,27 +6,27 @@ import { createMemoryServices } from "../../../../test/memory/memoryServices";
 import { openTestAccount } from "../../../../test/memory/testAccount";
 import { saveTestRide } from "../../../../test/memory/testRides";
 
-async function setUp() {
+async function setUpAccount() {
   const services = createMemoryServices();
   return { services, account: await openTestAccount(services) };
 }
 
 describe("rides", () => {
   it("returns a track that spans several chunks", async () => {
-    const phone = await setUp();
+    const phone = await setUpAccount();
     const { id, chunks } = await saveTestRide(phone, { pointCount: 2_500 });
     expect(await phone.account.rides.getTrack(id)).toEqual(decodeTrack(chunks));
   });
 
   it("returns no track while a chunk is missing", async () => {
-    const phone = await setUp();
+    const phone = await setUpAccount();
     const { id } = await saveTestRide(phone, { pointCount: 2_500 });
     await phone.account.database.runStatement("DELETE FROM track_chunks WHERE chunk_index = 1");
     expect(await phone.account.rides.getTrack(id)).toBeNull();
   });
 
   it("stores any title unchanged", async () => {
-    const phone = await setUp();
+    const phone = await setUpAccount();
     const { id } = await saveTestRide(phone);
     await fc.assert(
       fc.asyncProperty(fc.string({ unit: "binary" }), async (title) => {
@@ -37,7 +37,7 @@ describe("rides", () => {
   });
 
   it("deletes the photo files of a deleted ride without a connection", async () => {
-    const phone = await setUp();
+    const phone = await setUpAccount();
     const { id } = await saveTestRide(phone, { photoCount: 2 });
     await phone.account.rides.deleteRide(id);
     await phone.account.sync.waitUntilIdle();
@@ -45,7 +45,7 @@ describe("rides", () => {
   });
 
   it("leaves other rides intact after a deletion", async () => {
-    const phone = await setUp();
+    const phone = await setUpAccount();
     const kept = await saveTestRide(phone, { photoCount: 1 });
     await phone.account.rides.deleteRide((await saveTestRide(phone, { photoCount: 1 })).id);
     await phone.account.sync.waitUntilIdle();
@@ -55,7 +55,7 @@ describe("rides", () => {
 
 describe("media", () => {
   it("lists a ride's notes and photos oldest first", async () => {
-    const phone = await setUp();
+    const phone = await setUpAccount();
     const { id } = await saveTestRide(phone, { notes: ["Gate"], photoCount: 1 });
     expect(await phone.account.media.listMedia(id)).toMatchObject([
       { kind: "note", text: "Gate", photoUri: null },
@@ -64,7 +64,7 @@ describe("media", () => {
   });
 
   it("stores an emptied note as null", async () => {
-    const phone = await setUp();
+    const phone = await setUpAccount();
     const { media } = await saveTestRide(phone, { notes: ["Gate"] });
     await phone.account.media.updateText(media[0].id, "");
     expect(await phone.account.media.getMedia(media[0].id)).toMatchObject({ text: null });
@@ -73,7 +73,7 @@ describe("media", () => {
 
 describe("sync summary", () => {
   it("counts a ride once, whatever its number of unsent parts", async () => {
-    const phone = await setUp();
+    const phone = await setUpAccount();
     await saveTestRide(phone, { pointCount: 2_500, notes: ["Gate"], photoCount: 2 });
     const expected = {
       unsentRideCount: 1,
@@ -86,7 +86,7 @@ describe("sync summary", () => {
   });
 
   it("counts an unsent deletion as another change", async () => {
-    const phone = await setUp();
+    const phone = await setUpAccount();
     await phone.account.rides.deleteRide((await saveTestRide(phone)).id);
     expect(await phone.account.syncStates.getSummary()).toMatchObject({ unsentRideCount: 0, unsentOtherCount: 1 });
   });

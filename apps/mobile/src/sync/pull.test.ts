@@ -14,10 +14,10 @@ async function shareRide() {
   const ride = await saveTestRide(first, { notes: ["Gate"], photoCount: 1 });
   await first.sync();
   const second = await addPhone();
-  async function syncBoth() {
+  async function syncBothPhones() {
     for (const phone of [first, second, first]) await phone.sync();
   }
-  return { first, second, ride, syncBoth, addPhone };
+  return { first, second, ride, syncBothPhones, addPhone };
 }
 
 describe("pages", () => {
@@ -60,21 +60,21 @@ describe("pages", () => {
   });
 
   it("syncs the display name", async () => {
-    const { first, second, syncBoth } = await shareRide();
+    const { first, second, syncBothPhones } = await shareRide();
     await first.account.profile.setDisplayName("Zoë 🏍");
-    await syncBoth();
+    await syncBothPhones();
     expect(await second.account.profile.getDisplayName()).toBe("Zoë 🏍");
   });
 });
 
 describe("conflicts", () => {
   it("keeps the later edit, even if it is pushed first", async () => {
-    const { first, second, ride, syncBoth } = await shareRide();
+    const { first, second, ride, syncBothPhones } = await shareRide();
     first.services.clock.advanceTime(2_000);
     second.services.clock.advanceTime(1_000);
     await first.account.rides.renameRide(ride.id, "Later");
     await second.account.rides.renameRide(ride.id, "Earlier");
-    await syncBoth();
+    await syncBothPhones();
     expect([await getTitle(first, ride.id), await getTitle(second, ride.id)]).toEqual(["Later", "Later"]);
   });
 
@@ -82,18 +82,18 @@ describe("conflicts", () => {
     ["A", "B"],
     ["B", "A"],
   ])("settles a tie the same way when %s is pushed before %s", async (firstTitle, secondTitle) => {
-    const { first, second, ride, syncBoth } = await shareRide();
+    const { first, second, ride, syncBothPhones } = await shareRide();
     await first.account.rides.renameRide(ride.id, firstTitle);
     await second.account.rides.renameRide(ride.id, secondTitle);
-    await syncBoth();
+    await syncBothPhones();
     expect([await getTitle(first, ride.id), await getTitle(second, ride.id)]).toEqual(["B", "B"]);
   });
 
   it("lets a phone with a slow clock edit a version from a faster one", async () => {
-    const { first, second, ride, syncBoth } = await shareRide();
+    const { first, second, ride, syncBothPhones } = await shareRide();
     second.services.clock.advanceTime(-DAY_MS);
     await second.account.rides.renameRide(ride.id, "From the slow clock");
-    await syncBoth();
+    await syncBothPhones();
     expect(await getTitle(first, ride.id)).toBe("From the slow clock");
   });
 
@@ -128,18 +128,18 @@ describe("conflicts", () => {
 
 describe("deletion", () => {
   it("erases the ride's records and files on another phone", async () => {
-    const { first, second, ride, syncBoth } = await shareRide();
+    const { first, second, ride, syncBothPhones } = await shareRide();
     await first.account.rides.deleteRide(ride.id);
-    await syncBoth();
+    await syncBothPhones();
     expect(await takeSnapshot(second)).toEqual({ records: [expect.objectContaining({ type: "profile" })], files: {} });
   });
 
   it("beats a later edit", async () => {
-    const { first, second, ride, syncBoth } = await shareRide();
+    const { first, second, ride, syncBothPhones } = await shareRide();
     first.services.clock.advanceTime(DAY_MS);
     await first.account.rides.renameRide(ride.id, "Later edit");
     await second.account.rides.deleteRide(ride.id);
-    await syncBoth();
+    await syncBothPhones();
     expect([await first.account.rides.getRide(ride.id), await second.account.rides.getRide(ride.id)]).toEqual([
       null,
       null,
@@ -147,10 +147,10 @@ describe("deletion", () => {
   });
 
   it("leaves nothing pending of an edit to a deleted ride's note", async () => {
-    const { first, second, ride, syncBoth } = await shareRide();
+    const { first, second, ride, syncBothPhones } = await shareRide();
     await first.account.rides.deleteRide(ride.id);
     await second.account.media.updateText(ride.media[0].id, "Edited");
-    await syncBoth();
+    await syncBothPhones();
     expect(await second.account.syncStates.getSummary()).toMatchObject({ unsentRideCount: 0, unsentOtherCount: 0 });
   });
 

@@ -1,4 +1,5 @@
 export * from "./bounds";
+export * from "./clampNumber";
 export * from "./coordinates";
 export * from "./encodedPolyline";
 export * from "./localProjection";

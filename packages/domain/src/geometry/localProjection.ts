@@ -1,3 +1,4 @@
+import { clampNumber } from "./clampNumber";
 import { EARTH_RADIUS_M, type LatLon, RADIANS_PER_DEGREE } from "./coordinates";
 
 /** Metres east (`x`) and north (`y`) of a projection's origin. */
@@ -63,6 +64,6 @@ export function projectOntoSegment(position: LatLon, start: LatLon, end: LatLon)
   const segmentY = (end.lat - start.lat) * METRES_PER_DEGREE;
   const squaredLength = segmentX * segmentX + segmentY * segmentY;
   const lineFraction = squaredLength === 0 ? 0 : (offsetX * segmentX + offsetY * segmentY) / squaredLength;
-  const fraction = Math.min(1, Math.max(0, lineFraction));
+  const fraction = clampNumber(lineFraction, 0, 1);
   return { fraction, distanceM: Math.hypot(offsetX - segmentX * fraction, offsetY - segmentY * fraction) };
 }

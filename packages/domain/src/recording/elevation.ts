@@ -1,4 +1,4 @@
-import { computeDistanceM } from "../geometry";
+import { clampNumber, computeDistanceM } from "../geometry";
 import type { TrackPoint } from "./types";
 
 export type ElevationSample = { distanceM: number; altM: number };
@@ -67,7 +67,7 @@ export function computeClimbM(points: readonly TrackPoint[]): number | null {
   const segments = smoothAltitudes(points);
   if (segments.every((samples) => samples.length === 0)) return null;
   const meanAccuracyM = points.reduce((sum, point) => sum + point.accuracyM, 0) / points.length;
-  const hysteresisM = Math.min(MAX_HYSTERESIS_M, Math.max(MIN_HYSTERESIS_M, HYSTERESIS_PER_ACCURACY * meanAccuracyM));
+  const hysteresisM = clampNumber(HYSTERESIS_PER_ACCURACY * meanAccuracyM, MIN_HYSTERESIS_M, MAX_HYSTERESIS_M);
   return Math.round(segments.reduce((climbM, samples) => climbM + sumAscentsM(samples, hysteresisM), 0));
 }
 

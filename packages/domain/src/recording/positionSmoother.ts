@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { computeDistanceM, createLocalProjection, interpolatePosition } from "../geometry";
+import { clampNumber, computeDistanceM, createLocalProjection, interpolatePosition } from "../geometry";
 import { computeElapsedS, fixSchema } from "./fixValidation";
 import type { Fix } from "./types";
 
@@ -52,7 +52,7 @@ function estimateJitter(smoother: PositionSmoother, fix: Fix): Omit<PositionSmoo
   if (!change || !previousChange) return { velocity, velocityChange: change, jitter, jitterSampleCount };
 
   const reversal = -(change.x * previousChange.x + change.y * previousChange.y) / 2;
-  const sample = Math.min(MAX_JITTER_SAMPLE, Math.max(-MAX_JITTER_SAMPLE, reversal));
+  const sample = clampNumber(reversal, -MAX_JITTER_SAMPLE, MAX_JITTER_SAMPLE);
   const sampleCount = Math.min(jitterSampleCount + 1, JITTER_WINDOW_FIX_COUNT);
   return {
     velocity,

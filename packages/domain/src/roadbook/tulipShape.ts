@@ -1,4 +1,4 @@
-import { wrapAngleDeg } from "../geometry";
+import { clampNumber, wrapAngleDeg } from "../geometry";
 import { MIN_TURN_ANGLE_DEG, type TurnGeometry } from "./turnGeometry";
 import type { Instruction, WaypointDetails } from "./types";
 
@@ -49,10 +49,10 @@ export function buildTulipShape(turn: TurnGeometry, details: TulipDetails, isLas
   const isConsistent = turn.angleDeg >= consistentDeg[0] && turn.angleDeg <= consistentDeg[1];
   const angleDeg = isConsistent ? clampAngle(suppressNoise(turn.angleDeg), drawnDeg) : standardDeg;
   const hasBends = isConsistent && instruction !== "u_turn" && instruction !== "stop";
-  const exitDeg = hasBends ? clampAngle(angleDeg + limitBend(turn.exitBendDeg), drawnDeg) : angleDeg;
+  const exitDeg = hasBends ? clampAngle(angleDeg + clampBendDeg(turn.exitBendDeg), drawnDeg) : angleDeg;
   return {
     angleDeg,
-    approachBendDeg: hasBends ? limitBend(turn.approachBendDeg) : 0,
+    approachBendDeg: hasBends ? clampBendDeg(turn.approachBendDeg) : 0,
     exitBendDeg: exitDeg - angleDeg,
     otherRoadAnglesDeg: listOtherRoadAngles(details).map((roadDeg) => separateFromRoute(roadDeg, angleDeg)),
     hasStopMark: instruction === "stop",
@@ -75,7 +75,7 @@ function separateFromRoute(roadDeg: number, exitDeg: number): number {
   return exitDeg + side * MIN_ROAD_SEPARATION_DEG;
 }
 
-function limitBend(bendDeg: number): number {
+function clampBendDeg(bendDeg: number): number {
   return clampAngle(suppressNoise(bendDeg), [-MAX_BEND_DEG, MAX_BEND_DEG]);
 }
 
@@ -84,5 +84,5 @@ function suppressNoise(angleDeg: number): number {
 }
 
 function clampAngle(angleDeg: number, [minDeg, maxDeg]: AngleRange): number {
-  return Math.min(maxDeg, Math.max(minDeg, angleDeg));
+  return clampNumber(angleDeg, minDeg, maxDeg);
 }

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from "uuid";
 
-import { getPositionAtDistance, type LatLon } from "../geometry";
+import { clampNumber, getPositionAtDistance, type LatLon } from "../geometry";
 import { roundDistanceM, roundPosition } from "./roadbookTrack";
 import { inferInstruction } from "./turnGeometry";
 import type { RoadbookTrack, Waypoint, WaypointDetails } from "./types";
@@ -26,7 +26,7 @@ export function createWaypoint(track: RoadbookTrack, { distanceM, ...details }: 
 
 /** Returns a waypoint's position fields for `distanceM`, clamped to the track's ends. */
 export function locateOnTrack({ line }: RoadbookTrack, distanceM: number): LatLon & { routeDistanceM: number } {
-  const routeDistanceM = roundDistanceM(Math.min(line.lengthM, Math.max(0, distanceM)));
+  const routeDistanceM = roundDistanceM(clampNumber(distanceM, 0, line.lengthM));
   return { ...roundPosition(getPositionAtDistance(line, routeDistanceM)), routeDistanceM };
 }
 

@@ -1,10 +1,11 @@
+import { clampNumber } from "@gravelnote/domain/geometry";
 import { clsx } from "clsx";
 import { View } from "react-native";
 
 type ProgressBarProps = { fraction: number; accessibilityLabel: string; isSquare?: boolean };
 
 export function ProgressBar({ fraction, accessibilityLabel, isSquare }: ProgressBarProps) {
-  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  const percent = Math.round(clampNumber(fraction, 0, 1) * 100);
   return (
     <View
       accessible

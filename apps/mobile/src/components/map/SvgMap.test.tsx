@@ -43,7 +43,7 @@ async function fireGesture(useGesture: unknown, events: object[]): Promise<void>
   await act(() => fireGestureHandler((useGesture as jest.Mock).mock.results.at(-1)?.value, events));
 }
 
-async function panFarAway(): Promise<void> {
+async function panOffScreen(): Promise<void> {
   await fireGesture(usePanGesture, [{ translationX: 0 }, { translationX: 0 }, { translationX: 900 }]);
 }
 
@@ -89,14 +89,14 @@ test("stays where it is when the camera becomes free", async () => {
 test("pans away from the position and reports the move", async () => {
   const onUserMove = jest.fn();
   await renderMap({ onUserMove });
-  await panFarAway();
+  await panOffScreen();
   expect(screen.queryByLabelText("Your position")).toBeNull();
   expect(onUserMove).toHaveBeenCalledTimes(1);
 });
 
 test("returns to the position when the camera follows again", async () => {
   await renderMap({ camera: { mode: "free" } });
-  await panFarAway();
+  await panOffScreen();
   await screen.rerender(createMap({ camera: { mode: "follow" } }));
   expect(screen.getByLabelText("Your position")).toBeOnTheScreen();
 });
@@ -110,6 +110,6 @@ test("keeps the pinched zoom when the camera follows again", async () => {
 
 test("ignores a pan when it is not interactive", async () => {
   await renderMap({ isInteractive: false });
-  await panFarAway();
+  await panOffScreen();
   expect(screen.getByLabelText("Your position")).toBeOnTheScreen();
 });

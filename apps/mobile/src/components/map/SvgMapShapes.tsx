@@ -12,13 +12,13 @@ import {
   type Viewport,
 } from "./mapProjection";
 import { DOT_STYLE, LINE_STYLES, POSITION_HALO_OPACITY, RADIUS_STYLE } from "./mapStyles";
-import type { PlacedMarker } from "./markerLayout";
+import type { ProjectedMarker } from "./markerLayout";
 import { POSITION_DOT_RADIUS } from "./PositionDot";
 import { buildDotsPath, buildLinePath } from "./svgPaths";
 
 type Frame = { viewport: Viewport; size: Size };
 
-type SvgMapShapesProps = Pick<MapViewProps, "lines" | "circles" | "position"> & Frame & { dots: PlacedMarker[] };
+type SvgMapShapesProps = Pick<MapViewProps, "lines" | "circles" | "position"> & Frame & { dots: ProjectedMarker[] };
 
 /** A smaller circle is hidden under its marker. */
 const MIN_CIRCLE_RADIUS = 8;
@@ -27,7 +27,7 @@ const MIN_CIRCLE_RADIUS = 8;
 export function SvgMapShapes({ lines = [], circles = [], position, dots, viewport, size }: SvgMapShapesProps) {
   const colors = useThemeColors();
   const frame = { viewport, size };
-  const accuracyCircle = position && placeCircle(position, position.accuracyM, POSITION_DOT_RADIUS, frame);
+  const accuracyCircle = position && projectCircle(position, position.accuracyM, POSITION_DOT_RADIUS, frame);
   const dotsPath = buildDotsPath(dots.map((dot) => dot.screenPoint));
 
   return (
@@ -39,7 +39,7 @@ export function SvgMapShapes({ lines = [], circles = [], position, dots, viewpor
         strokeWidth={RADIUS_STYLE.outlineWidth}
       >
         {circles.map((circle) => {
-          const placement = placeCircle(circle, circle.radiusM, MIN_CIRCLE_RADIUS, frame);
+          const placement = projectCircle(circle, circle.radiusM, MIN_CIRCLE_RADIUS, frame);
           return placement && <Circle key={circle.id} {...placement} />;
         })}
       </G>
@@ -81,7 +81,7 @@ function SvgLines({ lines, viewport, size }: Frame & { lines: readonly MapLine[]
 }
 
 /** Returns null for a circle that is outside the view or smaller than `minRadius` layout points. */
-function placeCircle(center: LatLon, radiusM: number, minRadius: number, { viewport, size }: Frame) {
+function projectCircle(center: LatLon, radiusM: number, minRadius: number, { viewport, size }: Frame) {
   const radius = radiusM / getMetresPerPoint(center.lat, viewport.zoom);
   if (radius < minRadius) return null;
   const screenPoint = convertWorldToScreen(projectToWorld(center), viewport, size);

@@ -1,10 +1,9 @@
-import type { LatLon } from "@gravelnote/domain/geometry";
+import { clampNumber, type LatLon } from "@gravelnote/domain/geometry";
 
 import type { MapViewProps } from "../../platform/viewTypes";
 import { getLineChunks, type WorldBox } from "./lineChunks";
 import {
   anchorViewport,
-  clampNumber,
   getWorldUnitsPerMetre,
   getZoomForWorldSize,
   MIN_ZOOM,

@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_M, type LatLon, RADIANS_PER_DEGREE } from "@gravelnote/domain/geometry";
+import { clampNumber, EARTH_RADIUS_M, type LatLon, RADIANS_PER_DEGREE } from "@gravelnote/domain/geometry";
 
 /** A world point is in Web Mercator, with the world spanning [0, 1]. A screen point is in layout points. */
 export type Point = { x: number; y: number };
@@ -12,10 +12,6 @@ const WORLD_SIZE_AT_ZOOM_0 = 512;
 const MAX_LATITUDE = 85.05;
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 19;
-
-export function clampNumber(value: number, minimum: number, maximum: number): number {
-  return Math.min(maximum, Math.max(minimum, value));
-}
 
 /** Returns the width of the world in layout points. */
 export function getWorldSize(zoom: number): number {

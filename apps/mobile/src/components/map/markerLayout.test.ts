@@ -3,7 +3,7 @@ import { describe, expect, test } from "vitest";
 
 import type { MapMarker } from "../../platform/viewTypes";
 import { convertScreenToWorld, projectToWorld, unprojectFromWorld } from "./mapProjection";
-import { BADGE_SPACING, declutterMarkers, MAX_MARKER_VIEWS, placeMarkers } from "./markerLayout";
+import { BADGE_SPACING, declutterMarkers, MAX_MARKER_VIEWS, projectMarkers } from "./markerLayout";
 
 const SIZE = { width: 400, height: 400 };
 const VIEWPORT = { center: projectToWorld({ lat: -37, lon: 146 }), zoom: 12 };
@@ -14,7 +14,7 @@ function createMarker(id: string, x: number, y: number, details: Partial<MapMark
 }
 
 function layOutMarkers(markers: MapMarker[], zoom = VIEWPORT.zoom) {
-  return placeMarkers(declutterMarkers(markers, zoom), { ...VIEWPORT, zoom }, SIZE);
+  return projectMarkers(declutterMarkers(markers, zoom), { ...VIEWPORT, zoom }, SIZE);
 }
 
 function getBadgeIds(markers: MapMarker[], zoom?: number): string[] {

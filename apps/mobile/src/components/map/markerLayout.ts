@@ -12,13 +12,13 @@ import { createSpacingGrid } from "./spacingGrid";
 
 export type DeclutteredMarker = { marker: MapMarker; worldPoint: Point; isDot: boolean };
 
-export type PlacedMarker = DeclutteredMarker & { screenPoint: Point };
+export type ProjectedMarker = DeclutteredMarker & { screenPoint: Point };
 
 export type MarkerLayout = {
   /** Markers that get a view of their own, in drawing order. */
-  views: PlacedMarker[];
+  views: ProjectedMarker[];
   /** The remaining visible markers, which the map draws together as dots. */
-  overflow: PlacedMarker[];
+  overflow: ProjectedMarker[];
 };
 
 /** The least distance between the centres of two badges, in layout points. */
@@ -67,9 +67,9 @@ export function declutterMarkers(markers: readonly MapMarker[], zoom: number): D
 }
 
 /** Drops the markers outside the view, and gives the limited number of views to badges before dots. */
-export function placeMarkers(markers: readonly DeclutteredMarker[], viewport: Viewport, size: Size): MarkerLayout {
-  const badges: PlacedMarker[] = [];
-  const dots: PlacedMarker[] = [];
+export function projectMarkers(markers: readonly DeclutteredMarker[], viewport: Viewport, size: Size): MarkerLayout {
+  const badges: ProjectedMarker[] = [];
+  const dots: ProjectedMarker[] = [];
   for (const { marker, worldPoint, isDot } of markers) {
     const screenPoint = convertWorldToScreen(worldPoint, viewport, size);
     if (!isNearScreen(screenPoint, size, VISIBLE_MARGIN)) continue;

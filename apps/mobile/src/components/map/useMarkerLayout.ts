@@ -2,7 +2,7 @@ import { useMemo } from "react";
 
 import type { MapMarker } from "../../platform/viewTypes";
 import type { Size, Viewport } from "./mapProjection";
-import { declutterMarkers, type MarkerLayout, placeMarkers } from "./markerLayout";
+import { declutterMarkers, type MarkerLayout, projectMarkers } from "./markerLayout";
 
 /** Decluttering runs once for each step, not on every frame of a pinch. */
 const STEPS_PER_ZOOM_LEVEL = 4;
@@ -14,5 +14,5 @@ export function useMarkerLayout(
 ): MarkerLayout {
   const steppedZoom = Math.floor(viewport.zoom * STEPS_PER_ZOOM_LEVEL) / STEPS_PER_ZOOM_LEVEL;
   const decluttered = useMemo(() => declutterMarkers(markers ?? [], steppedZoom), [markers, steppedZoom]);
-  return useMemo(() => placeMarkers(decluttered, viewport, size), [decluttered, viewport, size]);
+  return useMemo(() => projectMarkers(decluttered, viewport, size), [decluttered, viewport, size]);
 }

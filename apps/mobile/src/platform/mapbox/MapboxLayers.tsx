@@ -2,7 +2,7 @@ import { CircleLayer, FillLayer, LineLayer, ShapeSource } from "@rnmapbox/maps";
 import { memo } from "react";
 
 import { DOT_STYLE, LINE_STYLES, POSITION_HALO_OPACITY, RADIUS_STYLE } from "../../components/map/mapStyles";
-import type { PlacedMarker } from "../../components/map/markerLayout";
+import type { ProjectedMarker } from "../../components/map/markerLayout";
 import { useThemeColors } from "../../theme/colors";
 import type { MapLine, MapViewProps } from "../viewTypes";
 import { createCircleShape, createLineShape, createPointShape } from "./geoJson";
@@ -34,7 +34,7 @@ export const AccuracyLayer = memo(function AccuracyLayer({ position }: Pick<MapV
   );
 });
 
-export const DotLayer = memo(function DotLayer({ dots }: { dots: PlacedMarker[] }) {
+export const DotLayer = memo(function DotLayer({ dots }: { dots: ProjectedMarker[] }) {
   const colors = useThemeColors();
   const style = {
     circleColor: colors[DOT_STYLE.color],

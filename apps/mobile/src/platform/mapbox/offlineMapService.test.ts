@@ -42,7 +42,7 @@ function emitProgress(status: object): void {
   mockNative.listeners[0]?.(mockPack, status);
 }
 
-async function leavePack(status: object): Promise<void> {
+async function storeInterruptedPack(status: object): Promise<void> {
   const { controller, outcome } = await startDownload();
   controller.abort();
   await outcome;
@@ -111,7 +111,7 @@ test("continues a slow download that keeps making progress", async () => {
 });
 
 test("resumes a partial pack", async () => {
-  await leavePack(PARTIAL);
+  await storeInterruptedPack(PARTIAL);
   const { outcome } = await startDownload();
   emitProgress(COMPLETE);
   expect(await outcome).toEqual({ byteCount: 400 });
@@ -119,13 +119,13 @@ test("resumes a partial pack", async () => {
 });
 
 test("resolves for a complete pack without waiting for an event", async () => {
-  await leavePack(COMPLETE);
+  await storeInterruptedPack(COMPLETE);
   const { outcome } = await startDownload();
   expect(await outcome).toEqual({ byteCount: 400 });
 });
 
 test("replaces a pack whose bounds changed", async () => {
-  await leavePack(COMPLETE);
+  await storeInterruptedPack(COMPLETE);
   await startDownload({ ...BOUNDS, east: 147 });
   expect(mockPack.metadata).toEqual({ boundsKey: "-37.5,146,-37,147" });
 });
@@ -137,7 +137,7 @@ test("rejects an area beyond Mapbox's limit before downloading", async () => {
 });
 
 test("deletes a pack although pausing it rejects", async () => {
-  await leavePack(PARTIAL);
+  await storeInterruptedPack(PARTIAL);
   mockPack.pause.mockRejectedValue(new Error("already cancelled"));
   await offlineMaps.deletePack("event");
   expect(mockNative.hasPack).toBe(false);

@@ -8,7 +8,7 @@ import { rideDescriptor } from "../../sync/descriptors/ride";
 import { insertRide } from "../insertRide";
 import { listPendingEntries, loadPendingRecords } from "./outbox";
 
-async function setUp(driver = createNodeSqliteDriver()) {
+async function setUpRecordStore(driver = createNodeSqliteDriver()) {
   const services = createMemoryServices({ driver });
   const account = await openTestAccount(services);
   const listPending = async (type: string) =>
@@ -17,13 +17,13 @@ async function setUp(driver = createNodeSqliteDriver()) {
 }
 
 it("queues a saved record with the clock's time", async () => {
-  const phone = await setUp();
+  const phone = await setUpRecordStore();
   const { id } = await saveTestRide(phone);
   expect(await phone.listPending("ride")).toMatchObject([{ id, updatedAt: INITIAL_TIME, deleted: false }]);
 });
 
 it("rolls back a record together with its outbox entry", async () => {
-  const { account, listPending } = await setUp();
+  const { account, listPending } = await setUpRecordStore();
   const ride = buildTestRide();
   const save = account.database.runTransaction(async (transaction) => {
     await insertRide(transaction, account.records, ride);
@@ -34,14 +34,14 @@ it("rolls back a record together with its outbox entry", async () => {
 });
 
 it("queues only the newest version of an edited record", async () => {
-  const phone = await setUp();
+  const phone = await setUpRecordStore();
   const { id } = await saveTestRide(phone);
   await phone.account.rides.renameRide(id, "Renamed");
   expect(await phone.listPending("ride")).toMatchObject([{ data: { title: "Renamed" } }]);
 });
 
 it("increases updatedAt after the clock moved back", async () => {
-  const phone = await setUp();
+  const phone = await setUpRecordStore();
   const { id } = await saveTestRide(phone);
   phone.services.clock.advanceTime(-86_400_000);
   await phone.account.rides.renameRide(id, "Renamed");
@@ -49,21 +49,21 @@ it("increases updatedAt after the clock moved back", async () => {
 });
 
 it("queues a deletion as a tombstone without data", async () => {
-  const phone = await setUp();
+  const phone = await setUpRecordStore();
   const { id } = await saveTestRide(phone);
   await phone.account.rides.deleteRide(id);
   expect(await phone.listPending("ride")).toEqual([{ type: "ride", id, updatedAt: INITIAL_TIME + 1, deleted: true }]);
 });
 
 it("drops the unsent children of a deleted record", async () => {
-  const phone = await setUp();
+  const phone = await setUpRecordStore();
   const { id } = await saveTestRide(phone, { notes: ["Gate"] });
   await phone.account.rides.deleteRide(id);
   expect([await phone.listPending("trackChunk"), await phone.listPending("media")]).toEqual([[], []]);
 });
 
 it("refuses to save over a tombstone", async () => {
-  const phone = await setUp();
+  const phone = await setUpRecordStore();
   const { database, records, rides } = phone.account;
   const ride = await saveTestRide(phone);
   await rides.deleteRide(ride.id);
@@ -73,7 +73,7 @@ it("refuses to save over a tombstone", async () => {
 });
 
 it("refuses invalid data, naming the field", async () => {
-  const phone = await setUp();
+  const phone = await setUpRecordStore();
   const { database, records } = phone.account;
   const { id } = await saveTestRide(phone);
   const update = database.runTransaction((transaction) =>
@@ -85,7 +85,7 @@ it("refuses invalid data, naming the field", async () => {
 it("writes 10,000 records with as many statements as one record", async () => {
   const driver = createNodeSqliteDriver();
   const openConnection = vi.spyOn(driver, "openConnection");
-  const { account } = await setUp(driver);
+  const { account } = await setUpRecordStore(driver);
   const runStatement = vi.spyOn(await openConnection.mock.results.at(-1)?.value, "runStatement");
   const data = { ...buildTestRide().ride, chunkCount: 1 };
 

@@ -1,3 +1,4 @@
+import { clampNumber } from "@gravelnote/domain/geometry";
 import type { RoadbookRow, Waypoint } from "@gravelnote/domain/roadbook";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
@@ -25,7 +26,7 @@ type WaypointListProps = {
 
 export function WaypointList({ rows, selectedId, header, onOpen, onReorder }: WaypointListProps) {
   const { fontScale } = useWindowDimensions();
-  const cardHeight = Math.round(CARD_HEIGHT * Math.min(MAX_FONT_SCALE, Math.max(1, fontScale)));
+  const cardHeight = Math.round(CARD_HEIGHT * clampNumber(fontScale, 1, MAX_FONT_SCALE));
   const list = useScrollToSelection<RoadbookRow>(rows.findIndex((row) => row.waypoint.id === selectedId));
   const drag = useRowDrag({ listRef: list.ref, rows, rowHeight: cardHeight + ROW_GAP, onReorder });
 
