@@ -11,19 +11,19 @@ export const MAX_BATCH_RECORD_COUNT = 100;
 export const SYNC_PUSH_ROUTE = "/sync/push";
 
 type Rules = RecordRules<RecordType>;
-type Push = { state: FakeState; userId: string; route: string };
+type PushContext = { state: FakeState; userId: string; route: string };
 
 const rulesByType = new Map<string, Rules>(Object.entries({ ...coreRules, ...eventRules }));
 const bodySchema = z.object({ records: z.array(z.unknown()).max(MAX_BATCH_RECORD_COUNT) });
 const keySchema = z.object({ type: z.string().catch(""), id: z.string().catch("") }).catch({ type: "", id: "" });
 
-export function pushRecords(push: Push, body: unknown): Schemas["PushResponse"] {
+export function pushRecords(push: PushContext, body: unknown): Schemas["PushResponse"] {
   const records = bodySchema.safeParse(body).data?.records;
   if (!records) throw createInvalidFieldError("records", `must be an array of at most ${MAX_BATCH_RECORD_COUNT} items`);
   return { epoch: push.state.epoch, results: records.map((value) => pushRecord(push, value)) };
 }
 
-function pushRecord(push: Push, value: unknown): Schemas["PushResult"] {
+function pushRecord(push: PushContext, value: unknown): Schemas["PushResult"] {
   const key = keySchema.parse(value);
   try {
     const rules = rulesByType.get(key.type);
@@ -42,7 +42,7 @@ function pushRecord(push: Push, value: unknown): Schemas["PushResult"] {
 }
 
 /** Stores `record` unless another version beats it, in which case it returns that version. */
-function applyRecord(push: Push, rules: Rules, record: SyncRecord): SyncRecord | null {
+function applyRecord(push: PushContext, rules: Rules, record: SyncRecord): SyncRecord | null {
   const { state, userId } = push;
   const context = { state, userId, id: record.id };
   if (record.deleted === Boolean(record.data)) {
@@ -78,7 +78,7 @@ function applyRecord(push: Push, rules: Rules, record: SyncRecord): SyncRecord |
   return null;
 }
 
-function findOwnRecord({ state, userId }: Push, key: RecordKey): StoredRecord | undefined {
+function findOwnRecord({ state, userId }: PushContext, key: RecordKey): StoredRecord | undefined {
   const stored = state.findRecord(key);
   if (stored && stored.ownerId !== userId) {
     throw new ApiError(403, { code: "forbidden", message: `the ${key.type} belongs to another account` });

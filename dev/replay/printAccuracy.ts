@@ -21,9 +21,9 @@ const NOISE_MODELS = [
   { noiseSigmaM: 8, correlationTimeS: 20 },
 ];
 
-type Row = [name: string, scenario: NoiseScenario, speedReport: NoiseOptions["speedReport"], tolerance: number];
+type AccuracyRow = [name: string, scenario: NoiseScenario, speedReport: NoiseOptions["speedReport"], tolerance: number];
 
-const ROWS: Row[] = [
+const ROWS: AccuracyRow[] = [
   ["1 km, within 5%", shortRide, "measured", 0.05],
   ["1 km, first fix 500 m off, within 5%", shortRideWithBadFirstFix, "measured", 0.05],
   ["Trail, within 3%", twistyTrail, "measured", 0.03],
@@ -35,7 +35,7 @@ const ROWS: Row[] = [
   ["Parked for 30 minutes", parkedHalfHour, "measured", 0],
 ];
 
-function formatCell([, scenario, speedReport, tolerance]: Row, noise: (typeof NOISE_MODELS)[number]): string {
+function formatCell([, scenario, speedReport, tolerance]: AccuracyRow, noise: (typeof NOISE_MODELS)[number]): string {
   const errorsM = measureErrorsM(scenario, { ...noise, speedReport, seed: FIRST_SEED }, RUN_COUNT);
   const meanErrorM = errorsM.reduce((sum, errorM) => sum + errorM) / RUN_COUNT;
   if (scenario.lengthM === 0) return `${meanErrorM.toFixed(1)} m`;

@@ -19,7 +19,7 @@ const ENTRANT_NAMES = [
   ...["Hana Sato", "Dylan Brooks", "Amira Haddad", "Noah Petersen", "Zoë Fraser", "Mateo Silva"],
 ];
 
-type Logins = { organiser: HttpSession; rider: HttpSession };
+type SampleSessions = { organiser: HttpSession; rider: HttpSession };
 
 /** Logs the first `logCount` checkpoints of a track near their centres, and completes the track if that is all. */
 async function rideTrack(
@@ -54,7 +54,7 @@ async function rideTracks(event: SeededEvent, entrants: HttpSession[], tracks: S
   return logIds;
 }
 
-async function seedFinishedEvent({ organiser, rider }: Logins, entrants: HttpSession[]): Promise<SeededEvent> {
+async function seedFinishedEvent({ organiser, rider }: SampleSessions, entrants: HttpSession[]): Promise<SeededEvent> {
   const event = await seedEvent(organiser, getFinishedEventOptions());
   const [rejectedLogId = "", ...acceptedLogIds] = await rideTracks(event, [rider, ...entrants], event.tracks);
   await reviewLogs(event, acceptedLogIds);
@@ -79,7 +79,7 @@ async function seedFlaggedLogs(event: SeededEvent, entrants: HttpSession[]): Pro
   }
 }
 
-async function seedLiveEvent({ organiser, rider }: Logins, entrants: HttpSession[]): Promise<SeededEvent> {
+async function seedLiveEvent({ organiser, rider }: SampleSessions, entrants: HttpSession[]): Promise<SeededEvent> {
   const event = await seedEvent(organiser, getLiveEventOptions());
   await reviewLogs(event, await rideTracks(event, [rider], event.tracks.slice(0, 1)));
   await rideTracks(event, entrants, event.tracks.slice(0, 2));
@@ -97,7 +97,7 @@ async function seedLiveEvent({ organiser, rider }: Logins, entrants: HttpSession
   return event;
 }
 
-async function seedUpcomingEvent({ organiser }: Logins, entrants: HttpSession[]): Promise<SeededEvent> {
+async function seedUpcomingEvent({ organiser }: SampleSessions, entrants: HttpSession[]): Promise<SeededEvent> {
   const event = await seedEvent(organiser, getUpcomingEventOptions());
   await rideTracks(event, entrants.slice(0, 7), []);
   const body = "Three tracks this year, with a new beginner loop.";
@@ -106,7 +106,7 @@ async function seedUpcomingEvent({ organiser }: Logins, entrants: HttpSession[])
 }
 
 /** Stores a finished and a live event that `rider` has joined, and an upcoming one, each with other entrants. */
-export async function seedSampleEvents(apiUrl: string, logins: Logins) {
+export async function seedSampleEvents(apiUrl: string, logins: SampleSessions) {
   const entrants = await Promise.all(ENTRANT_NAMES.map((displayName) => signUp(apiUrl, { displayName })));
   return {
     finished: await seedFinishedEvent(logins, entrants),

@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from "vitest";
+import { beforeEach, describe, expect, it } from "vitest";
 
 import type { Schemas } from "../../apps/mobile/src/api/schemas";
 import { buildPhotoRecord, buildRideRecords, buildTombstone } from "../apiRecords";
@@ -99,15 +99,31 @@ describeContract((getTarget) => {
     expect(await phone.uploadPhoto(photo.id, SAMPLE_JPEG)).toMatchObject(gone);
   });
 
-  it("hides a track and a photo from another account", async () => {
-    const { ride, photo } = await storeRideWithPhoto();
-    await phone.uploadPhoto(photo.id, SAMPLE_JPEG);
-
-    const stranger = await signUp(getTarget().url);
-
+  describe("for another account", () => {
     const notFound = { status: 404, body: { code: "not_found" } };
-    expect(await stranger.sendJson("GET", `/rides/${ride.id}/track`)).toMatchObject(notFound);
-    expect(await stranger.sendJson("GET", `/media/${photo.id}`)).toMatchObject(notFound);
-    expect(await stranger.uploadPhoto(photo.id, SAMPLE_JPEG)).toMatchObject(notFound);
+
+    async function setUpOtherAccount() {
+      const { ride, photo } = await storeRideWithPhoto();
+      await phone.uploadPhoto(photo.id, SAMPLE_JPEG);
+      return { ride, photo, otherAccount: await signUp(getTarget().url) };
+    }
+
+    it("hides a track", async () => {
+      const { ride, otherAccount } = await setUpOtherAccount();
+
+      expect(await otherAccount.sendJson("GET", `/rides/${ride.id}/track`)).toMatchObject(notFound);
+    });
+
+    it("hides a photo", async () => {
+      const { photo, otherAccount } = await setUpOtherAccount();
+
+      expect(await otherAccount.sendJson("GET", `/media/${photo.id}`)).toMatchObject(notFound);
+    });
+
+    it("refuses to replace a photo", async () => {
+      const { photo, otherAccount } = await setUpOtherAccount();
+
+      expect(await otherAccount.uploadPhoto(photo.id, SAMPLE_JPEG)).toMatchObject(notFound);
+    });
   });
 });

@@ -130,9 +130,13 @@ describeContract((getTarget) => {
   it("rejects another account's edit, deletion and child of a ride", async () => {
     const { ride } = buildRideRecords();
     await phone.storeRecords([ride]);
-    const stranger = await signUp(getTarget().url);
+    const otherAccount = await signUp(getTarget().url);
 
-    const results = await stranger.pushRecords([editRecord(ride, {}), buildTombstone(ride), buildPhotoRecord(ride)]);
+    const results = await otherAccount.pushRecords([
+      editRecord(ride, {}),
+      buildTombstone(ride),
+      buildPhotoRecord(ride),
+    ]);
 
     expect(results.map(({ error }) => error?.code)).toEqual(["forbidden", "forbidden", "forbidden"]);
   });

@@ -16,7 +16,7 @@ const CONCURRENT_REQUEST_COUNT = 10;
 const REQUEST_TIMEOUT_MS = 15_000;
 const MB = 2 ** 20;
 
-type Body = string | Uint8Array<ArrayBuffer>;
+type RequestBody = string | Uint8Array<ArrayBuffer>;
 type Records = ReturnType<typeof listRecords>;
 
 const getSuite = setUpFaultSuite();
@@ -55,7 +55,7 @@ function replaceWaypoints({ roadbook }: Records, count: number, fields: Partial<
 }
 
 /** Sends the request many times at once, and returns each response. */
-function sendConcurrently<Response>(path: string, body: Body, headers: Record<string, string> = {}) {
+function sendConcurrently<Response>(path: string, body: RequestBody, headers: Record<string, string> = {}) {
   const init = { method: "POST", body, headers: { "Content-Type": "application/json", ...headers } };
   return Promise.all(
     Array.from({ length: CONCURRENT_REQUEST_COUNT }, async () =>
@@ -71,7 +71,7 @@ const buildPush = (record: string, count: number) => `{"records":[${Array(count)
 // A gzip stream can have many members, so 1 GB never has to exist in this process.
 const GZIP_BOMB = Buffer.concat(Array(1024).fill(gzipSync(" ".repeat(MB))));
 
-it.each<[string, number, string, string, Body, Record<string, string>?]>([
+it.each<[string, number, string, string, RequestBody, Record<string, string>?]>([
   ["a password of 7 characters", 400, "8", "/auth/signup", buildPassword(7)],
   ["a password of 73 bytes", 400, "72 bytes", "/auth/signup", buildPassword(73)],
   ["a sign-up over 4 kB", 413, "4096 bytes", "/auth/signup", buildPassword(4096)],

@@ -8,9 +8,9 @@ import { SAMPLE_JPEG } from "../memory/memoryFiles";
 
 const RETRY_DELAY_MS = 100;
 
-type Write = { path: string; contentType: string; body: string | Uint8Array<ArrayBuffer> };
+type WriteRequest = { path: string; contentType: string; body: string | Uint8Array<ArrayBuffer> };
 
-function buildPush(path: string, records: unknown[]): Write {
+function buildPush(path: string, records: unknown[]): WriteRequest {
   return { path, contentType: "application/json", body: JSON.stringify({ records }) };
 }
 
@@ -24,7 +24,7 @@ export function startLoad(serverUrls: string[], event: SeededEvent, riders: Http
   let requestCount = 0;
   let isStopping = false;
 
-  async function sendWrite(url: string, { token }: HttpSession, { path, contentType, body }: Write) {
+  async function sendWrite(url: string, { token }: HttpSession, { path, contentType, body }: WriteRequest) {
     try {
       const init = { method: "POST", headers: { "Content-Type": contentType }, body };
       const response = await createHttpCaller(url, token).sendRequest(path, init);
@@ -34,7 +34,7 @@ export function startLoad(serverUrls: string[], event: SeededEvent, riders: Http
     }
   }
 
-  async function sendUntilAcknowledged(rider: HttpSession, write: Write): Promise<void> {
+  async function sendUntilAcknowledged(rider: HttpSession, write: WriteRequest): Promise<void> {
     for (;;) {
       const url = serverUrls[requestCount++ % serverUrls.length] ?? "";
       const { status, text } = await sendWrite(url, rider, write);

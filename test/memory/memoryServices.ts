@@ -12,13 +12,13 @@ export const INITIAL_TIME = Date.UTC(2027, 0, 10, 8);
 
 export type MemoryServices = ReturnType<typeof createMemoryServices>;
 
-type Options = { httpClient?: AxiosInstance; driver?: SqliteDriver };
+type MemoryServicesOptions = { httpClient?: AxiosInstance; driver?: SqliteDriver };
 
 /** Device services in memory, with controls for tests. Without `httpClient`, every request fails with no response. */
 export function createMemoryServices({
   httpClient = axios.create({ adapter: () => Promise.reject(new Error("Network Error")) }),
   driver = createNodeSqliteDriver(),
-}: Options = {}) {
+}: MemoryServicesOptions = {}) {
   const time = createObservableValue(INITIAL_TIME);
   const isOnline = createObservableValue(true);
   const isActive = createObservableValue(true);

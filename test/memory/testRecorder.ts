@@ -37,6 +37,13 @@ export async function launchRecorder({
 
 export type TestRecorder = Awaited<ReturnType<typeof launchRecorder>>;
 
+/** Launches a process and starts a recording in it. */
+export async function startRecording(options?: Parameters<typeof launchRecorder>[0]): Promise<TestRecorder> {
+  const phone = await launchRecorder(options);
+  await phone.recorder.start();
+  return phone;
+}
+
 /** Returns a driver whose writes fail as on a full disk, once `failAfter` more of them have succeeded. */
 export function createFailingDriver() {
   const driver = createNodeSqliteDriver();

@@ -1,6 +1,6 @@
 import { buildErrorResponse, CAPTIVE_PORTAL_PAGE, type Interceptor, type TestResponse } from "./testNetwork";
 
-export type Chooser = {
+export type RandomPicker = {
   pickInteger(min: number, max: number): number;
   pickItem<Item>(items: readonly Item[]): Item | undefined;
 };
@@ -8,7 +8,7 @@ export type Chooser = {
 const FAULT_PERCENT = 25;
 
 /** Disturbs a quarter of all requests. `interleave` runs while half of the push and pull responses are in flight. */
-export function createFaultInterceptor(chooser: Chooser, interleave: () => Promise<void>): Interceptor {
+export function createFaultInterceptor(picker: RandomPicker, interleave: () => Promise<void>): Interceptor {
   const delayedCopies: (() => Promise<TestResponse>)[] = [];
 
   const faults: Record<string, Interceptor> = {
@@ -26,10 +26,10 @@ export function createFaultInterceptor(chooser: Chooser, interleave: () => Promi
   };
 
   return async (request, forward) => {
-    if (chooser.pickInteger(1, 10) === 1) await delayedCopies.shift()?.();
-    const fault = chooser.pickInteger(1, 100) <= FAULT_PERCENT ? chooser.pickItem(Object.values(faults)) : undefined;
+    if (picker.pickInteger(1, 10) === 1) await delayedCopies.shift()?.();
+    const fault = picker.pickInteger(1, 100) <= FAULT_PERCENT ? picker.pickItem(Object.values(faults)) : undefined;
     const response = await (fault ? fault(request, forward) : forward());
-    if (request.route.includes("/sync/") && chooser.pickInteger(1, 2) === 1) await interleave();
+    if (request.route.includes("/sync/") && picker.pickInteger(1, 2) === 1) await interleave();
     return response;
   };
 }

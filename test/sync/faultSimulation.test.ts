@@ -4,7 +4,7 @@ import { expect, it } from "vitest";
 
 import { createRandom } from "../../dev/sample-rides/random";
 import { INITIAL_TIME } from "../memory/memoryServices";
-import { type Chooser, createFaultInterceptor } from "./faultInjection";
+import { createFaultInterceptor, type RandomPicker } from "./faultInjection";
 import { takeSnapshot } from "./phoneSnapshot";
 import { createSimulatedRider, listTexts, type SimulatedRider } from "./simulatedRider";
 import { setUpSyncSuite } from "./syncSuite";
@@ -17,7 +17,7 @@ const DAY_MS = 86_400_000;
 
 const { signUpPhone } = setUpSyncSuite();
 
-function createChooser(seed: number): Chooser {
+function createRandomPicker(seed: number): RandomPicker {
   const random = createRandom(seed);
   const pickInteger = (min: number, max: number) => Math.floor(random.drawUniform(min, max + 1));
   return { pickInteger, pickItem: (items) => items[pickInteger(0, items.length - 1)] };
@@ -29,15 +29,15 @@ async function reconnectPhone(phone: TestPhone, credentials: SignInInput): Promi
   await phone.waitUntilIdle();
 }
 
-function createActions(chooser: Chooser, rider: SimulatedRider) {
+function createActions(picker: RandomPicker, rider: SimulatedRider) {
   async function syncUnderFaults(phone: TestPhone, interleave: () => Promise<void>): Promise<void> {
-    const stopFaults = phone.network.intercept("", createFaultInterceptor(chooser, interleave));
+    const stopFaults = phone.network.intercept("", createFaultInterceptor(picker, interleave));
     await phone.sync();
     stopFaults();
   }
 
   async function killDuringSync(phone: TestPhone): Promise<void> {
-    phone.killAfterSteps(chooser.pickInteger(0, 80));
+    phone.killAfterSteps(picker.pickInteger(0, 80));
     await syncUnderFaults(phone, async () => {});
     // Offline, so that the launch does not repair the interrupted cycle before other phones act.
     phone.services.network.setOnline(false);
@@ -52,7 +52,7 @@ function createActions(chooser: Chooser, rider: SimulatedRider) {
     (phone: TestPhone) => syncUnderFaults(phone, () => rider.makeRandomChange(phone)),
     (phone: TestPhone, otherPhone: TestPhone) => syncUnderFaults(phone, () => otherPhone.sync()),
     killDuringSync,
-    ({ services }: TestPhone) => services.clock.setTime(INITIAL_TIME + chooser.pickInteger(-1, 1) * DAY_MS),
+    ({ services }: TestPhone) => services.clock.setTime(INITIAL_TIME + picker.pickInteger(-1, 1) * DAY_MS),
   ];
 }
 
@@ -78,20 +78,20 @@ async function expectConvergence(phones: TestPhone[]): Promise<void> {
 const seeds = Array.from({ length: SEED_COUNT }, (_, index) => index + 1);
 
 it.each(seeds)("three phones converge on exactly what was saved, with seed %i", async (seed) => {
-  const chooser = createChooser(seed);
-  const rider = createSimulatedRider(chooser);
-  const actions = createActions(chooser, rider);
+  const picker = createRandomPicker(seed);
+  const rider = createSimulatedRider(picker);
+  const actions = createActions(picker, rider);
   const { phone: firstPhone, addPhone, credentials } = await signUpPhone();
   const phones = [firstPhone, await addPhone(), await addPhone()];
 
   // Checking after each round keeps a later edit from hiding a lost one.
   for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex++) {
     for (let actionIndex = 0; actionIndex < ROUND_ACTION_COUNT; actionIndex++) {
-      const phoneIndex = chooser.pickInteger(0, 2);
+      const phoneIndex = picker.pickInteger(0, 2);
       const phone = phones[phoneIndex];
-      phone.services.clock.advanceTime(chooser.pickInteger(0, 2));
-      await chooser.pickItem(actions)?.(phone, phones[(phoneIndex + 1) % 3]);
-      if (chooser.pickInteger(1, 3) === 1) await reconnectPhone(phone, credentials);
+      phone.services.clock.advanceTime(picker.pickInteger(0, 2));
+      await picker.pickItem(actions)?.(phone, phones[(phoneIndex + 1) % 3]);
+      if (picker.pickInteger(1, 3) === 1) await reconnectPhone(phone, credentials);
     }
     for (const phone of [...phones, ...phones]) {
       await reconnectPhone(phone, credentials);

@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { Account } from "../../apps/mobile/src/openAccount";
 import type { NewRide } from "../../apps/mobile/src/repositories/insertRide";
 import { saveTestRide } from "../memory/testRides";
-import type { Chooser } from "./faultInjection";
+import type { RandomPicker } from "./faultInjection";
 import type { TestPhone } from "./testPhone";
 
 type TextVersion = { updatedAt: number; text: string | null };
@@ -23,7 +23,7 @@ export function listTexts({ database }: Account) {
 export type SimulatedRider = ReturnType<typeof createSimulatedRider>;
 
 /** Makes random changes on phones and remembers them, so it can say what every phone must hold in the end. */
-export function createSimulatedRider(chooser: Chooser) {
+export function createSimulatedRider(picker: RandomPicker) {
   const savedRides: NewRide[] = [];
   const deletedIds = new Set<string>();
   const versionsById = new Map<string, TextVersion[]>();
@@ -38,15 +38,15 @@ export function createSimulatedRider(chooser: Chooser) {
   /** Prefers unsent and recent records, because races need two changes to the same one. */
   async function pickId({ database }: Account, table: "rides" | "media"): Promise<string | undefined> {
     const sql = `SELECT id FROM ${table} ORDER BY id IN (SELECT id FROM outbox) DESC, rowid DESC LIMIT 3`;
-    return chooser.pickItem(await database.selectRows(idRowSchema, sql))?.id;
+    return picker.pickItem(await database.selectRows(idRowSchema, sql))?.id;
   }
 
   async function saveRide(phone: TestPhone): Promise<void> {
     const ride = await saveTestRide(phone, {
       startedAt: phone.services.clock.now(),
-      pointCount: chooser.pickItem([2, 2, 10, 10, 50, 50, 1_001, 4_000]),
-      notes: Array(chooser.pickInteger(0, 2)).fill("Gate"),
-      photoCount: chooser.pickInteger(0, 2),
+      pointCount: picker.pickItem([2, 2, 10, 10, 50, 50, 1_001, 4_000]),
+      notes: Array(picker.pickInteger(0, 2)).fill("Gate"),
+      photoCount: picker.pickInteger(0, 2),
     });
     savedRides.push(ride);
     await recordVersions(phone.account, [ride.id, ...ride.media.map(({ id }) => id)]);
@@ -68,8 +68,8 @@ export function createSimulatedRider(chooser: Chooser) {
 
   return {
     async makeRandomChange(phone: TestPhone): Promise<void> {
-      const table = chooser.pickInteger(0, 2) === 0 ? "media" : "rides";
-      const percentile = chooser.pickInteger(1, 100);
+      const table = picker.pickInteger(0, 2) === 0 ? "media" : "rides";
+      const percentile = picker.pickInteger(1, 100);
       if (percentile <= 20) await saveRide(phone);
       else if (percentile <= 88) await editText(phone, table);
       else await deleteRecord(phone, table);

@@ -25,7 +25,7 @@ type ApiRequest = {
 
 type FileRequest = { url: string; path: string; signal?: AbortSignal };
 
-type Sender = (headers: Record<string, string>, signal: AbortSignal) => Promise<ApiResponse>;
+type RequestSender = (headers: Record<string, string>, signal: AbortSignal) => Promise<ApiResponse>;
 
 export type ApiClient = ReturnType<typeof createApiClient>;
 
@@ -34,7 +34,7 @@ export function createApiClient(
   { httpClient, files }: Pick<Services, "httpClient" | "files">,
   credentials?: Credentials,
 ) {
-  async function sendAuthorized(send: Sender, callerSignal: AbortSignal | undefined): Promise<ApiResponse> {
+  async function sendAuthorized(send: RequestSender, callerSignal: AbortSignal | undefined): Promise<ApiResponse> {
     const token = await credentials?.getToken();
     const headers: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};
     const response = await runWithTimeout((signal) => send(headers, signal), callerSignal);
@@ -73,7 +73,7 @@ export function createApiClient(
       expectNoContent(await sendRequest(request));
     },
     async uploadPhoto({ url, path, signal }: FileRequest): Promise<void> {
-      const send: Sender = (authorization, requestSignal) => {
+      const send: RequestSender = (authorization, requestSignal) => {
         const headers = { ...authorization, "Content-Type": "image/jpeg" };
         return files.uploadFile({ url: httpClient.getUri({ url }), path, headers, signal: requestSignal });
       };

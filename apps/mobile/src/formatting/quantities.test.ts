@@ -18,8 +18,12 @@ it("groups thousands but not decimals", () => {
   expect(formatNumber(1_234_567.8912, 4)).toBe("1,234,567.8912");
 });
 
-it("formats every integer so that it parses back", async () => {
-  await fc.assert(fc.property(fc.integer(), (value) => Number(formatNumber(value).replaceAll(",", "")) === value));
+it("formats every integer so that it parses back", () => {
+  fc.assert(
+    fc.property(fc.integer(), (value) => {
+      expect(Number(formatNumber(value).replaceAll(",", ""))).toBe(value);
+    }),
+  );
 });
 
 it.each([

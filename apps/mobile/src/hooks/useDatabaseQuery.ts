@@ -2,7 +2,7 @@ import { type QueryKey, type UseQueryOptions, useQuery } from "@tanstack/react-q
 
 import { useAccount } from "../contexts/AccountContext";
 
-type Options<Data> = Pick<UseQueryOptions<Data>, "enabled" | "placeholderData" | "structuralSharing"> & {
+type DatabaseQueryOptions<Data> = Pick<UseQueryOptions<Data>, "enabled" | "placeholderData" | "structuralSharing"> & {
   queryKey: QueryKey;
   /** The tables that `queryFn` reads. A commit that changes one of them runs it again. */
   tables: readonly string[];
@@ -11,7 +11,7 @@ type Options<Data> = Pick<UseQueryOptions<Data>, "enabled" | "placeholderData" |
 };
 
 /** Reads from the signed-in account's database and stays current. */
-export function useDatabaseQuery<Data>({ queryKey, tables, ...options }: Options<Data>) {
+export function useDatabaseQuery<Data>({ queryKey, tables, ...options }: DatabaseQueryOptions<Data>) {
   const account = useAccount();
   return useQuery({ ...options, queryKey: [account.id, ...queryKey], meta: { tables } });
 }

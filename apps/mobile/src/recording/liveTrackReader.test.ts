@@ -1,13 +1,12 @@
 import { measurePolyline } from "@gravelnote/domain/geometry";
 import { expect, it, vi } from "vitest";
 
-import { launchRecorder } from "../../../../test/memory/testRecorder";
+import { startRecording } from "../../../../test/memory/testRecorder";
 import { createFix, createStraightFixes } from "../../../../test/trackFixtures";
 import { createLiveTrackReader, type LiveTrack } from "./liveTrackReader";
 
 async function recordRide(durationS: number) {
-  const phone = await launchRecorder();
-  await phone.recorder.start();
+  const phone = await startRecording();
   await phone.deliverFixes(createStraightFixes({ durationS }));
   return { ...phone, readLiveTrack: createLiveTrackReader(phone.account.database) };
 }

@@ -1,18 +1,12 @@
 import { describe, expect, it } from "vitest";
 
 import { SAMPLE_JPEG } from "../../../../test/memory/memoryFiles";
-import { launchRecorder, type TestRecorder } from "../../../../test/memory/testRecorder";
+import { launchRecorder, startRecording, type TestRecorder } from "../../../../test/memory/testRecorder";
 import { createStraightFixes, getGridPosition, RIDE_STARTED_AT } from "../../../../test/trackFixtures";
 import { getPhotoPath } from "../repositories/photoPaths";
 import { listRecordingMedia } from "./recordingMediaRepository";
 
 const TAP_POSITION = getGridPosition(50);
-
-async function startRecording(): Promise<TestRecorder> {
-  const phone = await launchRecorder();
-  await phone.recorder.start();
-  return phone;
-}
 
 function listMedia({ account }: TestRecorder) {
   return listRecordingMedia(account.database);

@@ -1,11 +1,15 @@
 import { describe, expect, it } from "vitest";
 
-import { createFailingDriver, launchRecorder, type TestRecorder } from "../../../../test/memory/testRecorder";
+import {
+  createFailingDriver,
+  launchRecorder,
+  startRecording,
+  type TestRecorder,
+} from "../../../../test/memory/testRecorder";
 import { createFix, createStraightFixes, getGridPosition, RIDE_STARTED_AT } from "../../../../test/trackFixtures";
 
 async function recordOneMinute(options?: Parameters<typeof launchRecorder>[0]): Promise<TestRecorder> {
-  const phone = await launchRecorder(options);
-  await phone.recorder.start();
+  const phone = await startRecording(options);
   await phone.deliverFixes(createStraightFixes({ durationS: 60 }));
   return phone;
 }

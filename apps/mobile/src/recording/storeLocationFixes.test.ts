@@ -5,16 +5,15 @@ import { describe, expect, it } from "vitest";
 
 import { generateSampleRoute, simulateFixes } from "../../../../dev/sample-rides";
 import { createMemoryServices } from "../../../../test/memory/memoryServices";
-import { createFailingDriver, launchRecorder, type TestRecorder } from "../../../../test/memory/testRecorder";
+import {
+  createFailingDriver,
+  launchRecorder,
+  startRecording,
+  type TestRecorder,
+} from "../../../../test/memory/testRecorder";
 import { createFix, createStraightFixes, RIDE_STARTED_AT } from "../../../../test/trackFixtures";
 import { listPoints } from "./pointRepository";
 import { storeLocationFixes } from "./storeLocationFixes";
-
-async function startRecording(options?: Parameters<typeof launchRecorder>[0]): Promise<TestRecorder> {
-  const phone = await launchRecorder(options);
-  await phone.recorder.start();
-  return phone;
-}
 
 function listStoredPoints({ account }: TestRecorder) {
   return listPoints(account.database, 0, MAX_RIDE_POINT_COUNT);

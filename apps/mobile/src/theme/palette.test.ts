@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 
 import palette from "./palette.json";
 
-type Token = keyof typeof palette.light;
+type PaletteToken = keyof typeof palette.light;
 
 /** WCAG 2 relative luminance. */
 function computeLuminance(hexColor: string): number {
@@ -18,12 +18,20 @@ function computeContrastRatio(firstColor: string, secondColor: string): number {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-const NEUTRAL_BACKGROUNDS: Token[] = ["background", "surface", "surface-muted"];
-const NEUTRAL_FOREGROUNDS: Token[] = ["text", "text-muted", "accent-text", "route", "success", "warning", "danger"];
+const NEUTRAL_BACKGROUNDS: PaletteToken[] = ["background", "surface", "surface-muted"];
+const NEUTRAL_FOREGROUNDS: PaletteToken[] = [
+  "text",
+  "text-muted",
+  "accent-text",
+  "route",
+  "success",
+  "warning",
+  "danger",
+];
 
-const TEXT_PAIRS: [Token, Token][] = [
+const TEXT_PAIRS: [PaletteToken, PaletteToken][] = [
   ...NEUTRAL_FOREGROUNDS.flatMap((foreground) =>
-    NEUTRAL_BACKGROUNDS.map((background): [Token, Token] => [foreground, background]),
+    NEUTRAL_BACKGROUNDS.map((background): [PaletteToken, PaletteToken] => [foreground, background]),
   ),
   ["text", "surface-raised"],
   ["danger", "surface-raised"],
@@ -41,7 +49,7 @@ const TEXT_PAIRS: [Token, Token][] = [
   ["on-hero-muted", "hero"],
 ];
 
-const NAVIGATOR_TEXT_PAIRS: [Token, Token][] = [
+const NAVIGATOR_TEXT_PAIRS: [PaletteToken, PaletteToken][] = [
   ["navigator-text", "navigator-background"],
   ["navigator-text", "navigator-short-leg"],
   ["navigator-hazard-text", "navigator-background"],

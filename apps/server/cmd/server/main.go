@@ -38,7 +38,7 @@ func run(ctx context.Context, args []string, environment map[string]string, outp
 	}
 	switch {
 	case len(args) == 0:
-		return serve(ctx, config, output)
+		return serveAPI(ctx, config, output)
 	case args[0] == "publish-update" && len(args) == 3:
 		return publishUpdate(ctx, config, args[1], args[2], output)
 	case args[0] == "reset-password" && len(args) == 2:

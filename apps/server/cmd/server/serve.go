@@ -26,7 +26,7 @@ const (
 	maxHeaderBytes  = 16 << 10
 )
 
-func serve(ctx context.Context, config config, output io.Writer) error {
+func serveAPI(ctx context.Context, config config, output io.Writer) error {
 	logger := slog.New(slog.NewTextHandler(output, nil))
 	return withDatabase(ctx, config, func(database *store.Store) error {
 		files, err := media.OpenFiles(config.MediaDirectory, logger)

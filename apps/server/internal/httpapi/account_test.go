@@ -103,7 +103,7 @@ func TestTenFailuresBlockTheAccountFromThatAddress(t *testing.T) {
 	requireEqual(t, "900", response.header.Get("Retry-After"))
 }
 
-func TestStrangerCannotLockOutAnotherAddress(t *testing.T) {
+func TestFailuresFromOneAddressDoNotBlockAnother(t *testing.T) {
 	phone := newTestServer(t, trustLoopbackProxy).signUp()
 	phone.withClientAddress("192.0.2.1").failLogIns(phone.user.Email, 10)
 

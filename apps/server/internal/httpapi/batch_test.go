@@ -56,7 +56,7 @@ func TestRecordSeesTheEarlierRecordsOfItsBatch(t *testing.T) {
 
 func TestJoinOfOneEventAdmitsNoLogOfAnotherInTheSameBatch(t *testing.T) {
 	joined := publishRally(t)
-	unjoined := newUnsentRally(t, joined.server).storeAll()
+	unjoined := newUnsentRally(t, joined.server).storeAllRecords()
 	rider := joined.addRider()
 
 	statuses := rider.pushForStatuses("/checkpoint-logs",

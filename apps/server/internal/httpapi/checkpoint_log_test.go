@@ -35,7 +35,7 @@ func TestLogReachesTheRidersSecondPhone(t *testing.T) {
 
 	log := r.storeLog(rider, 0)
 
-	requireSameJSON(t, []any{log}, rider.signInAgain().pullRecords(event.TypeCheckpointLog))
+	requireSameJSON(t, []any{log}, rider.signInSecondPhone().pullRecords(event.TypeCheckpointLog))
 }
 
 func TestFirstLogOfACheckpointWins(t *testing.T) {

@@ -8,7 +8,7 @@ import (
 	"gravelnote/server/internal/record"
 )
 
-func TestTombstoneBeatsAStoredLaterEdit(t *testing.T) {
+func TestTombstoneOverridesAStoredLaterEdit(t *testing.T) {
 	phone, ride := newTestServer(t).signUp(), newRide()
 	tombstone := newTombstone(ride)
 	ride.UpdatedAt += 60_000

@@ -23,7 +23,7 @@ func listUpdateTitles(client *testClient, path string) []string {
 }
 
 func TestEventIsUpcomingUntilTheInstantItEnds(t *testing.T) {
-	r := newUnsentRally(t, newIsolatedTestServer(t)).storeAll()
+	r := newUnsentRally(t, newIsolatedTestServer(t)).storeAllRecords()
 	visitor := r.server.signUp()
 
 	for nowMs, expected := range map[int64][]uuid.UUID{rallyStartsAt - 1: {r.event.ID}, rallyEndsAt: {r.event.ID}, rallyEndsAt + 1: {}} {
@@ -38,7 +38,7 @@ func TestDraftAndCancelledEventsAreNotUpcoming(t *testing.T) {
 	for _, publication := range []api.Publication{api.PublicationDraft, api.PublicationCancelled} {
 		r := newUnsentRally(t, server)
 		r.event.Data.Publication = publication
-		r.storeAll()
+		r.storeAllRecords()
 	}
 
 	requireEqual(t, []uuid.UUID{}, listEventIDs(server.signUp(), ""))
@@ -54,7 +54,7 @@ func TestJoinedEventStaysListedAfterItEnds(t *testing.T) {
 }
 
 func TestEventThatIsJoinedAndUpcomingIsListedOnce(t *testing.T) {
-	r := newUnsentRally(t, newIsolatedTestServer(t)).storeAll()
+	r := newUnsentRally(t, newIsolatedTestServer(t)).storeAllRecords()
 
 	requireEqual(t, []uuid.UUID{r.event.ID}, listEventIDs(r.addRider(), ""))
 }
@@ -63,7 +63,7 @@ func TestEventPagesCoverEventsThatStartTogetherOnce(t *testing.T) {
 	server := newIsolatedTestServer(t)
 	expectedIDs := map[uuid.UUID]int{}
 	for range 21 {
-		expectedIDs[newUnsentRally(t, server).storeAll().event.ID] = 1
+		expectedIDs[newUnsentRally(t, server).storeAllRecords().event.ID] = 1
 	}
 	visitor := server.signUp()
 
@@ -123,7 +123,7 @@ func TestDeletedUpdateIsNotListed(t *testing.T) {
 
 func TestCommunityUpdatesAreOfJoinedEventsAndTheOperator(t *testing.T) {
 	server := newIsolatedTestServer(t)
-	joined, other := newUnsentRally(t, server).storeAll(), newUnsentRally(t, server).storeAll()
+	joined, other := newUnsentRally(t, server).storeAllRecords(), newUnsentRally(t, server).storeAllRecords()
 	joined.organiser.storeRecords(joined.newUpdate("Joined event", testStartTimeMs+1))
 	other.organiser.storeRecords(other.newUpdate("Other event", testStartTimeMs+2))
 	requireNoError(t, event.NewService(server.deps.Database, server.deps.Now).PublishOperatorUpdate(t.Context(), "Operator", "Hello"))

@@ -26,7 +26,7 @@ type session struct {
 	token  string
 }
 
-// getSession returns the caller's session. It panics on a route without authenticate.
+// getSession returns the caller's session. It panics on a route without requireSession.
 func getSession(ctx context.Context) session {
 	return ctx.Value(sessionContextKey{}).(session)
 }
@@ -35,7 +35,7 @@ func getUserID(ctx context.Context) uuid.UUID {
 	return getSession(ctx).userID
 }
 
-func (s *Server) authenticate(next http.Handler) http.Handler {
+func (s *Server) requireSession(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		scheme, token, _ := strings.Cut(r.Header.Get("Authorization"), " ")
 		if !strings.EqualFold(scheme, "Bearer") {

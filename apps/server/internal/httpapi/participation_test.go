@@ -42,14 +42,14 @@ func TestJoinReachesTheRidersSecondPhone(t *testing.T) {
 	r := publishRally(t)
 	rider := r.addRider()
 
-	requireSameJSON(t, []any{r.newParticipation(rider)}, rider.signInAgain().pullRecords(event.TypeParticipation))
+	requireSameJSON(t, []any{r.newParticipation(rider)}, rider.signInSecondPhone().pullRecords(event.TypeParticipation))
 }
 
 func TestJoiningFromTwoPhonesMakesOneEntrant(t *testing.T) {
 	r := publishRally(t)
 	rider := r.addRider()
 
-	r.pushJoin(rider.signInAgain(), editRecord(r.newParticipation(rider), func(participation *api.ParticipationData) { participation.JoinedAt++ }))
+	r.pushJoin(rider.signInSecondPhone(), editRecord(r.newParticipation(rider), func(participation *api.ParticipationData) { participation.JoinedAt++ }))
 
 	requireEqual(t, 1, r.getDetail(rider).Categories[0].EntrantCount)
 }

@@ -47,7 +47,7 @@ func TestPullPageStaysWithin64kB(t *testing.T) {
 	requireEqual(t, 20, len(phone.pullRecords(record.TypeMedia)))
 }
 
-func TestRecordOver64kBGoesAlone(t *testing.T) {
+func TestRecordOver64kBIsPulledInItsOwnPage(t *testing.T) {
 	phone := newTestServer(t).signUp()
 	cursor := phone.pullPage("").Cursor
 	roadbook := editRecord(newRoadbook(), func(data *api.RoadbookData) { data.Route = strings.Repeat("_ibE_ibE", 100_000) })

@@ -23,7 +23,7 @@ func TestPushedRecordsReachASecondPhoneUnchanged(t *testing.T) {
 
 	phone.storeRecords(ride, photo, roadbook)
 
-	requireSameJSON(t, []any{ride, photo, roadbook}, phone.signInAgain().pullPage("").Records[1:])
+	requireSameJSON(t, []any{ride, photo, roadbook}, phone.signInSecondPhone().pullPage("").Records[1:])
 }
 
 func TestRepeatedPushIsAppliedWithoutANewRevision(t *testing.T) {

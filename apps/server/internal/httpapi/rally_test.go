@@ -55,7 +55,7 @@ func newUnsentRally(t testing.TB, server *testServer) *testRally {
 	return r
 }
 
-func (r *testRally) storeAll() *testRally {
+func (r *testRally) storeAllRecords() *testRally {
 	r.t.Helper()
 	r.organiser.storeRecords(r.roadbook, r.event, r.category, r.track, r.checkpoints[0], r.checkpoints[1])
 	return r
@@ -63,14 +63,14 @@ func (r *testRally) storeAll() *testRally {
 
 func publishRally(t *testing.T) *testRally {
 	t.Helper()
-	return newUnsentRally(t, newTestServer(t)).storeAll()
+	return newUnsentRally(t, newTestServer(t)).storeAllRecords()
 }
 
 func storeDraftRally(t *testing.T) *testRally {
 	t.Helper()
 	r := newUnsentRally(t, newTestServer(t))
 	r.event.Data.Publication = api.PublicationDraft
-	return r.storeAll()
+	return r.storeAllRecords()
 }
 
 func (r *testRally) newCategory(name string) record.Envelope[api.CategoryData] {

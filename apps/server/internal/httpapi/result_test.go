@@ -107,7 +107,7 @@ func TestPreviewShowsRidersNothing(t *testing.T) {
 	requireEqual(t, api.ResultPage{Items: []api.Result{}}, getJSON[api.ResultPage](rider, r.getPath("/results")))
 }
 
-func TestPublishingStampsTheEvent(t *testing.T) {
+func TestPublishingSetsResultsPublishedAt(t *testing.T) {
 	r := publishRally(t)
 
 	r.publishResults()

@@ -37,22 +37,22 @@ func (s *Server) newRouteMiddleware() (api.MiddlewareFunc, error) {
 	compress := middleware.Compress(gzipLevel, "application/json")
 
 	// The body is read before a slot is taken, so that slow uploads cannot block other requests.
-	defaultChain := chi.Chain(s.authenticate, readBody, limitRequests, compress, validate)
+	defaultChain := chi.Chain(s.requireSession, readBody, limitRequests, compress, validate)
 	// The syncer validates each record; the validator would fail the whole batch for one.
-	pushChain := chi.Chain(s.authenticate, readBody, limitRequests)
-	revalidatedChain := chi.Chain(s.authenticate, readBody, limitRequests, compress, validate, s.applyETag)
+	pushChain := chi.Chain(s.requireSession, readBody, limitRequests)
+	revalidatedChain := chi.Chain(s.requireSession, readBody, limitRequests, compress, validate, s.applyETag)
 	chains := map[string]chi.Middlewares{
 		"GET /healthz": {},
 		// These three wait for bcrypt's own throttle, and hold no request slot meanwhile.
 		"POST /auth/signup":      {readCredentials, validate},
 		"POST /auth/login":       {readCredentials, validate},
-		"DELETE /account":        {s.authenticate, readCredentials, validate},
+		"DELETE /account":        {s.requireSession, readCredentials, validate},
 		"POST /sync/push":        pushChain,
 		"POST /events/{id}/join": pushChain,
 		"POST /checkpoint-logs":  pushChain,
 		// Photos are streamed; the validator would hold each in memory.
-		"POST /media":     {s.authenticate, limitUploads, s.extendDeadlines, s.limitPhotoBody},
-		"GET /media/{id}": {s.authenticate, s.extendDeadlines},
+		"POST /media":     {s.requireSession, limitUploads, s.extendDeadlines, s.limitPhotoBody},
+		"GET /media/{id}": {s.requireSession, s.extendDeadlines},
 	}
 
 	return func(next http.Handler) http.Handler {
@@ -79,7 +79,7 @@ func (s *Server) newRequestValidator() (func(http.Handler) http.Handler, error) 
 	if err != nil {
 		return nil, err
 	}
-	// authenticate has already run. The validator would answer 401 even for a database outage.
+	// requireSession has already run. The validator would answer 401 even for a database outage.
 	spec.Security = nil
 	return nethttpmiddleware.OapiRequestValidatorWithOptions(spec, &nethttpmiddleware.Options{
 		Options: openapi3filter.Options{SchemaValidationOptions: schema.GetValidationOptions()},

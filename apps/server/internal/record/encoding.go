@@ -57,8 +57,8 @@ func ToAPI[T any](stored store.Record) (T, error) {
 	return converted, err
 }
 
-// ListToAPI applies ToAPI to each record. The result is never nil, so it encodes as a JSON array.
-func ListToAPI[T any](records []store.Record) ([]T, error) {
+// ToAPIList applies ToAPI to each record. The result is never nil, so it encodes as a JSON array.
+func ToAPIList[T any](records []store.Record) ([]T, error) {
 	converted := make([]T, len(records))
 	for index, stored := range records {
 		var err error

@@ -41,7 +41,7 @@ func GetTrackPage(ctx context.Context, database *store.Store, userID, rideID uui
 		if err != nil {
 			return err
 		}
-		page.Chunks, err = record.ListToAPI[api.TrackChunkRecord](chunks)
+		page.Chunks, err = record.ToAPIList[api.TrackChunkRecord](chunks)
 		return err
 	})
 	return page, err

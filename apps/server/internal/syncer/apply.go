@@ -16,7 +16,7 @@ import (
 // applyChange stores a change unless another version beats it, in which case it returns that version.
 // It returns a coded error only before its first write.
 func (s *Service) applyChange(ctx context.Context, tx *store.Tx, headers headerCache, change *change) (winner *store.Record, err error) {
-	defer headers.invalidate(change)
+	defer headers.invalidateAffected(change)
 	stored, err := headers.findOwnHeader(ctx, change.RecordKey)
 	if stored != nil {
 		stored, err = tx.FindRecord(ctx, change.RecordKey)

@@ -46,8 +46,8 @@ func (c headerCache) findOwnHeader(ctx context.Context, key store.RecordKey) (he
 	return header, nil
 }
 
-// invalidate drops the headers that a change can affect: its own, and after a deletion those of any descendant.
-func (c headerCache) invalidate(change *change) {
+// invalidateAffected drops the headers that a change can affect: its own, and after a deletion those of any descendant.
+func (c headerCache) invalidateAffected(change *change) {
 	if change.Deleted {
 		clear(c.headers)
 	}

@@ -72,6 +72,6 @@ func readPage(ctx context.Context, snapshot *store.Queries, userID uuid.UUID, st
 		return page, err
 	}
 	page.Cursor, page.HasMore = end.String(), recordCount < len(sizes)
-	page.Records, err = record.ListToAPI[api.SyncRecord](records)
+	page.Records, err = record.ToAPIList[api.SyncRecord](records)
 	return page, err
 }

@@ -6,7 +6,11 @@ import { countCharacters, countUtf8Bytes } from "./textLength";
 const anyText = fc.string({ unit: "binary" });
 
 it("counts code points", () => {
-  fc.assert(fc.property(anyText, (text) => countCharacters(text) === [...text].length));
+  fc.assert(
+    fc.property(anyText, (text) => {
+      expect(countCharacters(text)).toBe([...text].length);
+    }),
+  );
 });
 
 it("counts the bytes that UTF-8 encoding produces", () => {

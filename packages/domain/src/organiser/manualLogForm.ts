@@ -3,10 +3,10 @@ import { z } from "zod";
 import { noteSchema } from "../limits";
 import { MINUTE_MS, parseWallClock, SKIPPED_TIME_MESSAGE, wallClockSchema } from "./wallClock";
 
-type Hours = { startsAt: number; endsAt: number; timezone: string };
+type ZonedHours = { startsAt: number; endsAt: number; timezone: string };
 
 /** A checkpoint that the organiser records for a rider. Like a rider's own log, it lies within the hours. */
-export function createManualLogFormSchema({ startsAt, endsAt, timezone }: Hours) {
+export function createManualLogFormSchema({ startsAt, endsAt, timezone }: ZonedHours) {
   return z.object({
     riderId: z.string().min(1, "Choose a rider"),
     checkpointId: z.string().min(1, "Choose a checkpoint"),

@@ -20,9 +20,9 @@ const stepArbitrary = fc.record({
   index: fc.nat(),
   amount: fc.integer({ min: 0, max: 2000 }),
 });
-type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+type EditStep = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-function createEdit({ draft }: DraftHistory, { type, index, amount }: Step): DraftEdit {
+function createEdit({ draft }: DraftHistory, { type, index, amount }: EditStep): DraftEdit {
   const waypointId = draft.waypoints[index % draft.waypoints.length]?.id ?? "";
   if (type === "add") return { type, waypoints: [createWaypoint(track, { distanceM: amount })] };
   if (type === "move") return { type, waypointId, offsetM: ((amount % 41) - 20) * MOVE_STEP_M, rebaseDraft };
@@ -30,7 +30,7 @@ function createEdit({ draft }: DraftHistory, { type, index, amount }: Step): Dra
   return type === "delete" ? { type, waypointId } : { type: "sort" };
 }
 
-function applyStep(history: DraftHistory, step: Step): DraftHistory {
+function applyStep(history: DraftHistory, step: EditStep): DraftHistory {
   return step.type === "undo" ? undoDraftEdit(history) : recordDraftEdit(track, history, createEdit(history, step));
 }
 

@@ -1,9 +1,9 @@
 import { computeBounds, createLocalProjection, getBoundsCenter, type LatLon } from "@gravelnote/domain/geometry";
 
-type Frame = { width: number; height: number; padding: number };
+type PathFrame = { width: number; height: number; padding: number };
 
 /** Returns SVG path data for `segments`, north up and centred in `frame`. */
-export function buildRoutePath(segments: readonly (readonly LatLon[])[], frame: Frame): string {
+export function buildRoutePath(segments: readonly (readonly LatLon[])[], frame: PathFrame): string {
   const bounds = computeBounds(segments.flat());
   if (!bounds) return "";
   const { project } = createLocalProjection(getBoundsCenter(bounds));

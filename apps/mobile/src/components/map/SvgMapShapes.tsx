@@ -16,9 +16,9 @@ import type { ProjectedMarker } from "./markerLayout";
 import { POSITION_DOT_RADIUS } from "./PositionDot";
 import { buildDotsPath, buildLinePath } from "./svgPaths";
 
-type Frame = { viewport: Viewport; size: Size };
+type MapFrame = { viewport: Viewport; size: Size };
 
-type SvgMapShapesProps = Pick<MapViewProps, "lines" | "circles" | "position"> & Frame & { dots: ProjectedMarker[] };
+type SvgMapShapesProps = Pick<MapViewProps, "lines" | "circles" | "position"> & MapFrame & { dots: ProjectedMarker[] };
 
 /** A smaller circle is hidden under its marker. */
 const MIN_CIRCLE_RADIUS = 8;
@@ -54,7 +54,7 @@ export function SvgMapShapes({ lines = [], circles = [], position, dots, viewpor
 }
 
 /** Draws every casing below every stroke, so that lines which join end to end show no seam. */
-function SvgLines({ lines, viewport, size }: Frame & { lines: readonly MapLine[] }) {
+function SvgLines({ lines, viewport, size }: MapFrame & { lines: readonly MapLine[] }) {
   const colors = useThemeColors();
   const shapes = lines.map(({ id, variant, segments }) => ({
     id,
@@ -81,7 +81,7 @@ function SvgLines({ lines, viewport, size }: Frame & { lines: readonly MapLine[]
 }
 
 /** Returns null for a circle that is outside the view or smaller than `minRadius` layout points. */
-function projectCircle(center: LatLon, radiusM: number, minRadius: number, { viewport, size }: Frame) {
+function projectCircle(center: LatLon, radiusM: number, minRadius: number, { viewport, size }: MapFrame) {
   const radius = radiusM / getMetresPerPoint(center.lat, viewport.zoom);
   if (radius < minRadius) return null;
   const screenPoint = convertWorldToScreen(projectToWorld(center), viewport, size);

@@ -9,16 +9,23 @@ import { createFix, createStraightFixes, getGridPosition } from "../../../../../
 import { listRecordingMedia } from "../../recording/recordingMediaRepository";
 
 describe("location access", () => {
-  it.each([
+  const blockedAccessCases = [
     [{ foreground: "denied" }, "Location is off for Gravelnote"],
     [{ isPrecise: false }, "Precise location is off"],
     [{ areServicesEnabled: false }, "Location services are off"],
-  ] as const)("explains %j, disables Start and opens Settings", async (access, title) => {
+  ] as const;
+
+  it.each(blockedAccessCases)("explains why %j disables Start", async (access, title) => {
+    await openRideTab({ access });
+
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Start" })).toBeDisabled();
+  });
+
+  it.each(blockedAccessCases)("opens Settings to correct %j", async (access) => {
     const { services } = await openRideTab({ access });
     await pressButton("Open Settings");
 
-    expect(screen.getByText(title)).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "Start" })).toBeDisabled();
     expect(services.links.openedUrls).toEqual(["app-settings:"]);
   });
 

@@ -13,14 +13,14 @@ export function getAppendOrder(siblings: readonly OrderedRecord[], maxCount: num
   return (siblings.at(-1)?.order ?? -1) + 1;
 }
 
-type Move = { siblings: readonly OrderedRecord[]; id: string; offset: MoveOffset };
+type RecordMove = { siblings: readonly OrderedRecord[]; id: string; offset: MoveOffset };
 
 /** Renumbers the sorted `siblings` from 0, which also separates equal orders written by two phones. */
 export async function moveRecord(
   transaction: Transaction,
   records: RecordStore,
   descriptor: RecordDescriptor<{ order: number }>,
-  { siblings, id, offset }: Move,
+  { siblings, id, offset }: RecordMove,
 ): Promise<void> {
   const index = siblings.findIndex((sibling) => sibling.id === id);
   const [moved, neighbour] = [siblings[index], siblings[index + offset]];

@@ -1,14 +1,14 @@
 import { Mutex } from "async-mutex";
 
-type Write = () => Promise<void>;
+type DraftWrite = () => Promise<void>;
 
 /** Serializes the writes of one draft. Each holds the whole draft, so fast typing needs only the latest. */
 export function createDraftWriteQueue() {
   const mutex = new Mutex();
-  let latestWrite: Write | null = null;
+  let latestWrite: DraftWrite | null = null;
   return {
     /** Skips `write` if another is scheduled before it starts. */
-    scheduleWrite(write: Write): Promise<void> {
+    scheduleWrite(write: DraftWrite): Promise<void> {
       latestWrite = write;
       return mutex.runExclusive(() => (write === latestWrite ? write() : undefined));
     },
