@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 
-import { buildRoadbookFromTrack, type Roadbook, type WaypointDetails } from "@gravelnote/domain/roadbook";
+import type { Roadbook, WaypointDetails } from "@gravelnote/domain/roadbook";
 
 import { buildPhotoRecord, buildRecord, editRecord } from "../../test/apiRecords";
 import { convertToTrackPoints, type RoutePoint, simulateFixes } from "../sample-rides";
+import { buildRoadbookFromTrack } from "../sample-rides/roadbookFromTrack";
 
 /** Applied in rotation to the waypoints between the start and the finish. */
 const WAYPOINT_DETAILS: Partial<WaypointDetails>[] = [

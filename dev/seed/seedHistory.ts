@@ -1,8 +1,8 @@
-import { buildRoadbookFromTrack } from "@gravelnote/domain/roadbook";
 import { dayjs } from "@gravelnote/domain/time";
 
 import { buildRecord } from "../../test/apiRecords";
 import type { HttpSession } from "../../test/httpSession";
+import { buildRoadbookFromTrack } from "../sample-rides/roadbookFromTrack";
 import { SAMPLE_ROUTE_OPTIONS } from "../sample-rides/sampleRouteOptions";
 import { type SampleRide, seedRide } from "./seedRide";
 

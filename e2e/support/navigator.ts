@@ -5,15 +5,11 @@ import {
   offsetPosition,
   slicePolyline,
 } from "@gravelnote/domain/geometry";
-import {
-  buildNavigationRoute,
-  buildRoadbookFromTrack,
-  type Roadbook,
-  type WaypointDetails,
-} from "@gravelnote/domain/roadbook";
+import { buildNavigationRoute, type Roadbook, type WaypointDetails } from "@gravelnote/domain/roadbook";
 import { expect, type Locator } from "@playwright/test";
 
 import { convertToTrackPoints, generateSampleRoute, simulateFixes } from "../../dev/sample-rides";
+import { buildRoadbookFromTrack } from "../../dev/sample-rides/roadbookFromTrack";
 import { SAMPLE_PHOTO } from "../../dev/seed/seedRide";
 import { buildPhotoRecord, buildRecord } from "../../test/apiRecords";
 import type { TestAccount } from "./fixtures";

@@ -1,9 +1,9 @@
 import { gzipSync } from "node:zlib";
 
 import { decodeTrack } from "@gravelnote/domain/recording";
-import { buildRoadbookFromTrack } from "@gravelnote/domain/roadbook";
 import { beforeEach, expect, it } from "vitest";
 
+import { buildRoadbookFromTrack } from "../../dev/sample-rides/roadbookFromTrack";
 import { buildPhotoRecord, buildRecord, buildRideRecords, buildTombstone, editRecord } from "../apiRecords";
 import { type HttpSession, logIn, readJsonResponse, signUp } from "../httpSession";
 import { describeContract } from "./contractTarget";
@@ -99,7 +99,7 @@ describeContract((getTarget) => {
     ]);
   });
 
-  it("lets a tombstone beat a later edit", async () => {
+  it("lets a tombstone override a later edit", async () => {
     const { ride } = buildRideRecords();
     const tombstone = buildTombstone(ride);
     await phone.storeRecords([ride, tombstone]);

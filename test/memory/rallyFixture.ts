@@ -1,10 +1,9 @@
-import { buildRoadbookFromTrack } from "@gravelnote/domain/roadbook";
-
 import type { Schemas } from "../../apps/mobile/src/api/schemas";
 import { createDownloadWriter } from "../../apps/mobile/src/downloads/downloadWriter";
 import type { Account } from "../../apps/mobile/src/openAccount";
 import { getEventResources, JOINED_EVENTS } from "../../apps/mobile/src/repositories/events/eventResources";
 import { convertToTrackPoints } from "../../dev/sample-rides";
+import { buildRoadbookFromTrack } from "../../dev/sample-rides/roadbookFromTrack";
 import { createStraightFixes, getGridPosition, RIDE_STARTED_AT } from "../trackFixtures";
 
 const HOUR_MS = 3_600_000;

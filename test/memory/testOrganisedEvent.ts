@@ -1,9 +1,9 @@
 import { createEmptyEvent } from "@gravelnote/domain/organiser";
-import { buildRoadbookFromTrack } from "@gravelnote/domain/roadbook";
 import { v4 as createUuid } from "uuid";
 
 import type { Account, HeadlessServices } from "../../apps/mobile/src/openAccount";
 import { roadbookDescriptor } from "../../apps/mobile/src/sync/descriptors/roadbook";
+import { buildRoadbookFromTrack } from "../../dev/sample-rides/roadbookFromTrack";
 import { createTrackPoints, TRACK_START } from "../roadbookTracks";
 
 const HOUR_MS = 3_600_000;

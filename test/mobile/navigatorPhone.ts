@@ -1,4 +1,4 @@
-import { buildNavigationRoute, buildRoadbookFromTrack, type Roadbook } from "@gravelnote/domain/roadbook";
+import { buildNavigationRoute, type Roadbook } from "@gravelnote/domain/roadbook";
 import { INITIAL_NAVIGATION_STATE, indexRoute } from "@gravelnote/domain/routeMatching";
 import { act, screen, userEvent } from "@testing-library/react-native";
 
@@ -6,6 +6,7 @@ import { HOLD_DELAY_MS } from "../../apps/mobile/src/components/navigator/HoldPr
 import { createNavigationProgressRepository } from "../../apps/mobile/src/repositories/navigationProgressRepository";
 import { roadbookDescriptor } from "../../apps/mobile/src/sync/descriptors/roadbook";
 import { convertToTrackPoints } from "../../dev/sample-rides";
+import { buildRoadbookFromTrack } from "../../dev/sample-rides/roadbookFromTrack";
 import { type Corner, simulateRide } from "../navigationCourses";
 import { createSignedInPhone, renderApp } from "./renderApp";
 

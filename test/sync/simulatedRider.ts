@@ -22,7 +22,7 @@ export function listTexts({ database }: Account) {
 
 export type SimulatedRider = ReturnType<typeof createSimulatedRider>;
 
-/** Makes random changes on phones and remembers them, so it can say what every phone must hold in the end. */
+/** Makes random changes on phones and records them, to derive the expected final data of every phone. */
 export function createSimulatedRider(picker: RandomPicker) {
   const savedRides: NewRide[] = [];
   const deletedIds = new Set<string>();

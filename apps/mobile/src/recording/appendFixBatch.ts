@@ -47,7 +47,7 @@ export async function appendFixBatch(
   if (isRewrite) await deletePointsFrom(transaction, firstIndex);
   await insertPoints(transaction, firstIndex, points);
 
-  // A restart after a bad first fix deletes points that the earlier states refer to, so none of them can be restored.
+  // A restart after a first fix that is an outlier deletes points that the earlier states refer to, so none of them can be restored.
   const hasRestarted = firstIndex < batch.priorTrackState.pointCount;
   await deleteBatchesBefore(transaction, hasRestarted ? lastFixT : lastFixT - REORDER_WINDOW_MS);
   if (!hasRestarted) await insertBatch(transaction, { ...batch, lastFixT });

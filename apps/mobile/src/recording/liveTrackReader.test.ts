@@ -44,7 +44,7 @@ it("reads only the recent points again", async () => {
   expect(selectRows.mock.settledResults.flatMap((result) => result.value)).toHaveLength(51);
 });
 
-it("forgets the line of a discarded ride", async () => {
+it("clears the line of a discarded ride", async () => {
   const { recorder, readLiveTrack } = await recordRide(450);
   await readLiveTrack();
   await recorder.discard();

@@ -68,7 +68,7 @@ describe("delivery order", () => {
     expect(await measureStoredM(phone)).toBe(120);
   });
 
-  it("replaces a stored bad first fix", async () => {
+  it("replaces a stored first fix that is an outlier", async () => {
     const rideFixes = createStraightFixes({ fromS: 1, durationS: 10 });
     const { points } = await recordBatches([[createFix(0, 500)], ...rideFixes.map((fix) => [fix])]);
     expect(points.map((point) => point.t)).toEqual(rideFixes.map((fix) => fix.t));
@@ -95,11 +95,11 @@ describe("gaps", () => {
     };
   }
 
-  it("bridges 10 minutes for which the app was dead", async () => {
+  it("bridges 10 minutes for which the app was not running", async () => {
     expect(await recordAcrossGap(600, true)).toEqual({ distanceM: 1480, segmentCount: 1, durationS: 640 });
   });
 
-  it("counts more than 10 minutes for which the app was dead as a pause", async () => {
+  it("counts more than 10 minutes for which the app was not running as a pause", async () => {
     expect(await recordAcrossGap(601, true)).toEqual({ distanceM: 480, segmentCount: 2, durationS: 40 });
   });
 

@@ -134,7 +134,7 @@ describe("deletion", () => {
     expect(await takeSnapshot(second)).toEqual({ records: [expect.objectContaining({ type: "profile" })], files: {} });
   });
 
-  it("beats a later edit", async () => {
+  it("overrides a later edit", async () => {
     const { first, second, ride, syncBothPhones } = await shareRide();
     first.services.clock.advanceTime(DAY_MS);
     await first.account.rides.renameRide(ride.id, "Later edit");

@@ -96,11 +96,11 @@ describe("outliers", () => {
     );
   }
 
-  it("restarts the track after a bad first fix", () => {
+  it("restarts the track after a first fix that is an outlier", () => {
     expect(measureLogM(displaceFixes([0], 500))).toBe(39 * 12);
   });
 
-  it("restarts the track after several bad first fixes", () => {
+  it("restarts the track after several initial outliers", () => {
     expect(measureLogM(displaceFixes([0, 1, 2, 3], 60))).toBe(36 * 12);
   });
 
@@ -147,7 +147,7 @@ describe("pauses and gaps", () => {
     expect(splitIntoSegments(points).map((segment) => listPointSeconds(segment)[0])).toEqual([0, 50]);
   });
 
-  it("keeps the earlier segment when the first fix after Resume is bad", () => {
+  it("keeps the earlier segment when the first fix after Resume is an outlier", () => {
     const fixes = createStraightFixes({ durationS: 60 }).with(50, createFix(50, 5000));
     expect(recordBatch(fixes, intervals).state.distanceM).toBeCloseTo(29 * 12, 0);
   });

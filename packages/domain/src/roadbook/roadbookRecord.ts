@@ -1,10 +1,8 @@
 import { computeBounds, encodePolyline, slicePolyline } from "../geometry";
-import type { TrackPoint } from "../recording";
 import { listLegs } from "./roadbookRows";
-import { buildRideTrack, ROUTE_PRECISION, roundDistanceM, roundPosition, sliceGaps } from "./roadbookTrack";
-import { suggestTurns } from "./turnSuggestions";
+import { ROUTE_PRECISION, roundDistanceM, roundPosition, sliceGaps } from "./roadbookTrack";
 import type { Roadbook, RoadbookTrack, Waypoint } from "./types";
-import { createWaypoint, type WaypointInput } from "./waypoints";
+import type { WaypointInput } from "./waypoints";
 
 export const MIN_WAYPOINT_COUNT = 2;
 
@@ -50,27 +48,4 @@ export function addStartAndFinish(track: RoadbookTrack, innerWaypoints: readonly
     ...innerWaypoints,
     { distanceM: track.line.lengthM, instruction: "stop", note: "Finish" },
   ];
-}
-
-type TrackRoadbookInput = Pick<Roadbook, "title" | "sourceRideId"> & {
-  points: readonly TrackPoint[];
-  /** In navigation order. Defaults to the start, every suggested turn and the finish. */
-  waypoints?: readonly WaypointInput[];
-};
-
-/** Builds a finished roadbook without the editor. */
-export function buildRoadbookFromTrack({ title, sourceRideId, points, waypoints }: TrackRoadbookInput): Roadbook {
-  const track = buildRideTrack(points);
-  const inputs =
-    waypoints ??
-    addStartAndFinish(
-      track,
-      suggestTurns(track).map(({ distanceM, instruction }) => ({ distanceM, instruction })),
-    );
-  return buildRoadbook(track, {
-    title,
-    status: "draft",
-    sourceRideId,
-    waypoints: inputs.map((input) => createWaypoint(track, input)),
-  });
 }

@@ -1,8 +1,8 @@
 import { describe, expect, it } from "vitest";
 
+import { buildRoadbookFromTrack } from "../../../../dev/sample-rides/roadbookFromTrack";
 import { createTrackPoints, removePointsBetween } from "../../../../test/roadbookTracks";
 import { buildNavigationRoute } from "./navigationRoute";
-import { buildRoadbookFromTrack } from "./roadbookRecord";
 import { buildRoadbookRows } from "./roadbookRows";
 import { decodeRoadbookTrack } from "./roadbookTrack";
 

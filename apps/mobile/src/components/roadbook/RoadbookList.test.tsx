@@ -1,6 +1,6 @@
-import { buildRoadbookFromTrack } from "@gravelnote/domain/roadbook";
 import { screen, userEvent } from "@testing-library/react-native";
 
+import { buildRoadbookFromTrack } from "../../../../../dev/sample-rides/roadbookFromTrack";
 import {
   createSignedInPhone,
   fillField,

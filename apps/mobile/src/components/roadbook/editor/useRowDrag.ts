@@ -1,3 +1,4 @@
+import { clampNumber } from "@gravelnote/domain/geometry";
 import type { RoadbookRow } from "@gravelnote/domain/roadbook";
 import type { FlashListRef } from "@shopify/flash-list";
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from "react";
@@ -39,7 +40,7 @@ export function useRowDrag({ listRef, rows, rowHeight, onReorder }: RowDragOptio
   }
 
   function getTargetIndex(y: number): number {
-    return Math.min(rows.length - 1, Math.max(0, getIndexAt(y)));
+    return clampNumber(getIndexAt(y), 0, rows.length - 1);
   }
 
   function moveDrag(y: number): void {
