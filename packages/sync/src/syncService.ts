@@ -28,7 +28,7 @@ export type SyncService = {
   stop(): Promise<void>;
   /** Resolves after a cycle that starts later than this call. A failure appears in the status. */
   syncNow(): Promise<void>;
-  /** Syncs now, and rejects if a record of `types` is still pending afterwards. */
+  /** Syncs now, and resolves once the records of `types` are pushed. Rejects if one is pending after the cycle. */
   flushOutbox(types: readonly string[]): Promise<void>;
   /** Runs transfers at once, beside the queues, and rejects with the first failure. */
   transferNow(queue: TransferQueue): Promise<void>;
@@ -48,11 +48,10 @@ export function createSyncService(options: SyncServiceOptions): SyncService {
 
   const transfers = createTransferRunner(transferQueues, () => controller.signal);
   const cycles = createSerialTask(runCycle);
-  const cycleSteps: SyncStep[] = [
-    ...pushRoutes.map((route) => (signal: AbortSignal) => pushOutbox(store, route, signal)),
-    (signal) => pullChanges(store, fetchPage, signal),
-    ...refreshSteps,
-  ];
+  const pushSteps: SyncStep[] = pushRoutes.map((route) => (signal) => pushOutbox(store, route, signal));
+  const pullSteps: SyncStep[] = [(signal) => pullChanges(store, fetchPage, signal), ...refreshSteps];
+  /** Called after the push steps of the next cycle that starts. */
+  const nextPushListeners: (() => void)[] = [];
 
   function updateStatus(changes: Partial<SyncStatus>): void {
     status = { ...status, ...changes };
@@ -66,11 +65,15 @@ export function createSyncService(options: SyncServiceOptions): SyncService {
   }
 
   async function runCycle(): Promise<void> {
+    const pushListeners = nextPushListeners.splice(0);
+    async function notifyPushListeners(): Promise<void> {
+      for (const listener of pushListeners) listener();
+    }
     if (findBlockingError()) return;
     const { signal } = controller;
     updateStatus({ isSyncing: true });
     try {
-      await runAllSteps(cycleSteps, signal);
+      await runAllSteps([...pushSteps, notifyPushListeners, ...pullSteps], signal);
       updateStatus({ isSyncing: false, error: null });
     } catch (error) {
       updateStatus({ isSyncing: false, error: signal.aborted ? null : error });
@@ -98,9 +101,12 @@ export function createSyncService(options: SyncServiceOptions): SyncService {
     },
     syncNow: cycles.requestRun,
     async flushOutbox(types) {
-      await cycles.requestRun();
+      const pushed = new Promise<void>((resolve) => nextPushListeners.push(resolve));
+      const cycle = cycles.requestRun();
+      await Promise.race([pushed, cycle]);
       const pendingCount = (await listPendingEntries(store, types)).length;
       if (pendingCount === 0) return;
+      await cycle;
       const message = `${pendingCount} records of types ${types.join(", ")} are still pending`;
       throw findBlockingError() ?? status.error ?? new RequestError("unavailable", { code: "deferred", message });
     },

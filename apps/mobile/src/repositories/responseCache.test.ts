@@ -98,3 +98,19 @@ it("keeps a resource after a refusal that does not concern access", async () => 
 
   expect(await cache.readItems(NUMBERS)).toEqual([1]);
 });
+
+it("returns the same array while no page has changed", async () => {
+  const { cache } = await setUpCache([[1], [2]]);
+
+  expect(await cache.readItems(NUMBERS)).toBe(await cache.readItems(NUMBERS));
+});
+
+it("returns new items after a page that was already read changes", async () => {
+  const { cache, server } = await setUpCache([[1], [2]]);
+  await cache.readItems(NUMBERS);
+
+  server.pages = [[1], [3]];
+  await cache.refreshResource(NUMBERS);
+
+  expect(await cache.readItems(NUMBERS)).toEqual([1, 3]);
+});

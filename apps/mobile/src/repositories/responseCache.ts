@@ -21,17 +21,25 @@ const pageHeaderSchema = z.object({
   nextCursor: z.string().nullable(),
   etag: z.string().nullable(),
 });
-const bodyRowSchema = z.object({ body: z.string() });
+const bodyRowSchema = z.object({ etag: z.string().nullable(), body: z.string() });
 
 type PageHeader = z.output<typeof pageHeaderSchema>;
 
 /** `body` is null if the stored page is still current. */
 type FetchedPage = PageHeader & { body: string | null };
 
+/** Identifies the content of `pages`. Null if a page has no ETag. */
+function getContentVersion(pages: readonly { etag: string | null }[]): string | null {
+  return pages.every(({ etag }) => etag !== null) ? pages.map(({ etag }) => etag).join() : null;
+}
+
 export type ResponseCache = ReturnType<typeof createResponseCache>;
 
 /** Keeps the last response of routes that serve other accounts' data, so that they can be read offline. */
 export function createResponseCache({ database, api }: { database: Database; api: ApiClient }) {
+  // Every write to the table reruns every query on it, and an organiser's logs are megabytes of JSON.
+  const parsedItemsByUrl = new Map<string, { version: string | null; items: unknown[] }>();
+
   async function fetchPage<Body>(
     { url, expectedField }: Resource<Body>,
     cursor: string | null,
@@ -82,10 +90,10 @@ export function createResponseCache({ database, api }: { database: Database; api
     return database.selectRows(pageHeaderSchema, sql, [url]);
   }
 
-  async function readPages<Body>({ url, expectedField }: Resource<Body>): Promise<Body[]> {
-    const sql = "SELECT body FROM cached_pages WHERE url = ? ORDER BY page_index";
+  async function readPages<Body>({ url, expectedField }: Resource<Body>) {
+    const sql = "SELECT etag, body FROM cached_pages WHERE url = ? ORDER BY page_index";
     const rows = await database.selectRows(bodyRowSchema, sql, [url]);
-    return rows.map(({ body }) => parseJsonBody<Body>({ status: 200, body }, expectedField));
+    return rows.map(({ etag, body }) => ({ etag, body: parseJsonBody<Body>({ status: 200, body }, expectedField) }));
   }
 
   return {
@@ -100,12 +108,20 @@ export function createResponseCache({ database, api }: { database: Database; api
     countPages: async <Body>(resource: Resource<Body>): Promise<number> => (await readPageHeaders(resource)).length,
 
     /** Returns null if the resource has not been fetched. */
-    readBody: async <Body>(resource: Resource<Body>): Promise<Body | null> => (await readPages(resource))[0] ?? null,
+    readBody: async <Body>(resource: Resource<Body>): Promise<Body | null> =>
+      (await readPages(resource))[0]?.body ?? null,
 
-    /** Returns the items of all pages, or null if the resource has not been fetched. */
+    /** Returns the items of all pages, or null if the resource has not been fetched. Callers must not mutate them. */
     async readItems<Item>(resource: Resource<Page<Item>>): Promise<Item[] | null> {
+      const parsed = parsedItemsByUrl.get(resource.url);
+      // A URL always has the same item type.
+      if (parsed?.version && parsed.version === getContentVersion(await readPageHeaders(resource))) {
+        return parsed.items as Item[];
+      }
       const pages = await readPages(resource);
-      return pages.length > 0 ? pages.flatMap(({ items }) => items) : null;
+      const items = pages.flatMap(({ body }) => body.items);
+      parsedItemsByUrl.set(resource.url, { version: getContentVersion(pages), items });
+      return pages.length > 0 ? items : null;
     },
   };
 }

@@ -159,6 +159,15 @@ describe("results", () => {
 });
 
 describe("flushOutbox", () => {
+  it("resolves without waiting for the cycle's pull", async () => {
+    const { phone } = await signUpPhone();
+    await phone.sync();
+    const pull = phone.network.holdResponse("GET /sync/pull");
+    await saveTestRide(phone);
+    await expect(phone.account.sync.flushOutbox(["ride"])).resolves.toBeUndefined();
+    pull.release();
+  });
+
   it("resolves once the server has the records", async () => {
     const { phone, addPhone } = await signUpPhone();
     const { id } = await saveTestRide(phone, { title: "Flushed" });
