@@ -20,5 +20,6 @@ export default defineConfig({
   projects: [
     { name: "acceptance", testMatch: "*.spec.ts" },
     { name: "screenshots", testMatch: "*.screenshots.ts", use: { deviceScaleFactor: 2 } },
+    { name: "timings", testMatch: "*.timings.ts" },
   ],
 });

@@ -27,6 +27,7 @@ export default async function startServers(): Promise<() => Promise<void>> {
   const api = await startGoServer({ allowedOrigins: [preview.url] });
   process.env.PREVIEW_URL = preview.url;
   process.env.API_URL = api.url;
+  process.env.API_DATABASE_URL = api.databaseUrl;
   return async () => {
     preview.stop();
     await api.stop();
