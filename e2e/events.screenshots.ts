@@ -1,4 +1,6 @@
-import { HOUR_MS, seedEvent } from "../dev/seed/seedEvent";
+import { HOUR_MS } from "@gravelnote/domain/durations";
+
+import { seedEvent } from "../dev/seed/seedEvent";
 import { seedSampleEvents } from "../dev/seed/seedSampleEvents";
 import { editRecord } from "../test/apiRecords";
 import { captureScreen } from "./support/captureScreen";

@@ -1,6 +1,6 @@
+import { HOUR_MS } from "@gravelnote/domain/durations";
 import { dayjs } from "@gravelnote/domain/time";
 
-import { HOUR_MS } from "../dev/seed/seedEvent";
 import { downloadEvent, joinOnPhone, openEvent, selectSection, startTrack } from "./support/events";
 import { createAccount, expect, test } from "./support/fixtures";
 import { buildSampleRoadbook, createRider, uploadRoadbook } from "./support/navigator";

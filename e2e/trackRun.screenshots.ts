@@ -1,4 +1,6 @@
-import { HOUR_MS, type TrackOptions } from "../dev/seed/seedEvent";
+import { HOUR_MS } from "@gravelnote/domain/durations";
+
+import type { TrackOptions } from "../dev/seed/seedEvent";
 import { captureScreen } from "./support/captureScreen";
 import { injectDatabaseFault } from "./support/databaseFaults";
 import { openEvent, startTrack } from "./support/events";

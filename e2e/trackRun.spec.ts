@@ -1,7 +1,8 @@
+import { HOUR_MS } from "@gravelnote/domain/durations";
 import { offsetPosition } from "@gravelnote/domain/geometry";
 
 import type { Schemas } from "../apps/mobile/src/api/schemas";
-import { HOUR_MS, type SeededEvent, type TrackOptions } from "../dev/seed/seedEvent";
+import type { SeededEvent, TrackOptions } from "../dev/seed/seedEvent";
 import { startTrack } from "./support/events";
 import { expect, test } from "./support/fixtures";
 import { getCurrentTile } from "./support/navigator";

@@ -1,4 +1,5 @@
 import { findCheckpointInRange } from "@gravelnote/domain/checkpoints";
+import { HOUR_MS } from "@gravelnote/domain/durations";
 import { applyLogReviews } from "@gravelnote/domain/events";
 import { computeDistanceM } from "@gravelnote/domain/geometry";
 
@@ -7,7 +8,7 @@ import { type FakeEvent, getDisplayName } from "./eventModel";
 import type { FakeState, OwnedData } from "./state";
 
 const MAX_UNFLAGGED_ACCURACY_M = 30;
-const MAX_UNFLAGGED_DELAY_MS = 24 * 3_600_000;
+const MAX_UNFLAGGED_DELAY_MS = 24 * HOUR_MS;
 
 function toPendingLog(state: FakeState, event: FakeEvent, log: OwnedData<"checkpointLog">): Schemas["EventLog"][] {
   const { eventId: _eventId, ownerId, mocked, ...fields } = log;

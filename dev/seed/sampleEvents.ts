@@ -1,7 +1,8 @@
+import { HOUR_MS } from "@gravelnote/domain/durations";
 import { dayjs } from "@gravelnote/domain/time";
 
 import { SAMPLE_ROUTE_OPTIONS } from "../sample-rides/sampleRouteOptions";
-import { type EventOptions, HOUR_MS } from "./seedEvent";
+import type { EventOptions } from "./seedEvent";
 
 const FLINDERS_START = { lat: -31.8889, lon: 138.4203 };
 const OTWAY_START = { lat: -38.5236, lon: 143.7148 };

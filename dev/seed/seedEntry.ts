@@ -7,6 +7,7 @@ import {
   derivePrizeId,
   deriveTrackCompletionId,
 } from "@gravelnote/domain/checkpoints";
+import { MINUTE_MS } from "@gravelnote/domain/durations";
 import { createLogReviews, type ReviewDecision } from "@gravelnote/domain/events";
 
 import type { Schemas } from "../../apps/mobile/src/api/schemas";
@@ -14,7 +15,7 @@ import { buildRecord } from "../../test/apiRecords";
 import type { HttpSession } from "../../test/httpSession";
 import type { SeededCheckpoint, SeededEvent } from "./seedEvent";
 
-const LOG_INTERVAL_MS = 10 * 60_000;
+const LOG_INTERVAL_MS = 10 * MINUTE_MS;
 
 type LogFields = Partial<Schemas["CheckpointLogData"]>;
 

@@ -1,3 +1,4 @@
+import { HOUR_MS } from "@gravelnote/domain/durations";
 import { getPositionAtDistance, measurePolyline } from "@gravelnote/domain/geometry";
 import { DEFAULT_CHECKPOINT_RADIUS_M } from "@gravelnote/domain/limits";
 
@@ -7,8 +8,6 @@ import type { HttpSession } from "../../test/httpSession";
 import { generateSampleRoute, type SampleRouteOptions } from "../sample-rides";
 import { buildSampleRoadbook } from "./sampleRoadbook";
 import { SAMPLE_PHOTO } from "./seedRide";
-
-export const HOUR_MS = 3_600_000;
 
 export type TrackOptions = {
   name: string;

@@ -1,3 +1,4 @@
+import { HOUR_MS } from "@gravelnote/domain/durations";
 import { offsetPosition } from "@gravelnote/domain/geometry";
 
 import { type HttpSession, signUp } from "../../test/httpSession";
@@ -12,7 +13,7 @@ import {
   recordManualLog,
   reviewLogs,
 } from "./seedEntry";
-import { HOUR_MS, postUpdate, type SeededEvent, type SeededTrack, seedEvent } from "./seedEvent";
+import { postUpdate, type SeededEvent, type SeededTrack, seedEvent } from "./seedEvent";
 
 const ENTRANT_NAMES = [
   ...["Mia Kowalski", "Tom Nguyen", "Priya Raman", "Jack O'Connell", "Sofia Marchetti", "Lachlan Reid"],

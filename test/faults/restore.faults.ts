@@ -1,10 +1,11 @@
 import { cp, rm } from "node:fs/promises";
 
+import { HOUR_MS } from "@gravelnote/domain/durations";
 import { afterEach, beforeEach, expect, it } from "vitest";
 
 import type { Schemas } from "../../apps/mobile/src/api/schemas";
 import { publishResults, reviewLogs } from "../../dev/seed/seedEntry";
-import { HOUR_MS, type SeededEvent, seedEvent } from "../../dev/seed/seedEvent";
+import { type SeededEvent, seedEvent } from "../../dev/seed/seedEvent";
 import type { GoServerProcess } from "../goServer";
 import { logIn } from "../httpSession";
 import { INITIAL_TIME } from "../memory/memoryServices";

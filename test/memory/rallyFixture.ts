@@ -1,3 +1,5 @@
+import { HOUR_MS } from "@gravelnote/domain/durations";
+
 import type { Schemas } from "../../apps/mobile/src/api/schemas";
 import { createDownloadWriter } from "../../apps/mobile/src/downloads/downloadWriter";
 import type { Account } from "../../apps/mobile/src/openAccount";
@@ -5,8 +7,6 @@ import { getEventResources, JOINED_EVENTS } from "../../apps/mobile/src/reposito
 import { convertToTrackPoints } from "../../dev/sample-rides";
 import { buildRoadbookFromTrack } from "../../dev/sample-rides/roadbookFromTrack";
 import { createStraightFixes, getGridPosition, RIDE_STARTED_AT } from "../trackFixtures";
-
-const HOUR_MS = 3_600_000;
 
 function createId(suffix: string): string {
   return `00000000-0000-4000-8000-${suffix.padStart(12, "0")}`;

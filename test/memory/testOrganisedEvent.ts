@@ -1,3 +1,4 @@
+import { HOUR_MS } from "@gravelnote/domain/durations";
 import { createEmptyEvent } from "@gravelnote/domain/organiser";
 import { v4 as createUuid } from "uuid";
 
@@ -5,8 +6,6 @@ import type { Account, HeadlessServices } from "../../apps/mobile/src/openAccoun
 import { roadbookDescriptor } from "../../apps/mobile/src/sync/descriptors/roadbook";
 import { buildRoadbookFromTrack } from "../../dev/sample-rides/roadbookFromTrack";
 import { createTrackPoints, TRACK_START } from "../roadbookTracks";
-
-const HOUR_MS = 3_600_000;
 
 export const TEST_CHECKPOINT = { ...TRACK_START, code: "CP1", radiusM: 100, points: 10 };
 

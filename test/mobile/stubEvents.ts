@@ -1,9 +1,9 @@
+import { HOUR_MS } from "@gravelnote/domain/durations";
+
 import type { Schemas } from "../../apps/mobile/src/api/schemas";
 import { INITIAL_TIME } from "../memory/memoryServices";
 import { buildJsonResponse } from "../sync/testNetwork";
 import { createStubServer } from "./stubServer";
-
-const HOUR_MS = 3_600_000;
 
 /** A live event with one track, as a rider who has not joined receives it. */
 export function buildEventDetail(fields?: Partial<Schemas["EventDetail"]>): Schemas["EventDetail"] {

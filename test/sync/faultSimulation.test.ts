@@ -1,3 +1,4 @@
+import { DAY_MS } from "@gravelnote/domain/durations";
 import type { SignInInput } from "@gravelnote/domain/limits";
 import { decodeTrack } from "@gravelnote/domain/recording";
 import { expect, it } from "vitest";
@@ -13,7 +14,6 @@ import type { TestPhone } from "./testPhone";
 const SEED_COUNT = Number(process.env.SYNC_SIMULATION_SEEDS ?? 3);
 const ROUND_COUNT = 4;
 const ROUND_ACTION_COUNT = 20;
-const DAY_MS = 86_400_000;
 
 const { signUpPhone } = setUpSyncSuite();
 

@@ -14,9 +14,9 @@ export type DownloadSummary = {
   mapByteCount: number | null;
 };
 
-type Context = { downloadVersion: string | null; isMapAvailable: boolean };
+type SummaryContext = { downloadVersion: string | null; isMapAvailable: boolean };
 
-export function summarizeDownload(stored: StoredDownload | null, context: Context): DownloadSummary {
+export function summarizeDownload(stored: StoredDownload | null, context: SummaryContext): DownloadSummary {
   const { downloadVersion, isMapAvailable } = context;
   if (!stored?.manifest) {
     const state = stored ? "interrupted" : "none";

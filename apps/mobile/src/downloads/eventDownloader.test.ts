@@ -88,11 +88,18 @@ it("leaves the tracks ready when the map fails", async () => {
   expect(context.phone.account.downloader.attempts.getState()[context.event.id]).toMatchObject({ status: "failed" });
 });
 
-it("finishes without a photo that the organiser has not uploaded, and fetches it later", async () => {
+it("finishes without a photo that the organiser has not uploaded", async () => {
   const context = await setUpJoinedEvent();
   context.phone.network.interceptOnce("GET /media", async () => buildErrorResponse(404, "not_found"));
 
   expect(await downloadEvent(context)).toMatchObject({ missingPhotoCount: 1, mapByteCount: 1_000_000 });
+});
+
+it("fetches a missing photo in the next download", async () => {
+  const context = await setUpJoinedEvent();
+  context.phone.network.interceptOnce("GET /media", async () => buildErrorResponse(404, "not_found"));
+  await downloadEvent(context);
+
   expect(await downloadEvent(context)).toMatchObject({ state: "complete" });
 });
 

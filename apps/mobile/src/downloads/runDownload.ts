@@ -27,7 +27,7 @@ export type DownloadDependencies = {
 
 type DownloadRequest = { eventId: string; signal: AbortSignal; onProgress(progress: DownloadProgress): void };
 
-type Context = DownloadDependencies & DownloadRequest & { writer: DownloadWriter };
+type DownloadContext = DownloadDependencies & DownloadRequest & { writer: DownloadWriter };
 
 export function listPhotoIds(manifest: Manifest): string[] {
   return [...new Set(manifest.tracks.flatMap(({ photoIds }) => photoIds))];
@@ -51,7 +51,7 @@ export async function runDownload(dependencies: DownloadDependencies, request: D
   await downloadMap(context, manifest);
 }
 
-async function downloadRoadbooks({ api, writer, eventId, signal, onProgress }: Context, { tracks }: Manifest) {
+async function downloadRoadbooks({ api, writer, eventId, signal, onProgress }: DownloadContext, { tracks }: Manifest) {
   const storedKeys = await writer.listRoadbookKeys();
   for (const [index, { roadbookId, roadbookVersion }] of tracks.entries()) {
     onProgress({ stage: "roadbooks", fraction: index / tracks.length });
@@ -67,7 +67,7 @@ async function downloadRoadbooks({ api, writer, eventId, signal, onProgress }: C
   }
 }
 
-async function downloadPhotos(context: Context, photoIds: string[], storedIds: string[]): Promise<void> {
+async function downloadPhotos(context: DownloadContext, photoIds: string[], storedIds: string[]): Promise<void> {
   const { accountId, api, files, writer, eventId, signal, onProgress } = context;
   const unusedIds = new Set(storedIds);
   for (const [index, mediaId] of photoIds.entries()) {
@@ -88,7 +88,7 @@ async function downloadPhotos(context: Context, photoIds: string[], storedIds: s
   }
 }
 
-async function downloadMap(context: Context, { tracks }: Manifest): Promise<void> {
+async function downloadMap(context: DownloadContext, { tracks }: Manifest): Promise<void> {
   const { accountId, offlineMaps, writer, eventId, signal, onProgress } = context;
   const bounds = computeDownloadArea(tracks);
   if (!offlineMaps.isAvailable || !bounds) return;

@@ -1,8 +1,7 @@
+import { MINUTE_MS } from "@gravelnote/domain/durations";
 import { dayjs } from "@gravelnote/domain/time";
 
 import { formatCount } from "./quantities";
-
-const MINUTE_MS = 60_000;
 
 function formatInstant(instant: number, template: string, timeZone?: string): string {
   return (timeZone ? dayjs(instant).tz(timeZone) : dayjs(instant)).format(template);

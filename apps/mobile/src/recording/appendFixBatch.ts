@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@gravelnote/domain/durations";
 import {
   closeInterval,
   type Fix,
@@ -13,7 +14,7 @@ import { deletePointsFrom, insertPoints } from "./pointRepository";
 import type { Recording } from "./recordingRepository";
 
 /** How long after newer fixes an out-of-order fix is still merged. It bounds the cost of a merge. */
-const REORDER_WINDOW_MS = 15 * 60_000;
+const REORDER_WINDOW_MS = 15 * MINUTE_MS;
 
 /** Returns the state to continue from and the fixes to apply, undoing any stored batch that `fixes` should precede. */
 async function rewindTrack(transaction: Transaction, trackState: TrackState, fixes: Fix[], earliestT: number) {

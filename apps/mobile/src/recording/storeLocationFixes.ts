@@ -1,3 +1,4 @@
+import { HOUR_MS, MINUTE_MS } from "@gravelnote/domain/durations";
 import { type Fix, isTrackFull, selectValidFixes } from "@gravelnote/domain/recording";
 
 import type { Services } from "../platform/services";
@@ -6,9 +7,9 @@ import { getRecorderRuntime, type RecorderRuntime, registerActivity } from "./re
 import { findRecording, type Recording, upsertRecording } from "./recordingRepository";
 
 /** A fix dated further ahead has a corrupt timestamp, and would make every later fix look out of order. */
-const MAX_CLOCK_SKEW_MS = 24 * 3_600_000;
+const MAX_CLOCK_SKEW_MS = 24 * HOUR_MS;
 /** Updates continue this long into a pause, so that delayed batches from before it still arrive. */
-const PAUSED_UPDATES_DURATION_MS = 2 * 60_000;
+const PAUSED_UPDATES_DURATION_MS = 2 * MINUTE_MS;
 
 /**
  * Stores a batch from the location task, with or without a UI.

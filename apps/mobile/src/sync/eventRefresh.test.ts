@@ -1,11 +1,10 @@
+import { MINUTE_MS } from "@gravelnote/domain/durations";
 import { expect, it } from "vitest";
 
 import { createMemoryServices } from "../../../../test/memory/memoryServices";
 import { openTestAccount } from "../../../../test/memory/testAccount";
 import { buildJsonResponse, createTestNetwork } from "../../../../test/sync/testNetwork";
 import { createEventRefresh } from "./eventRefresh";
-
-const MINUTE_MS = 60_000;
 
 /** A phone that has fetched a list of upcoming events with `pageCount` pages. */
 async function setUpRefresh(pageCount: number) {

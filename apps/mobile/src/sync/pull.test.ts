@@ -1,3 +1,4 @@
+import { DAY_MS } from "@gravelnote/domain/durations";
 import { describe, expect, it } from "vitest";
 
 import { saveTestRide } from "../../../../test/memory/testRides";
@@ -7,7 +8,6 @@ import { buildErrorResponse, buildJsonResponse, CAPTIVE_PORTAL_PAGE } from "../.
 
 const { signUpPhone } = setUpSyncSuite();
 const PULL = "GET /sync/pull";
-const DAY_MS = 86_400_000;
 
 async function shareRide() {
   const { phone: first, addPhone } = await signUpPhone();

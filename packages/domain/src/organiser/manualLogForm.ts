@@ -1,7 +1,8 @@
 import { z } from "zod";
 
+import { MINUTE_MS } from "../durations";
 import { noteSchema } from "../limits";
-import { MINUTE_MS, parseWallClock, SKIPPED_TIME_MESSAGE, wallClockSchema } from "./wallClock";
+import { parseWallClock, SKIPPED_TIME_MESSAGE, wallClockSchema } from "./wallClock";
 
 type ZonedHours = { startsAt: number; endsAt: number; timezone: string };
 

@@ -1,8 +1,9 @@
 import * as fc from "fast-check";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 
+import { MINUTE_MS } from "../durations";
 import { formatUtcOffset, listTimeZones } from "./timeZones";
-import { MINUTE_MS, parseWallClock, toWallClock } from "./wallClock";
+import { parseWallClock, toWallClock } from "./wallClock";
 
 const MELBOURNE = "Australia/Melbourne";
 

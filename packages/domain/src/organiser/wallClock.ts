@@ -2,8 +2,6 @@ import { z } from "zod";
 
 import { dayjs } from "../time";
 
-export const MINUTE_MS = 60_000;
-
 export const SKIPPED_TIME_MESSAGE = "The clocks go forward then, so that time doesn't exist";
 
 /** A local date and time: "YYYY-MM-DD" and "HH:mm", with no time zone. */

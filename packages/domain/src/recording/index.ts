@@ -1,6 +1,6 @@
 export * from "./distanceAtTime";
 export * from "./elevation";
-export { fixSchema, isValidFix, MAX_ACCURACY_M } from "./fixValidation";
+export { fixSchema, isValidFix, MAX_ACCURACY_M, MAX_SPEED_MS } from "./fixValidation";
 export * from "./recordingIntervals";
 export * from "./recordLog";
 export * from "./rideSummary";

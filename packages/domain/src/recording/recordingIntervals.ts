@@ -1,7 +1,9 @@
 import { z } from "zod";
 
+import { MINUTE_MS } from "../durations";
+
 /** A longer time without the app running counts as a pause. */
-const MAX_DOWNTIME_MS = 10 * 60_000;
+const MAX_DOWNTIME_MS = 10 * MINUTE_MS;
 
 export const recordingIntervalsSchema = z.array(z.object({ startedAt: z.int(), endedAt: z.int().nullable() }));
 

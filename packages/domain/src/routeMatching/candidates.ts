@@ -1,6 +1,7 @@
 // An online Viterbi search. A single best match cannot recover from one wrong choice at the tip of an out-and-back
 // road, so a few candidates are kept until the direction of travel separates them. Costs are in metres.
 
+import { MAX_SPEED_MS } from "../recording";
 import { getWaypointDistanceM, type IndexedRoute } from "./indexedRoute";
 import type { Candidate, NavigationState } from "./navigationState";
 import type { RoutePass } from "./routeSearch";
@@ -12,7 +13,6 @@ export type Movement = {
   elapsedS: number;
 };
 
-const MAX_SPEED_MS = 70;
 const REACH_MARGIN_M = 100;
 /** Two recordings of one road differ by this much, so a smaller distance is no evidence. */
 const LATERAL_TOLERANCE_M = 10;

@@ -1,9 +1,10 @@
 import { deriveCheckpointLogId } from "@gravelnote/domain/checkpoints";
+import { HOUR_MS } from "@gravelnote/domain/durations";
 import { offsetPosition } from "@gravelnote/domain/geometry";
 import { describe, expect, it } from "vitest";
 
 import { publishResults, reviewLogs } from "../../../../../dev/seed/seedEntry";
-import { type EventOptions, HOUR_MS, postUpdate, seedEvent } from "../../../../../dev/seed/seedEvent";
+import { type EventOptions, postUpdate, seedEvent } from "../../../../../dev/seed/seedEvent";
 import { editRecord } from "../../../../../test/apiRecords";
 import { logIn } from "../../../../../test/httpSession";
 import { saveTestRide } from "../../../../../test/memory/testRides";
@@ -57,17 +58,26 @@ describe("joining", () => {
     expect(await phone.account.events.getEvent(event.id)).toMatchObject({ joinedCategoryId: otherCategory.id });
   });
 
-  it("does not count a join that the server rejected, and keeps the reason", async () => {
+  async function setUpRejectedJoin() {
     const context = await setUpEvent();
     const { phone, event, category } = context;
     await phone.account.participations.joinEvent(event.id, category.id);
     await cancelEvent(context);
-
     await phone.sync();
+    return context;
+  }
+
+  it("does not count a join that the server rejected", async () => {
+    const { phone } = await setUpRejectedJoin();
+
+    expect(await phone.account.events.countJoinedEvents()).toBe(0);
+  });
+
+  it("keeps the reason for a rejected join", async () => {
+    const { phone, event } = await setUpRejectedJoin();
 
     const rejection = { categoryId: null, joinRejectionCode: "event_cancelled" };
     expect(await phone.account.events.getEvent(event.id)).toMatchObject(rejection);
-    expect(await phone.account.events.countJoinedEvents()).toBe(0);
   });
 
   it("returns to the server's category when a rejected change is discarded", async () => {

@@ -8,7 +8,7 @@ export type LogEntry = RiderLog & {
   scoredPoints: number | null;
 };
 
-type Sources = {
+type LogSources = {
   logs: readonly RiderLog[];
   tracks: readonly Schemas["TrackSummary"][];
   downloadedTracks: readonly Schemas["TrackDownload"][];
@@ -16,7 +16,7 @@ type Sources = {
 };
 
 /** Lists the rider's logs, oldest first. Every scored checkpoint has an entry, so the points add up to the result. */
-export function buildLogEntries({ logs, tracks, downloadedTracks, scoredCheckpoints }: Sources): LogEntry[] {
+export function buildLogEntries({ logs, tracks, downloadedTracks, scoredCheckpoints }: LogSources): LogEntry[] {
   const titlesByCheckpointId = new Map<string, string>();
   for (const { id, checkpoints } of downloadedTracks) {
     const trackName = tracks.find((track) => track.id === id)?.name ?? "Removed track";

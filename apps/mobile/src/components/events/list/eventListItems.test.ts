@@ -1,3 +1,4 @@
+import { DAY_MS } from "@gravelnote/domain/durations";
 import { expect, it } from "vitest";
 
 import { INITIAL_TIME } from "../../../../../../test/memory/memoryServices";
@@ -5,7 +6,6 @@ import { buildEventDetail } from "../../../../../../test/mobile/stubEvents";
 import { type EventDetail, toRiderEvent } from "../../../repositories/events/riderEvent";
 import { buildEventListItems } from "./eventListItems";
 
-const DAY_MS = 86_400_000;
 const JOINED = { joinedCategoryId: "Enduro" };
 
 /** A one-day event that starts `dayOffset` days from now. */

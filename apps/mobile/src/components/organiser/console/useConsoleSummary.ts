@@ -3,7 +3,8 @@ import { useDatabaseQuery } from "../../../hooks/useDatabaseQuery";
 import type { OrganisedEvent } from "../../../repositories/organiser/organisedEvent";
 import { UNSENT_CHANGE_TABLES } from "../../../repositories/organiser/rejectionRepository";
 import { usePublishedResults } from "../results/usePublishedResults";
-import { useEntrants, useEntriesRefresh, useEventLogs } from "../shared/useEntries";
+import { useEntrants, useEventLogs } from "../shared/useEntries";
+import { useEntriesRefresh } from "../shared/useEntriesRefresh";
 import { useEventUpdates } from "../updates/useEventUpdates";
 
 export type ConsoleSummary = ReturnType<typeof useConsoleSummary>;

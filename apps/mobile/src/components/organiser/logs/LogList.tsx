@@ -12,7 +12,7 @@ import { LoadingState } from "../../common/LoadingState";
 import { SectionLabel } from "../../common/SectionLabel";
 import { CardList } from "../shared/CardList";
 import { EntriesUnavailable } from "../shared/EntriesUnavailable";
-import { useEntriesRefresh } from "../shared/useEntries";
+import { useEntriesRefresh } from "../shared/useEntriesRefresh";
 import { BulkAcceptCard } from "./BulkAcceptCard";
 import { LogCard } from "./LogCard";
 import { hasActiveFilter } from "./logFilter";

@@ -1,3 +1,4 @@
+import { HOUR_MS } from "@gravelnote/domain/durations";
 import Archive from "lucide-react-native/icons/archive";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import ClockAlert from "lucide-react-native/icons/clock-alert";
@@ -11,8 +12,6 @@ import type { EventLog } from "../../../repositories/organiser/entryRepository";
 import type { IconGlyph } from "../../common/Icon";
 import type { Tone } from "../../common/tones";
 import type { LogFlag } from "./logFilter";
-
-const HOUR_MS = 3_600_000;
 
 /** Most serious first. `name` labels the filter, and `label` the badge on a log. */
 export const LOG_FLAGS: { flag: LogFlag; name: string; label: string; tone: Tone; icon: IconGlyph }[] = [

@@ -2,7 +2,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 
 import { EmptyState } from "../../common/EmptyState";
 import { LoadingState } from "../../common/LoadingState";
-import type { useEntriesRefresh } from "./useEntries";
+import type { useEntriesRefresh } from "./useEntriesRefresh";
 
 /** Shown in place of entrants or logs that this phone has never fetched. */
 export function EntriesUnavailable({
