@@ -1,3 +1,5 @@
+import "./browserControls.css";
+
 import { App } from "@gravelnote/mobile/src/App";
 import { colorScheme } from "nativewind";
 import { type ReactElement, useEffect, useState } from "react";

@@ -13,7 +13,13 @@ export function PreviewMap({ device, ...props }: MapViewProps & { device: Device
   const background = (
     <>
       <ContourBackground regionSize={560} />
-      <Text aria-hidden variant="caption" color="text-muted" className="absolute bottom-1 left-2 scale-75">
+      <Text
+        aria-hidden
+        variant="caption"
+        color="text-muted"
+        className="absolute left-2 mb-1 scale-75"
+        style={{ bottom: props.padding?.bottom ?? 0 }}
+      >
         Preview map
       </Text>
     </>

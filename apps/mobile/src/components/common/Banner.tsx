@@ -1,6 +1,7 @@
 import { clsx } from "clsx";
 import { Pressable, View } from "react-native";
 
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { Icon, type IconGlyph } from "./Icon";
 import { Text } from "./Text";
 import { TONES, type Tone } from "./tones";
@@ -18,13 +19,15 @@ type BannerProps = {
 
 export function Banner({ tone = "warning", icon, title, message, action, className }: BannerProps) {
   const { background, color } = TONES[tone];
+  // Between an icon and an action, a compact layout leaves the message too narrow a column.
+  const isIconHidden = useIsCompactLayout() && action !== undefined;
   return (
     <View
       role={tone === "danger" ? "alert" : "status"}
       aria-live="polite"
       className={clsx("min-h-12 flex-row items-center gap-3 rounded-2xl px-3.5", background, className)}
     >
-      {icon && <Icon icon={icon} size={22} color={color} />}
+      {icon && !isIconHidden && <Icon icon={icon} size={22} color={color} />}
       <View className="flex-1 py-3">
         {title && (
           <Text variant="bodyHeavy" color={color}>

@@ -25,7 +25,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
   const { title, message, confirmLabel, cancelLabel = "Cancel", isDestructive, isLoading, onConfirm, onCancel } = props;
   return (
     <Overlay accessibilityLabel={title} placement="center" onClose={onCancel}>
-      <View className="mx-6 mb-6 shrink rounded-3xl bg-surface">
+      <View className="mx-6 mb-6 shrink rounded-3xl border border-border bg-surface">
         <ScrollView className="grow-0" contentContainerClassName="gap-4 p-5" keyboardShouldPersistTaps="handled">
           <View className="gap-1.5">
             <Text role="heading" variant="heading">

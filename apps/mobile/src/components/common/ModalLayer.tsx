@@ -57,7 +57,7 @@ function NativeLayer({ accessibilityLabel, onClose, children }: Layer) {
             </View>
           ))}
         </NestedLayersContext>
-        <ToastOutlet isInModal />
+        <ToastOutlet isNested />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,6 +1,6 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import { useEffect, useId } from "react";
+import { type ReactNode, useEffect, useId } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
@@ -12,15 +12,22 @@ import { useToastStore } from "./ToastProvider";
 const CONFIRMATION_DURATION_MS = 3_000;
 const LONG_DURATION_MS = 7_000;
 
-/** Draws the toast. A native modal covers the app's own outlet, so each has one more. */
-export function ToastOutlet({ isInModal = false }: { isInModal?: boolean }) {
+type ToastOutletProps = {
+  /** A nested outlet replaces the app's own while it is mounted. Each native modal needs one, because it covers the app's. */
+  isNested?: boolean;
+  /** Replaces the banner for a toast that is neither an error nor has an action. */
+  renderConfirmation?(message: string): ReactNode;
+};
+
+/** Draws the toast. */
+export function ToastOutlet({ isNested = false, renderConfirmation }: ToastOutletProps) {
   const outletId = useId();
   const insets = useSafeAreaInsets();
   const { toast, outletIds, dismissToast, registerOutlet } = useStore(useToastStore());
-  const isTopOutlet = isInModal ? outletIds.at(-1) === outletId : outletIds.length === 0;
+  const isTopOutlet = isNested ? outletIds.at(-1) === outletId : outletIds.length === 0;
   const visibleToast = isTopOutlet ? toast : null;
 
-  useEffect(() => (isInModal ? registerOutlet(outletId) : undefined), [isInModal, registerOutlet, outletId]);
+  useEffect(() => (isNested ? registerOutlet(outletId) : undefined), [isNested, registerOutlet, outletId]);
 
   useEffect(() => {
     if (!visibleToast) return;
@@ -32,6 +39,7 @@ export function ToastOutlet({ isInModal = false }: { isInModal?: boolean }) {
 
   if (!visibleToast) return null;
   const { message, tone, action } = visibleToast;
+  if (renderConfirmation && tone !== "danger" && !action) return renderConfirmation(message);
   const dismissingAction = action && {
     label: action.label,
     onPress() {

@@ -7,7 +7,7 @@ type Toast = { message: string; tone?: "success" | "danger"; action?: BannerActi
 
 type ToastState = {
   toast: Toast | null;
-  /** The outlets of the open modals, in order. Only the last draws the toast. */
+  /** The nested outlets, in the order in which they mounted. Only the last draws the toast. */
   outletIds: string[];
   showToast(toast: Toast): void;
   dismissToast(): void;

@@ -11,6 +11,7 @@ import { Figure } from "../common/Figure";
 import { Text } from "../common/Text";
 
 const PODIUM_RANK_COUNT = 3;
+const NO_BREAK_SPACE = "\u00A0";
 
 export function formatRiderName(displayName: string | null): string {
   return displayName ?? "Unnamed rider";
@@ -27,6 +28,7 @@ type ResultRowProps = {
 export function ResultRow({ result, isOwn, onPress, children }: ResultRowProps) {
   const { rank, points, prize, checkpointCount, tracksCompleted } = result;
   const name = `${formatRiderName(result.displayName)}${isOwn ? " (you)" : ""}`;
+  const trackCountLabel = formatCount(tracksCompleted, "track").replace(" ", NO_BREAK_SPACE);
   const isOnPodium = rank <= PODIUM_RANK_COUNT && points > 0;
   return (
     <Card
@@ -51,7 +53,7 @@ export function ResultRow({ result, isOwn, onPress, children }: ResultRowProps) 
           {name}
         </Text>
         <Text variant="caption" color="text-muted">
-          {`${formatCount(checkpointCount, "checkpoint")} · ${formatCount(tracksCompleted, "track")}`}
+          {`${formatCount(checkpointCount, "checkpoint")} · ${trackCountLabel}`}
         </Text>
         {(prize || children) && (
           <View className="mt-1.5 flex-row flex-wrap gap-1.5">

@@ -9,6 +9,7 @@ import { useRideTrack } from "../../hooks/useRideTrack";
 import type { Media } from "../../repositories/mediaRepository";
 import type { Ride } from "../../repositories/rideRepository";
 import { Button } from "../common/Button";
+import { ContentTitle } from "../common/ContentTitle";
 import { MapHeaderBar } from "../common/MapHeaderBar";
 import { ScrollContent } from "../common/ScrollContent";
 import { StackScreen } from "../common/StackScreen";
@@ -57,9 +58,7 @@ export function RideDetail({ ride, media }: { ride: Ride; media: Media[] }) {
       {!isMapExpanded && (
         <ScrollContent>
           <View className="pt-1.5">
-            <Text role="heading" variant="title">
-              {ride.title}
-            </Text>
+            <ContentTitle title={ride.title} />
             <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
               <Text variant="caption" color="text-muted">
                 {formatLongDateTime(ride.startedAt, clock.now())}

@@ -2,6 +2,7 @@ import type { RoadbookRow } from "@gravelnote/domain/roadbook";
 import Camera from "lucide-react-native/icons/camera";
 import { View } from "react-native";
 
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { DistanceCell } from "./DistanceCell";
@@ -12,6 +13,8 @@ import { formatDirections, formatHazard } from "./waypointText";
 export function CompactTile({ row, isLast }: { row: RoadbookRow; isLast: boolean }) {
   const { waypoint } = row;
   const hazard = formatHazard(waypoint);
+  // In a compact layout the hazard has priority, and a taller tile would leave no room for the map.
+  const directionsLineCount = useIsCompactLayout() && hazard !== null ? 1 : 2;
   return (
     <View className="min-h-[104px] flex-row border-navigator-text border-b-2">
       <DistanceCell row={row} size="compact" />
@@ -24,7 +27,7 @@ export function CompactTile({ row, isLast }: { row: RoadbookRow; isLast: boolean
             <Text
               variant="display"
               color="navigator-hazard-text"
-              numberOfLines={2}
+              numberOfLines={3}
               className="text-[20px] uppercase leading-[23px]"
             >
               {hazard}
@@ -33,7 +36,7 @@ export function CompactTile({ row, isLast }: { row: RoadbookRow; isLast: boolean
           <Text
             variant="display"
             color="navigator-text"
-            numberOfLines={2}
+            numberOfLines={directionsLineCount}
             className="text-[19px] uppercase leading-[22px]"
           >
             {formatDirections(row)}

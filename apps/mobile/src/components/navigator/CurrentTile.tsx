@@ -10,6 +10,9 @@ import { HeadingTag } from "./HeadingTag";
 import { NavigatorTulip } from "./NavigatorTulip";
 import { formatDirections, formatHazard } from "./waypointText";
 
+/** A longer hazard is set in smaller type, so that all of it shows. */
+const MAX_LARGE_HAZARD_LENGTH = 40;
+
 export function CurrentTile({ row, isLast }: { row: RoadbookRow; isLast: boolean }) {
   const { waypoint } = row;
   const hazard = formatHazard(waypoint);
@@ -19,7 +22,7 @@ export function CurrentTile({ row, isLast }: { row: RoadbookRow; isLast: boolean
       <View className="flex-row">
         <DistanceCell row={row} size="large" />
         <View className="flex-1 items-center justify-center py-1 pr-16">
-          <NavigatorTulip shape={row.tulip} size={isCompactLayout ? 132 : 172} />
+          <NavigatorTulip shape={row.tulip} size={isCompactLayout ? 112 : 172} />
           {!isLast && <HeadingTag headingDeg={row.exitHeadingDeg} isLarge className="absolute right-1.5 bottom-2" />}
         </View>
       </View>
@@ -28,8 +31,10 @@ export function CurrentTile({ row, isLast }: { row: RoadbookRow; isLast: boolean
           <Text
             variant="display"
             color="navigator-on-hazard"
-            numberOfLines={2}
-            className="text-[28px] uppercase leading-[34px]"
+            className={clsx(
+              "uppercase",
+              hazard.length > MAX_LARGE_HAZARD_LENGTH ? "text-[20px] leading-[23px]" : "text-[28px] leading-[32px]",
+            )}
           >
             {hazard}
           </Text>

@@ -49,7 +49,10 @@ export function Instruments({ store }: { store: NavigatorStore }) {
   return (
     <View>
       <View
-        className={clsx("flex-row justify-between gap-2 px-3.5", isCompactLayout ? "min-h-[84px]" : "min-h-[102px]")}
+        className={clsx(
+          "flex-row justify-between gap-2",
+          isCompactLayout ? "min-h-[84px] px-2" : "min-h-[102px] px-3.5",
+        )}
       >
         <Figure label="Trip km" value={trip} {...figureProps} />
         <Figure label={targetLabel} value={value} unit={unit} align="end" {...figureProps} />

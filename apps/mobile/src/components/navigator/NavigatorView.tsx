@@ -8,6 +8,7 @@ import { Instruments } from "./Instruments";
 import { NavigatorHeader } from "./NavigatorHeader";
 import { type MapOverlay, NavigatorMap } from "./NavigatorMap";
 import { NavigatorStatus } from "./NavigatorStatus";
+import { NavigatorToast } from "./NavigatorToast";
 import type { NavigatorStore } from "./navigatorStore";
 import { TripControls } from "./TripControls";
 import { UnlockButton } from "./UnlockButton";
@@ -100,6 +101,7 @@ export function NavigatorView({
         {primaryAction}
         {renderControls()}
       </View>
+      <NavigatorToast />
       {openRow && <WaypointDetailsSheet row={openRow} onClose={() => setOpenRow(null)} />}
     </View>
   );

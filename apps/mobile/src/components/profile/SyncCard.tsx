@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { describeError } from "../../api/describeError";
 import { useSession } from "../../contexts/SessionContext";
+import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useNow } from "../../hooks/useNow";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
@@ -23,6 +24,7 @@ const AGE_REFRESH_INTERVAL_MS = 30_000;
 export function SyncCard() {
   const { expiredEmail, isErasurePending, requestSignIn } = useSession();
   const { summary, error } = useSyncStatus();
+  const isCompact = useIsCompactLayout();
   const isOnline = useIsOnline();
   const now = useNow(AGE_REFRESH_INTERVAL_MS);
   const { syncNow, isSyncing } = useSyncNow();
@@ -44,9 +46,11 @@ export function SyncCard() {
   const { icon, tone } = SYNC_STATE_DISPLAYS[state];
   return (
     <Card padding="compact" className="flex-row items-center gap-3">
-      <View className={clsx("h-10 w-10 items-center justify-center rounded-full", TONES[tone].background)}>
-        <Icon icon={icon} color={TONES[tone].color} />
-      </View>
+      {!isCompact && (
+        <View className={clsx("h-10 w-10 items-center justify-center rounded-full", TONES[tone].background)}>
+          <Icon icon={icon} color={TONES[tone].color} />
+        </View>
+      )}
       <View className="flex-1">
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="text-muted">

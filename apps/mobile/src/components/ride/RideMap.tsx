@@ -14,6 +14,8 @@ const PANEL_OVERLAP = 24;
 const PILL_ROW_HEIGHT = 48;
 /** Keeps a fitted track clear of the camera button. */
 const SIDE_PADDING = 36;
+/** Leaves the camera some area on a small phone with several notices. */
+const MAX_NOTICE_PADDING = 140;
 const FOLLOW_CAMERA: MapCamera = { mode: "follow" };
 
 type RideMapProps = {
@@ -31,9 +33,12 @@ export function RideMap({ position, markers, hasTrack, onMarkerPress, pills, not
   const lines = useLiveTrack();
   const [selectedCamera, setCamera] = useState(FOLLOW_CAMERA);
   const camera = selectedCamera.mode === "fit" && !hasTrack ? FOLLOW_CAMERA : selectedCamera;
+  const [noticesHeight, setNoticesHeight] = useState(0);
+  const noticePadding = camera.mode === "follow" ? Math.min(noticesHeight, MAX_NOTICE_PADDING) : 0;
+  const topPadding = topInset + PILL_ROW_HEIGHT + noticePadding;
   const padding = useMemo(
-    () => ({ top: topInset + PILL_ROW_HEIGHT, right: SIDE_PADDING, bottom: PANEL_OVERLAP, left: SIDE_PADDING }),
-    [topInset],
+    () => ({ top: topPadding, right: SIDE_PADDING, bottom: PANEL_OVERLAP, left: SIDE_PADDING }),
+    [topPadding],
   );
 
   return (
@@ -73,7 +78,11 @@ export function RideMap({ position, markers, hasTrack, onMarkerPress, pills, not
         style={{ paddingTop: topInset + 12, paddingBottom: PANEL_OVERLAP }}
       >
         {pills}
-        <ScrollView className="grow-0" contentContainerClassName="gap-2 px-4">
+        <ScrollView
+          className="grow-0"
+          contentContainerClassName="gap-2 px-4"
+          onLayout={({ nativeEvent }) => setNoticesHeight(nativeEvent.layout.height)}
+        >
           {notices}
         </ScrollView>
       </View>

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { formatEventHours } from "../../../formatting/eventHours";
 import type { RiderEvent } from "../../../repositories/events/riderEvent";
 import { Badge } from "../../common/Badge";
+import { ContentTitle } from "../../common/ContentTitle";
 import { SyncBadge } from "../../common/SyncBadge";
 import { Text } from "../../common/Text";
 import { EventArtwork } from "../EventArtwork";
@@ -34,9 +35,7 @@ export function EventHeader({ event, now }: { event: RiderEvent; now: number }) 
           {event.categoryId !== null && <Badge label={categoryName ? `Joined · ${categoryName}` : "Joined"} />}
           {event.isJoinUnsent && <SyncBadge state="pending" />}
         </View>
-        <Text role="heading" variant="title">
-          {event.name}
-        </Text>
+        <ContentTitle title={event.name} />
         <Text variant="caption" color="text-muted">
           {formatEventHours(event)}
         </Text>

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import type { Schemas } from "../../../api/schemas";
 import { formatCount, formatQuantity, getTotalDistanceQuantity } from "../../../formatting/quantities";
+import { useIsCompactLayout } from "../../../hooks/useIsCompactLayout";
 import { Badge } from "../../common/Badge";
 import { Button } from "../../common/Button";
 import { Card } from "../../common/Card";
@@ -26,8 +27,10 @@ type TrackCardProps = {
 };
 
 export function TrackCard({ track, isCompleted, isRunning, isSuggested, onStart }: TrackCardProps) {
+  const isCompact = useIsCompactLayout();
   const isDone = isCompleted && !isRunning;
   const startVariant = isSuggested ? "primary" : "secondary";
+  const doneButtonClasses = isCompact ? "-my-2" : "-mt-1 -mb-3";
   const startLabel = isCompleted ? "Ride again" : "Start track";
   const buttonLabel = isRunning ? "Resume" : startLabel;
   const distance = track.hasRoadbook ? formatQuantity(getTotalDistanceQuantity(track.distanceM)) : "No roadbook";
@@ -47,19 +50,21 @@ export function TrackCard({ track, isCompleted, isRunning, isSuggested, onStart 
           {`${distance} · ${formatCount(track.checkpointCount, "checkpoint")}`}
         </Text>
       </View>
-      <View className="ml-auto items-center">
-        {isDone && <Badge label="Done" tone="success" icon={Check} />}
-        {onStart && (
-          <Button
-            label={buttonLabel}
-            accessibilityLabel={`${buttonLabel}, ${track.name}`}
-            variant={isDone ? "plain" : startVariant}
-            size="small"
-            onPress={onStart}
-            className={isDone ? "-mt-1 -mb-3" : undefined}
-          />
-        )}
-      </View>
+      {(isDone || onStart) && (
+        <View className={isCompact ? "w-full flex-row items-center justify-between" : "ml-auto items-center"}>
+          {isDone && <Badge label="Done" tone="success" icon={Check} />}
+          {onStart && (
+            <Button
+              label={buttonLabel}
+              accessibilityLabel={`${buttonLabel}, ${track.name}`}
+              variant={isDone ? "plain" : startVariant}
+              size="small"
+              onPress={onStart}
+              className={isDone ? doneButtonClasses : "grow"}
+            />
+          )}
+        </View>
+      )}
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { useSyncStatus } from "../../../hooks/useSyncStatus";
 import type { OrganisedEvent } from "../../../repositories/organiser/organisedEvent";
 import type { UnsentChange } from "../../../repositories/organiser/rejectionRepository";
 import { Card } from "../../common/Card";
+import { ContentTitle } from "../../common/ContentTitle";
 import { ContourBackground } from "../../common/ContourBackground";
 import { RouteOutline } from "../../common/RouteOutline";
 import { SyncBadge } from "../../common/SyncBadge";
@@ -32,14 +33,14 @@ export function EventHeaderCard({ event, now, unsentChanges }: EventHeaderCardPr
           <EventStatusBadge event={event} now={now} />
           {unsentChanges && <SyncBadge state={getSyncState(unsentChanges)} />}
         </View>
-        <View>
-          <RouteOutline segments={segments} width={112} height={88} hasCasing />
-        </View>
+        {segments.length > 0 && (
+          <View>
+            <RouteOutline segments={segments} width={112} height={88} hasCasing />
+          </View>
+        )}
       </View>
       <View className="px-4 pt-3 pb-3.5">
-        <Text role="heading" variant="title">
-          {event.name}
-        </Text>
+        <ContentTitle title={event.name} />
         <Text variant="caption" color="text-muted">
           {formatEventHours(event)}
         </Text>

@@ -9,6 +9,7 @@ import { useDownloadOnOpen } from "../../../hooks/useDownloadOnOpen";
 import type { RootScreenProps } from "../../../navigation/rootStack";
 import { Banner } from "../../common/Banner";
 import { Button } from "../../common/Button";
+import { ContentTitle } from "../../common/ContentTitle";
 import { IconButton } from "../../common/IconButton";
 import { StackScreen } from "../../common/StackScreen";
 import { Text } from "../../common/Text";
@@ -93,9 +94,7 @@ function PreviewHeader({ route }: { route: RoadbookRoute }) {
   return (
     <View className="gap-3">
       <View>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
+        <ContentTitle title={title} />
         <Text variant="caption" color="text-muted">
           {counts.join(" · ")}
         </Text>

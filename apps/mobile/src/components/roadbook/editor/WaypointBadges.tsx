@@ -8,18 +8,13 @@ import { View } from "react-native";
 import { Icon, type IconGlyph } from "../../common/Icon";
 import { Text } from "../../common/Text";
 import { TONES, type Tone } from "../../common/tones";
-import { formatHazardMarks, SURFACE_LABELS } from "../waypointLabels";
+import { SURFACE_LABELS } from "../waypointLabels";
 
 type RowBadge = { key: string; tone: Tone; label?: string; icon?: IconGlyph };
 
 function listBadges({ waypoint, isDoublingBack, hasGap }: RoadbookRow): RowBadge[] {
-  const { hazardLevel, hazardText, surface, photoId } = waypoint;
+  const { surface, photoId } = waypoint;
   const badges: (RowBadge | false)[] = [
-    hazardLevel > 0 && {
-      key: "hazard",
-      tone: "danger",
-      label: `${formatHazardMarks(hazardLevel)} ${hazardText ?? ""}`.trim(),
-    },
     isDoublingBack && { key: "back", tone: "warning", icon: Undo2, label: "Back" },
     hasGap && { key: "gap", tone: "warning", icon: Unlink, label: "Gap" },
     surface !== "unknown" && {
@@ -32,18 +27,17 @@ function listBadges({ waypoint, isDoublingBack, hasGap }: RoadbookRow): RowBadge
   return badges.filter((badge) => badge !== false);
 }
 
-/** One line of badges. Every row has the same height, so the hazard text truncates. */
+/** One line of badges, because every row has the same height. */
 export function WaypointBadges({ row }: { row: RoadbookRow }) {
   const badges = listBadges(row);
   if (badges.length === 0) return null;
   return (
-    <View className="flex-row gap-1 overflow-hidden">
+    <View className="max-w-full flex-row gap-1 overflow-hidden">
       {badges.map(({ key, tone, label, icon }) => (
         <View
           key={key}
           className={clsx(
-            "min-h-6 min-w-7 flex-row items-center gap-1 rounded-lg px-1.5",
-            key === "hazard" ? "shrink" : "shrink-0",
+            "min-h-6 min-w-7 shrink flex-row items-center gap-1 rounded-lg px-1.5",
             TONES[tone].background,
           )}
         >

@@ -13,7 +13,7 @@ import { WaypointRow } from "./WaypointRow";
 
 const GUTTER = 16;
 const ROW_GAP = 8;
-const CARD_HEIGHT = 88;
+const CARD_HEIGHT = 96;
 const MAX_FONT_SCALE = 2;
 
 type WaypointListProps = {

@@ -9,6 +9,7 @@ import { Icon } from "../../common/Icon";
 import { Text } from "../../common/Text";
 import { TulipTile } from "../TulipTile";
 import { formatHeading, formatLegKm, formatRoadbookKm, INSTRUCTION_LABELS, SURFACE_LABELS } from "../waypointLabels";
+import { HazardStrip } from "./HazardStrip";
 import { WaypointBadges } from "./WaypointBadges";
 
 const MOVE_UP = { name: "moveUp", label: "Move up" };
@@ -42,6 +43,7 @@ function describeRow({ waypoint, number, totalM, legM, exitHeadingDeg, isDoublin
 
 function WaypointRowContent({ row, isSelected, isLast, onOpen, onReorder }: WaypointRowProps) {
   const { waypoint, number } = row;
+  const hasHazard = waypoint.hazardLevel > 0;
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     const index = number - 1;
@@ -57,34 +59,40 @@ function WaypointRowContent({ row, isSelected, isLast, onOpen, onReorder }: Wayp
         accessibilityActions={[...(number > 1 ? [MOVE_UP] : []), ...(isLast ? [] : [MOVE_DOWN])]}
         onAccessibilityAction={handleAccessibilityAction}
         onPress={() => onOpen(waypoint)}
-        className="flex-1 flex-row items-center active:opacity-70"
+        className="flex-1 active:opacity-70"
       >
-        <View
-          className={clsx(
-            "mr-1.5 min-w-[78px] items-start justify-center gap-0.5 self-stretch pr-1 pl-3",
-            row.isShortLeg ? "bg-navigator-short-leg" : "bg-transparent",
-          )}
-        >
-          <Text variant="heading">{formatRoadbookKm(row.totalM)}</Text>
-          <View className="rounded border border-text-muted px-1">
-            <Text variant="display" numberOfLines={1} className="text-[14px] leading-[18px]">
-              {formatLegKm(row)}
+        <View className="flex-1 flex-row items-center">
+          <View
+            className={clsx(
+              "mr-1.5 min-w-[78px] items-start justify-center gap-0.5 self-stretch pr-1 pl-3",
+              row.isShortLeg ? "bg-navigator-short-leg" : "bg-transparent",
+            )}
+          >
+            <Text variant="heading">{formatRoadbookKm(row.totalM)}</Text>
+            <View className="rounded border border-text-muted px-1">
+              <Text variant="display" numberOfLines={1} className="text-[14px] leading-[18px]">
+                {formatLegKm(row)}
+              </Text>
+            </View>
+          </View>
+          <TulipTile shape={row.tulip} />
+          <View className="ml-2 flex-1 gap-0.5">
+            <Text variant="subheading" numberOfLines={1}>
+              <Text variant="subheading" color="text-muted">{`${number} `}</Text>
+              {INSTRUCTION_LABELS[waypoint.instruction]}
             </Text>
+            {/* The hazard strip takes a line, so the note then follows the badges. */}
+            <View className={hasHazard ? "flex-row items-center gap-1.5 overflow-hidden" : "gap-0.5"}>
+              <WaypointBadges row={row} />
+              {waypoint.note !== null && (
+                <Text variant="caption" color="text-muted" numberOfLines={1} className="shrink">
+                  {waypoint.note}
+                </Text>
+              )}
+            </View>
           </View>
         </View>
-        <TulipTile shape={row.tulip} />
-        <View className="ml-2 flex-1 gap-0.5">
-          <Text variant="subheading" numberOfLines={1}>
-            <Text variant="subheading" color="text-muted">{`${number} `}</Text>
-            {INSTRUCTION_LABELS[waypoint.instruction]}
-          </Text>
-          <WaypointBadges row={row} />
-          {waypoint.note !== null && (
-            <Text variant="caption" color="text-muted" numberOfLines={1}>
-              {waypoint.note}
-            </Text>
-          )}
-        </View>
+        {hasHazard && <HazardStrip waypoint={waypoint} />}
       </Pressable>
       <View aria-hidden className="w-12 items-center justify-center">
         <Text
