@@ -1,5 +1,5 @@
 import { seedHistory } from "../dev/seed/seedHistory";
-import { deleteAccount, expireSession, fillField, pressDialogButton, submitCredentials } from "./support/account";
+import { deleteAccount, expireSession, submitCredentials } from "./support/account";
 import { captureScreen } from "./support/captureScreen";
 import { createAccount, test } from "./support/fixtures";
 import { openRide, renameRide } from "./support/history";
@@ -44,7 +44,7 @@ test("profile", async ({ openPhone, account }) => {
   await renameRide(phone, "Pine Ridge");
   await phone.openTab("Profile");
   await phone.pressButton("Edit name");
-  await fillField(phone, "Name", "Maximiliana Wolkenstein-Rodenegg of the High Country Riders");
+  await phone.fillField("Name", "Maximiliana Wolkenstein-Rodenegg of the High Country Riders");
   await captureScreen(phone.page, "profile-edit-name");
 
   await phone.pressButton("Save");
@@ -67,8 +67,8 @@ test("account deletion", async ({ openPhone }) => {
   await phone.expectText("That password isn't right");
   await captureScreen(phone.page, "profile-delete-account");
 
-  await fillField(phone, "Password", account.password);
-  await pressDialogButton(phone, "Delete account");
+  await phone.fillField("Password", account.password);
+  await phone.pressDialogButton("Delete account");
   await phone.expectText("have been deleted");
   await captureScreen(phone.page, "sign-in-account-deleted");
 });

@@ -1,5 +1,5 @@
 import { createTestEmail, TEST_PASSWORD } from "../test/httpSession";
-import { deleteAccount, expireSession, fillField, signOut, submitCredentials, syncNow } from "./support/account";
+import { deleteAccount, expireSession, signOut, submitCredentials, syncNow } from "./support/account";
 import { createAccount, expect, test } from "./support/fixtures";
 import { getRideCard, openRide, renameRide, SHORT_RIDE_TITLE, seedShortRide } from "./support/history";
 
@@ -7,7 +7,7 @@ test("sign-up stores the name that Profile shows", async ({ openPhone }) => {
   const phone = await openPhone();
   await phone.pressButton("Create an account");
 
-  await fillField(phone, "Name (optional)", "Dana Reyes");
+  await phone.fillField("Name (optional)", "Dana Reyes");
   await submitCredentials(phone, "Create account", { email: createTestEmail(), password: TEST_PASSWORD });
 
   await phone.openTab("Profile");
@@ -85,7 +85,7 @@ test("an edited name reaches another phone", async ({ phone, openPhone, account 
   await phone.openTab("Profile");
 
   await phone.pressButton("Edit name");
-  await fillField(phone, "Name", "Dana Reyes");
+  await phone.fillField("Name", "Dana Reyes");
   await phone.pressButton("Save");
   await syncNow(phone);
   await phone.expectText("Everything synced");

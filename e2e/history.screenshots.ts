@@ -1,7 +1,6 @@
 import type { Route } from "@playwright/test";
 
 import { seedHistory } from "../dev/seed/seedHistory";
-import { fillField, pressDialogButton } from "./support/account";
 import { captureScreen } from "./support/captureScreen";
 import { expect, test } from "./support/fixtures";
 import { chooseRideOption, openRide, renameRide, SHORT_RIDE_TITLE, seedShortRide } from "./support/history";
@@ -41,22 +40,22 @@ test("history and ride detail", async ({ openPhone, account }) => {
     .last()
     .click();
   await captureScreen(phone.page, "ride-detail-photo");
-  await pressDialogButton(phone, "Close");
+  await phone.pressDialogButton("Close");
 
   await phone.pressButton(/^Edit note/);
   await captureScreen(phone.page, "ride-detail-note");
-  await fillField(phone, "Note", "Gate is locked now");
-  await pressDialogButton(phone, "Close");
+  await phone.fillField("Note", "Gate is locked now");
+  await phone.pressDialogButton("Close");
   await captureScreen(phone.page, "ride-detail-note-discard");
-  await pressDialogButton(phone, "Discard");
+  await phone.pressDialogButton("Discard");
 
   await phone.pressButton("Ride options");
   await captureScreen(phone.page, "ride-detail-menu");
-  await pressDialogButton(phone, "Close");
+  await phone.pressDialogButton("Close");
 
   await chooseRideOption(phone, "Delete ride");
   await captureScreen(phone.page, "ride-detail-delete");
-  await pressDialogButton(phone, "Cancel");
+  await phone.pressDialogButton("Cancel");
 
   await phone.pressButton("Expand map");
   await captureScreen(phone.page, "ride-detail-map");

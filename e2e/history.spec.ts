@@ -1,5 +1,5 @@
 import { createTestEmail, TEST_PASSWORD } from "../test/httpSession";
-import { fillField, pressDialogButton, submitCredentials, syncNow } from "./support/account";
+import { submitCredentials, syncNow } from "./support/account";
 import { expect, test } from "./support/fixtures";
 import { chooseRideOption, getRideCard, openRide, SHORT_RIDE_TITLE, seedShortRide } from "./support/history";
 
@@ -35,7 +35,7 @@ test("an edited note reaches another phone", async ({ openPhone, account }) => {
   await openRide(phone, SHORT_RIDE_TITLE);
 
   await phone.pressButton(/^Edit note/);
-  await fillField(phone, "Note", "Gate is shut");
+  await phone.fillField("Note", "Gate is shut");
   await phone.pressButton("Save");
   await phone.pressButton("Back");
   await syncNow(phone);
@@ -55,7 +55,7 @@ test("a deleted ride disappears from another phone", async ({ openPhone, account
   await openRide(phone, SHORT_RIDE_TITLE);
 
   await chooseRideOption(phone, "Delete ride");
-  await pressDialogButton(phone, "Delete ride");
+  await phone.pressDialogButton("Delete ride");
   await syncNow(phone);
   await phone.expectText("Everything synced");
   await syncNow(otherPhone);

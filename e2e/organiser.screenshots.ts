@@ -4,7 +4,7 @@ import { seedEvent } from "../dev/seed/seedEvent";
 import { seedSampleEvents } from "../dev/seed/seedSampleEvents";
 import { captureScreen } from "./support/captureScreen";
 import { createAccount, getApiUrl, type TestAccount, test } from "./support/fixtures";
-import { chooseOption, fillField, goBack, openConsole, openPart, pressDialogButton } from "./support/organiser";
+import { chooseOption, goBack, openConsole, openPart } from "./support/organiser";
 import type { Phone } from "./support/phone";
 
 /** Waits for `text`, then captures the screen. */
@@ -24,16 +24,16 @@ test("a new event", async ({ account, openPhone }) => {
   await capture(phone, "console-ready", "Ready to publish");
   await phone.pressButton("Publish event");
   await capture(phone, "publish-dialog", "Publish this event?");
-  await pressDialogButton(phone, "Not yet");
+  await phone.pressDialogButton("Not yet");
 
   await phone.pressButton("Create another event");
-  await fillField(phone, "Event name", "Snowy River Roadbook Rally");
-  await fillField(phone, "Location", "Buchan, VIC");
+  await phone.fillField("Event name", "Snowy River Roadbook Rally");
+  await phone.fillField("Location", "Buchan, VIC");
   await capture(phone, "event-form", "New event");
   await phone.pressButton(/^Time zone: Melbourne/);
-  await fillField(phone, "Search by city or country", "australia");
+  await phone.fillField("Search by city or country", "australia");
   await capture(phone, "time-zones", "Adelaide");
-  await pressDialogButton(phone, "Close");
+  await phone.pressDialogButton("Close");
   await phone.page.getByLabel("Safety information").scrollIntoViewIfNeeded();
   await capture(phone, "event-form-safety", "Recovery on site");
   await phone.pressButton("Create draft");
@@ -45,7 +45,7 @@ test("a new event", async ({ account, openPhone }) => {
   await openPart(phone, "Tracks and checkpoints");
   await capture(phone, "tracks-empty", "No tracks yet");
   await phone.pressButton("Add track");
-  await fillField(phone, "Track name", "River Loop");
+  await phone.fillField("Track name", "River Loop");
   await capture(phone, "track-sheet", "Difficulty");
   await phone.pressButton("Continue");
   await capture(phone, "track-empty", "No roadbook yet");
@@ -84,9 +84,9 @@ test("a live event's set-up", async ({ account, openPhone }) => {
   await capture(phone, "track", "m radius");
   await phone.pressButton("More actions for CP2");
   await capture(phone, "checkpoint-menu", "Move up");
-  await pressDialogButton(phone, "Remove");
+  await phone.pressDialogButton("Remove");
   await capture(phone, "checkpoint-removal", "Remove CP2?");
-  await pressDialogButton(phone, "Keep it");
+  await phone.pressDialogButton("Keep it");
   await goBack(phone);
   await goBack(phone);
 
@@ -96,9 +96,8 @@ test("a live event's set-up", async ({ account, openPhone }) => {
   await openPart(phone, "Updates");
   await capture(phone, "updates", "Rider briefing");
   await phone.pressButton("Write an update");
-  await fillField(phone, "Title", "Storm due at 3 pm");
-  await fillField(
-    phone,
+  await phone.fillField("Title", "Storm due at 3 pm");
+  await phone.fillField(
     "Message",
     "**The Staircase** closes early.\n\n- Be off the ridge by 2 pm\n- The ford may rise",
   );
@@ -124,7 +123,7 @@ test("review and results", async ({ account, openPhone }) => {
     .click();
   await phone.page.getByRole("radio", { name: "Simulated location" }).click();
   await capture(phone, "logs-rejection", "The rider sees this.");
-  await pressDialogButton(phone, "Reject");
+  await phone.pressDialogButton("Reject");
   await phone.pressButton("Clear");
   await phone.pressButton(/^Accept \d+ logs$/);
   await capture(phone, "logs-undo", /logs accepted/);
@@ -145,18 +144,18 @@ test("review and results", async ({ account, openPhone }) => {
   await capture(phone, "results-preview", "still to review");
   await phone.pressButton("Publish results");
   await capture(phone, "results-dialog", "Publish the results?");
-  await pressDialogButton(phone, "Publish");
+  await phone.pressDialogButton("Publish");
   await phone.page
     .getByRole("button", { name: /^Rank 1,/ })
     .first()
     .click();
-  await fillField(phone, "Prize", "A set of rally tyres");
+  await phone.fillField("Prize", "A set of rally tyres");
   await capture(phone, "prize-sheet", "Prize for");
   await phone.pressButton("Save");
   await capture(phone, "results-published", "Published just now");
   await phone.pressButton("Review");
   await phone.pressButton(/^Accept \d+ flagged logs$/);
-  await pressDialogButton(phone, "Accept");
+  await phone.pressDialogButton("Accept");
   await capture(phone, "logs-done", "All reviewed");
   await phone.pressButton("Preview results");
   await capture(phone, "results-changed", "Changed since you published");
@@ -176,8 +175,8 @@ test("a change that the server rejected", async ({ account, openPhone }) => {
   await joinEvent(event, (await createAccount()).session, 1);
   await openPart(phone, "Categories");
   await phone.pressButton("More actions for Enduro");
-  await pressDialogButton(phone, "Remove");
-  await pressDialogButton(phone, "Remove");
+  await phone.pressDialogButton("Remove");
+  await phone.pressDialogButton("Remove");
   await goBack(phone);
   await phone.setDeviceState({ isOnline: true });
   await phone.page.getByRole("button", { name: "Keep it" }).scrollIntoViewIfNeeded();

@@ -12,11 +12,9 @@ import {
   addTrack,
   chooseOption,
   createEvent,
-  fillField,
   goBack,
   openConsole,
   openPart,
-  pressDialogButton,
   publishEvent,
   publishResults,
 } from "./support/organiser";
@@ -104,17 +102,17 @@ test("a rejection, a recorded checkpoint and a prize all reach the results", asy
 
   await openPart(phone, "Checkpoint logs");
   await phone.pressButton("Reject: Mia, CP2");
-  await pressDialogButton(phone, "Reject");
+  await phone.pressDialogButton("Reject");
   await phone.pressButton("Accept 1 log");
   await phone.pressButton("More log actions");
   await phone.pressButton(/^Record a checkpoint/);
   await chooseOption(phone, "Rider", "Tom");
   await chooseOption(phone, "Checkpoint", "CP2");
-  await fillField(phone, "Reason", "Flat battery");
+  await phone.fillField("Reason", "Flat battery");
   await phone.pressButton("Record checkpoint");
   await phone.pressButton("Preview results");
   await phone.pressButton("Rank 1, Tom, 30 points");
-  await fillField(phone, "Prize", "Tyres");
+  await phone.fillField("Prize", "Tyres");
   await phone.pressButton("Save");
   await goBack(phone);
   await goBack(phone);

@@ -10,7 +10,6 @@ import {
   addTrack,
   createEvent,
   openConsole,
-  pressDialogButton,
   publishEvent,
   publishResults,
 } from "./support/organiser";
@@ -100,7 +99,7 @@ test("a whole rally, with the riders offline from Download until after it ends",
     await organiser.launchApp();
     await openConsole(organiser, EVENT_NAME);
     await organiser.pressButton("Close early");
-    await pressDialogButton(organiser, "Close now");
+    await organiser.pressDialogButton("Close now");
     await expect(organiser.page.getByRole("button", { name: "Close early" })).toBeHidden();
     await syncPhone(organiser);
     for (const rider of [mia, tom]) {

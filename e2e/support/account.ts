@@ -1,30 +1,22 @@
 import type { Credentials, Phone } from "./phone";
 
-export function fillField(phone: Phone, name: string, text: string): Promise<void> {
-  return phone.page.getByRole("textbox", { name, exact: true }).fill(text);
-}
-
-export function pressDialogButton(phone: Phone, name: string): Promise<void> {
-  return phone.page.getByRole("dialog").last().getByRole("button", { name, exact: true }).click();
-}
-
 export async function submitCredentials(phone: Phone, buttonName: string, { email, password }: Credentials) {
-  await fillField(phone, "Email", email);
-  await fillField(phone, "Password", password);
+  await phone.fillField("Email", email);
+  await phone.fillField("Password", password);
   await phone.pressButton(buttonName);
 }
 
 export async function signOut(phone: Phone): Promise<void> {
   await phone.openTab("Profile");
   await phone.pressButton("Sign out");
-  await pressDialogButton(phone, "Sign out");
+  await phone.pressDialogButton("Sign out");
 }
 
 export async function deleteAccount(phone: Phone, password: string): Promise<void> {
   await phone.openTab("Profile");
   await phone.pressButton("Delete account");
-  await fillField(phone, "Password", password);
-  await pressDialogButton(phone, "Delete account");
+  await phone.fillField("Password", password);
+  await phone.pressDialogButton("Delete account");
 }
 
 export async function syncNow(phone: Phone): Promise<void> {

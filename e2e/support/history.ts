@@ -1,6 +1,5 @@
 import { SAMPLE_ROUTE_OPTIONS } from "../../dev/sample-rides/sampleRouteOptions";
 import { type SampleRide, seedRide } from "../../dev/seed/seedRide";
-import { fillField } from "./account";
 import type { TestAccount } from "./fixtures";
 import type { Phone } from "./phone";
 
@@ -28,7 +27,7 @@ export async function chooseRideOption(phone: Phone, label: "Rename" | "Delete r
 /** Renames the open ride and returns to History. */
 export async function renameRide(phone: Phone, title: string): Promise<void> {
   await chooseRideOption(phone, "Rename");
-  await fillField(phone, "Title", title);
+  await phone.fillField("Title", title);
   await phone.pressButton("Save");
   await phone.pressButton("Back");
 }

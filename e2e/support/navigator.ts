@@ -47,6 +47,8 @@ export async function openNavigator(phone: Phone, title: string): Promise<void> 
   await phone.openTab("History");
   await phone.page.getByRole("tab", { name: "Roadbooks" }).click();
   await phone.pressButton(`Navigate ${title}`);
+  // A replay takes milliseconds, so it would otherwise end before the screen subscribes to the GPS.
+  await expect.poll(async () => (await phone.getActivity()).keepAwakeTags).toContain("navigator");
 }
 
 export function getCurrentTile(phone: Phone, waypointNumber: number): Locator {

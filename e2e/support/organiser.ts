@@ -14,14 +14,6 @@ type NewEvent = {
 
 type NewTrack = { name: string; roadbookTitle: string; checkpoints: { waypointNumber: number; points: number }[] };
 
-export function fillField({ page }: Phone, label: string, text: string): Promise<void> {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
-}
-
-export function pressDialogButton({ page }: Phone, name: string | RegExp): Promise<void> {
-  return page.getByRole("dialog").getByRole("button", { name, exact: true }).click();
-}
-
 export function goBack({ page }: Phone): Promise<void> {
   return page
     .getByLabel(/(^Go|,) back$/)
@@ -41,11 +33,11 @@ export async function chooseOption(phone: Phone, label: string, search: string):
 export async function createEvent(phone: Phone, { name, start, end, timeZoneCity }: NewEvent): Promise<void> {
   await phone.openTab("Events");
   await phone.page.getByRole("button", { name: "Create event" }).first().click();
-  await fillField(phone, "Event name", name);
-  await fillField(phone, "Start date", start.date);
-  await fillField(phone, "Start time", start.time);
-  await fillField(phone, "End date", end.date);
-  await fillField(phone, "End time", end.time);
+  await phone.fillField("Event name", name);
+  await phone.fillField("Start date", start.date);
+  await phone.fillField("Start time", start.time);
+  await phone.fillField("End date", end.date);
+  await phone.fillField("End time", end.time);
   if (timeZoneCity) await chooseOption(phone, "Time zone", timeZoneCity);
   await phone.pressButton("Create draft");
   await phone.expectText("Before you publish");
@@ -66,7 +58,7 @@ export function openPart(phone: Phone, title: string): Promise<void> {
 export async function addCategory(phone: Phone, name: string): Promise<void> {
   await openPart(phone, "Categories");
   await phone.pressButton("Add category");
-  await fillField(phone, "Category name", name);
+  await phone.fillField("Category name", name);
   await phone.pressButton("Save");
   await expect(phone.page.getByRole("button", { name: `More actions for ${name}` })).toBeVisible();
   await goBack(phone);
@@ -75,7 +67,7 @@ export async function addCategory(phone: Phone, name: string): Promise<void> {
 export async function addTrack(phone: Phone, { name, roadbookTitle, checkpoints }: NewTrack): Promise<void> {
   await openPart(phone, "Tracks and checkpoints");
   await phone.pressButton("Add track");
-  await fillField(phone, "Track name", name);
+  await phone.fillField("Track name", name);
   await phone.pressButton("Continue");
   await phone.pressButton("Choose a roadbook");
   await phone.page.getByRole("button", { name: roadbookTitle }).click();
@@ -83,9 +75,9 @@ export async function addTrack(phone: Phone, { name, roadbookTitle, checkpoints 
   for (const { waypointNumber, points } of checkpoints) {
     await phone.pressButton("Add checkpoint");
     await phone.pressButton("Place at a waypoint");
-    await fillField(phone, "Search by number or note", `Waypoint ${waypointNumber}`);
+    await phone.fillField("Search by number or note", `Waypoint ${waypointNumber}`);
     await phone.pressButton(new RegExp(`^Waypoint ${waypointNumber} `));
-    await fillField(phone, "Points", String(points));
+    await phone.fillField("Points", String(points));
     await phone.pressButton("Save checkpoint");
   }
   await expect(phone.page.getByRole("button", { name: /m radius/ })).toHaveCount(checkpoints.length);
@@ -95,7 +87,7 @@ export async function addTrack(phone: Phone, { name, roadbookTitle, checkpoints 
 
 export async function publishEvent(phone: Phone): Promise<void> {
   await phone.pressButton("Publish event");
-  await pressDialogButton(phone, "Publish");
+  await phone.pressDialogButton("Publish");
   await phone.expectText("Run the event");
 }
 
@@ -112,7 +104,7 @@ export async function acceptAllLogs(phone: Phone): Promise<void> {
 export async function publishResults(phone: Phone): Promise<void> {
   await openPart(phone, "Results and prizes");
   await phone.pressButton(/^Publish (results|again)$/);
-  await pressDialogButton(phone, "Publish");
+  await phone.pressDialogButton("Publish");
   await phone.expectText("Results published");
   await goBack(phone);
 }

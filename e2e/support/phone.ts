@@ -31,6 +31,19 @@ export class Phone {
     return this.page.getByRole("button", { name, exact: true }).click();
   }
 
+  /** Presses a button of the topmost dialog or sheet. */
+  pressDialogButton(name: string | RegExp): Promise<void> {
+    return this.page.getByRole("dialog").last().getByRole("button", { name, exact: true }).click();
+  }
+
+  fillField(label: string, text: string): Promise<void> {
+    return this.page
+      .getByLabel(label, { exact: true })
+      .and(this.page.locator("input:visible, textarea:visible"))
+      .last()
+      .fill(text);
+  }
+
   /** Ignores the screens that the navigator keeps mounted beneath the current one. */
   expectText(text: string | RegExp): Promise<void> {
     return expect(this.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
