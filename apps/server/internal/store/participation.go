@@ -20,9 +20,10 @@ type Entrant struct {
 }
 
 // ListEntrants returns a page of the event's entrants in order of arrival.
+// Without STRAIGHT_JOIN, MySQL can start from a joined table and sort every entrant for each page.
 func (q *Queries) ListEntrants(ctx context.Context, eventID uuid.UUID, page Page) ([]Entrant, error) {
 	return listRows[Entrant](ctx, q, `
-		SELECT p.sequence, p.rider_id, u.display_name, p.category_id, c.archived AS is_category_archived, p.joined_at, p.received_at
+		SELECT STRAIGHT_JOIN p.sequence, p.rider_id, u.display_name, p.category_id, c.archived AS is_category_archived, p.joined_at, p.received_at
 		FROM participations p JOIN users u ON u.id = p.rider_id JOIN categories c ON c.id = p.category_id
 		WHERE p.event_id = ? AND p.sequence > ? ORDER BY p.sequence LIMIT ?`, eventID, page.After.Position, page.Limit)
 }

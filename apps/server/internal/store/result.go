@@ -51,10 +51,11 @@ const (
 		LEFT JOIN prizes z ON z.event_id = r.event_id AND z.rider_id = r.rider_id`
 )
 
-// ListResults returns a page of the published results, without ScoringLogs.
+// ListResults returns a page of the published results, without ScoringLogs. STRAIGHT_JOIN is as in ListEntrants.
 func (q *Queries) ListResults(ctx context.Context, eventID uuid.UUID, page Page) ([]Result, error) {
 	return listRows[Result](ctx, q,
-		`SELECT `+resultColumns+` FROM `+resultTables+` WHERE r.event_id = ? AND r.position > ? ORDER BY r.position LIMIT ?`,
+		`SELECT STRAIGHT_JOIN `+resultColumns+` FROM `+resultTables+`
+		WHERE r.event_id = ? AND r.position > ? ORDER BY r.position LIMIT ?`,
 		eventID, page.After.Position, page.Limit)
 }
 
