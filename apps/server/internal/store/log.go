@@ -46,9 +46,11 @@ const (
 )
 
 // ListEventLogs returns a page of the event's logs in order of arrival.
+// Without the index hint, MySQL can sort all of the event's rows for each page.
 func (q *Queries) ListEventLogs(ctx context.Context, eventID uuid.UUID, page Page) ([]CheckpointLog, error) {
 	return listRows[CheckpointLog](ctx, q, `
-		SELECT l.sequence, l.id, l.checkpoint_id, l.rider_id, l.logged_at, l.received_at, l.lat, l.lon, l.accuracy_m, l.mocked,
+		SELECT /*+ INDEX(l PRIMARY) */
+		       l.sequence, l.id, l.checkpoint_id, l.rider_id, l.logged_at, l.received_at, l.lat, l.lon, l.accuracy_m, l.mocked,
 		       (SELECT display_name FROM users WHERE id = l.rider_id) AS display_name,
 		       `+currentReview+` AS review, r.reason, d.decided_at
 		FROM `+reviewedLogs+`

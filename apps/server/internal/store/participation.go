@@ -20,11 +20,13 @@ type Entrant struct {
 }
 
 // ListEntrants returns a page of the event's entrants in order of arrival.
-// Without STRAIGHT_JOIN, MySQL can start from a joined table and sort every entrant for each page.
+// With a join, or without the index hint, MySQL can sort all of the event's rows for each page.
 func (q *Queries) ListEntrants(ctx context.Context, eventID uuid.UUID, page Page) ([]Entrant, error) {
 	return listRows[Entrant](ctx, q, `
-		SELECT STRAIGHT_JOIN p.sequence, p.rider_id, u.display_name, p.category_id, c.archived AS is_category_archived, p.joined_at, p.received_at
-		FROM participations p JOIN users u ON u.id = p.rider_id JOIN categories c ON c.id = p.category_id
+		SELECT /*+ INDEX(p participations_by_sequence) */ p.sequence, p.rider_id, p.category_id, p.joined_at, p.received_at,
+		       (SELECT display_name FROM users WHERE id = p.rider_id) AS display_name,
+		       (SELECT archived FROM categories WHERE id = p.category_id) AS is_category_archived
+		FROM participations p
 		WHERE p.event_id = ? AND p.sequence > ? ORDER BY p.sequence LIMIT ?`, eventID, page.After.Position, page.Limit)
 }
 

@@ -51,10 +51,11 @@ const (
 		LEFT JOIN prizes z ON z.event_id = r.event_id AND z.rider_id = r.rider_id`
 )
 
-// ListResults returns a page of the published results, without ScoringLogs. STRAIGHT_JOIN is as in ListEntrants.
+// ListResults returns a page of the published results, without ScoringLogs.
+// Without the hints, MySQL can sort all of the event's rows for each page.
 func (q *Queries) ListResults(ctx context.Context, eventID uuid.UUID, page Page) ([]Result, error) {
 	return listRows[Result](ctx, q,
-		`SELECT STRAIGHT_JOIN `+resultColumns+` FROM `+resultTables+`
+		`SELECT /*+ JOIN_PREFIX(r) INDEX(r PRIMARY) */ `+resultColumns+` FROM `+resultTables+`
 		WHERE r.event_id = ? AND r.position > ? ORDER BY r.position LIMIT ?`,
 		eventID, page.After.Position, page.Limit)
 }
