@@ -14,8 +14,19 @@ async function readFile(path: string): Promise<Blob> {
 
 /** Keeps the phone's files in the browser's Cache Storage, so that they survive a reload. */
 export function createBrowserFiles(device: DeviceStore): FileService {
+  // As on a phone, a file keeps its URI. A new one would reload its image and cancel a gesture on it.
+  const urisByPath = new Map<string, string>();
+
+  async function resolveUri(path: string): Promise<string> {
+    const content = await readFile(path);
+    const uri = urisByPath.get(path) ?? URL.createObjectURL(content);
+    urisByPath.set(path, uri);
+    return uri;
+  }
+
   async function writeFile(path: string, content: Blob): Promise<void> {
     if (content.size > device.getState().availableBytes) throw new Error(`no space left to write path ${path}`);
+    urisByPath.delete(path);
     await (await openFileCache()).put(`/${path}`, new Response(content));
   }
 
@@ -23,7 +34,7 @@ export function createBrowserFiles(device: DeviceStore): FileService {
     importFile: async (sourceUri, path) => writeFile(path, await (await fetch(sourceUri)).blob()),
     copyFile: async (sourcePath, targetPath) => writeFile(targetPath, await readFile(sourcePath)),
     hasFile: async (path) => (await (await openFileCache()).match(`/${path}`)) !== undefined,
-    resolveUri: async (path) => URL.createObjectURL(await readFile(path)),
+    resolveUri,
     async deleteFile(path) {
       await (await openFileCache()).delete(`/${path}`);
     },
