@@ -2,6 +2,7 @@ import type { Route } from "@playwright/test";
 
 import { seedHistory } from "../dev/seed/seedHistory";
 import { captureScreen } from "./support/captureScreen";
+import { injectDatabaseFault } from "./support/databaseFaults";
 import { expect, test } from "./support/fixtures";
 import { chooseRideOption, openRide, renameRide, SHORT_RIDE_TITLE, seedShortRide } from "./support/history";
 
@@ -93,4 +94,11 @@ test("a ride whose track and photo have not downloaded", async ({ openPhone, acc
   await openRide(phone, SHORT_RIDE_TITLE);
   await phone.expectText("Only the outline is here so far");
   await captureScreen(phone.page, "ride-detail-not-downloaded");
+});
+
+test("a history that cannot be read", async ({ phone }) => {
+  await injectDatabaseFault(phone.page, "id DESC LIMIT ?", "fail");
+  await phone.openTab("History");
+  await phone.expectText("Couldn't load your rides");
+  await captureScreen(phone.page, "history-error");
 });

@@ -1,8 +1,10 @@
 import { getLiveEventOptions } from "../dev/seed/sampleEvents";
-import { joinEvent } from "../dev/seed/seedEntry";
+import { joinEvent, logCheckpoints } from "../dev/seed/seedEntry";
 import { seedEvent } from "../dev/seed/seedEvent";
 import { seedSampleEvents } from "../dev/seed/seedSampleEvents";
 import { captureScreen } from "./support/captureScreen";
+import { injectDatabaseFault } from "./support/databaseFaults";
+import { openEvent } from "./support/events";
 import { createAccount, getApiUrl, type TestAccount, test } from "./support/fixtures";
 import { chooseOption, goBack, openConsole, openPart } from "./support/organiser";
 import type { Phone } from "./support/phone";
@@ -181,4 +183,30 @@ test("a change that the server rejected", async ({ account, openPhone }) => {
   await phone.setDeviceState({ isOnline: true });
   await phone.page.getByRole("button", { name: "Keep it" }).scrollIntoViewIfNeeded();
   await capture(phone, "console-rejected", "Couldn't remove Enduro");
+});
+
+for (const { fault, name, text } of [
+  { fault: "stall", name: "loading", text: /^Loading$/ },
+  { fault: "fail", name: "error", text: "Couldn't open this" },
+] as const) {
+  test(`the Console's ${name} state`, async ({ account, openPhone }) => {
+    const event = await seedEvent(account.session, { name: `Draft with a ${name} state`, publication: "draft" });
+    const phone = await openPhone({ account });
+    await openEvent(phone, event.record.data.name);
+    await injectDatabaseFault(phone.page, "FROM organised_events WHERE id = ?", fault);
+    await phone.pressButton("Organiser Console");
+    await capture(phone, `console-${name}`, text);
+  });
+}
+
+test("confirming flagged logs", async ({ account, openPhone }) => {
+  const event = await seedEvent(account.session, { name: "Rally with flagged logs" });
+  const rider = (await createAccount()).session;
+  await joinEvent(event, rider);
+  await logCheckpoints(event, rider, event.checkpoints, () => ({ mocked: true }));
+  const phone = await openPhone({ account });
+  await openConsole(phone, event.record.data.name);
+  await openPart(phone, "Checkpoint logs");
+  await phone.pressButton(/^Accept .*logs$/);
+  await capture(phone, "logs-flagged-dialog", "Accept 2 flagged logs?");
 });

@@ -132,3 +132,16 @@ for (const { fault, name, text } of [
     await captureScreen(phone.page, `track-run-${name}`);
   });
 }
+
+for (const { name, text, device } of [
+  { name: "battery-low", text: "Battery low", device: { batteryLevel: 0.09 } },
+  { name: "background-not-asked", text: "Record when locked", device: { background: "undetermined" } },
+] as const) {
+  test(`Track Run's notice: ${name}`, async ({ openPhone, account }) => {
+    const phone = await openPhone({ account, device });
+    const run = await startRun(phone, getTrack(await enterEvent(phone, { name: `Rally with ${name}` })));
+    await run.rideRoute(0, 300);
+    await phone.expectText(text);
+    await captureScreen(phone.page, `track-run-${name}`);
+  });
+}
