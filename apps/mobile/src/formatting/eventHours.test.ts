@@ -11,13 +11,13 @@ function createHours(start: string, end: string) {
 it("names the day of a one-day event once, in the event's time zone", () => {
   const hours = createHours("2027-01-09T07:00+11:00", "2027-01-09T17:00+11:00");
 
-  expect(formatEventHours(hours)).toBe("Sat 9 Jan, 7:00 am to 5:00 pm, Melbourne time");
+  expect(formatEventHours(hours)).toBe("Sat 9 Jan, 7:00\u00A0am to 5:00\u00A0pm, Melbourne time");
 });
 
 it("shows wall-clock hours across a daylight-saving change", () => {
   const hours = createHours("2027-04-03T07:00+11:00", "2027-04-04T17:00+10:00");
 
-  expect(formatEventHours(hours)).toBe("Sat 3 Apr, 7:00 am to Sun 4 Apr, 5:00 pm, Melbourne time");
+  expect(formatEventHours(hours)).toBe("Sat 3 Apr, 7:00\u00A0am to Sun 4 Apr, 5:00\u00A0pm, Melbourne time");
 });
 
 it.each([

@@ -16,8 +16,9 @@ export function formatEventHours({ startsAt, endsAt, timezone }: Hours): string 
   if (startsAt === null || endsAt === null) return "Hours not set";
   const [start, end] = [dayjs(startsAt).tz(timezone), dayjs(endsAt).tz(timezone)];
   const isOneDay = start.format("YYYY-MM-DD") === end.format("YYYY-MM-DD");
-  const endText = isOneDay ? formatTime(endsAt, timezone) : end.format("ddd D MMM, h:mm a");
-  return `${start.format("ddd D MMM, h:mm a")} to ${endText}, ${formatTimeZone(timezone)}`;
+  const startText = `${start.format("ddd D MMM")}, ${formatTime(startsAt, timezone)}`;
+  const endDayText = isOneDay ? "" : `${end.format("ddd D MMM")}, `;
+  return `${startText} to ${endDayText}${formatTime(endsAt, timezone)}, ${formatTimeZone(timezone)}`;
 }
 
 /** "13 Mar", "9–10 Jan" or "31 Jan – 1 Feb", with the year if the event does not end in the year of `now`. */

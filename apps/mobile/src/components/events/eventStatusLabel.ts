@@ -1,7 +1,7 @@
 import { type EventSchedule, type EventStatus, getEventStatus } from "@gravelnote/domain/events";
 import { dayjs } from "@gravelnote/domain/time";
 
-import { formatTime } from "../../formatting/dates";
+import { formatTime, formatWeekdayTime } from "../../formatting/dates";
 import { countDaysUntil } from "../../formatting/eventHours";
 
 export type ZonedSchedule = EventSchedule & { timezone: string };
@@ -23,8 +23,9 @@ export function getDetailedStatusLabel(event: ZonedSchedule, now: number): strin
   const status = getEventStatus(event, now);
   if (status === "live" && endsAt !== null) {
     const dayCount = countDaysUntil(endsAt, now, timezone);
-    const template = dayCount === 0 ? "h:mm a" : dayCount < 7 ? "ddd h:mm a" : "D MMM";
-    return `Live until ${dayjs(endsAt).tz(timezone).format(template)}`;
+    if (dayCount === 0) return `Live until ${formatTime(endsAt, timezone)}`;
+    if (dayCount < 7) return `Live until ${formatWeekdayTime(endsAt, timezone)}`;
+    return `Live until ${dayjs(endsAt).tz(timezone).format("D MMM")}`;
   }
   if (status === "published" && startsAt !== null) {
     const dayCount = countDaysUntil(startsAt, now, timezone);

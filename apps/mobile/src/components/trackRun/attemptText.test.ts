@@ -24,7 +24,7 @@ describe("describeAttempt", () => {
   it("gives the hours in the event's time zone when outside them", () => {
     expect(describeAttempt({ checkpoint: CP1, result: { outcome: "outsideHours" } }, RALLY)).toEqual({
       title: "Outside event hours",
-      message: "Checkpoints are open Sat 14 Mar, 7:30 pm to 10:30 pm, Melbourne time.",
+      message: "Checkpoints are open Sat 14 Mar, 7:30\u00A0pm to 10:30\u00A0pm, Melbourne time.",
     });
   });
 
@@ -41,7 +41,7 @@ describe("describeAttempt", () => {
 
   it("gives the time of an existing log in the event's time zone", () => {
     const { message } = describeAttempt({ checkpoint: CP1, result: { outcome: "alreadyLogged", log: LOG } }, RALLY);
-    expect(message).toBe("You logged it on Sat 14 Mar · 8:30 pm, Melbourne time. It's worth 10 points.");
+    expect(message).toBe("You logged it on Sat 14 Mar · 8:30\u00A0pm, Melbourne time. It's worth 10 points.");
   });
 
   it("promises no points for a rejected log", () => {
