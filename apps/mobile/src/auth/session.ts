@@ -8,6 +8,7 @@ import type { Schemas } from "../api/schemas";
 import type { Account, HeadlessServices } from "../openAccount";
 import { hasActiveRecording } from "../recording/hasActiveRecording";
 import { createAccountLifecycle } from "./accountLifecycle";
+import { createTokenRevoker } from "./tokenRevoker";
 
 export type Session = ReturnType<typeof createSession>;
 
@@ -15,6 +16,15 @@ export function createSession(services: HeadlessServices) {
   const lifecycle = createAccountLifecycle(services);
   const { store, storage, mutex } = lifecycle;
   const authApi = createAuthApi(createApiClient(services));
+  const revoker = createTokenRevoker(services);
+  let stopRevoking = () => {};
+
+  /** Callers ignore a failure: the token is unused without an account, and the next signed-out launch tries again. */
+  async function retireToken(): Promise<void> {
+    const stored = await storage.getStoredToken();
+    if (stored) await revoker.enqueueToken(stored.token);
+    await storage.deleteToken();
+  }
 
   async function restoreAccount(): Promise<void> {
     const stored = await storage.getAccount();
@@ -22,8 +32,8 @@ export function createSession(services: HeadlessServices) {
       await lifecycle.openCurrent(stored);
       await lifecycle.followRecording();
     } else {
-      // iOS can keep a token across a reinstall.
-      await storage.deleteToken();
+      // A kill can interrupt a sign-out, and iOS can keep a token across a reinstall.
+      await retireToken().catch(() => undefined);
       store.setState({ isLoaded: true });
     }
   }
@@ -46,14 +56,6 @@ export function createSession(services: HeadlessServices) {
     return account;
   }
 
-  /** Best effort: offline, the token stays valid on the server, but no copy of it is left. */
-  function revokeToken(token: string): void {
-    const api = createApiClient(services, { getToken: async () => token, onTokenRejected: () => {} });
-    createAuthApi(api)
-      .logOut()
-      .catch(() => undefined);
-  }
-
   const actions = {
     signIn: async (input: SignInInput) => startSession(await authApi.logIn(input)),
 
@@ -68,12 +70,10 @@ export function createSession(services: HeadlessServices) {
     /** Works offline. The account's data stays on this phone for its next sign-in. */
     signOut: () =>
       mutex.runExclusive(async () => {
-        const account = await getIdleAccount("sign out");
-        const token = await storage.getToken(account.id).catch(() => null);
+        await getIdleAccount("sign out");
         await storage.clearAccount();
         await lifecycle.closeCurrent();
-        await storage.deleteToken();
-        if (token) revokeToken(token);
+        await retireToken().catch(() => undefined);
       }),
 
     async deleteAccount(password: string): Promise<void> {
@@ -102,10 +102,16 @@ export function createSession(services: HeadlessServices) {
     store,
     actions,
     /** Opens the stored account, without the network or the token. */
-    start: () => lifecycle.runInBackground(restoreAccount),
+    start(): void {
+      stopRevoking = revoker.watchTriggers();
+      lifecycle.runInBackground(restoreAccount);
+    },
     /** Stops sync and leaves the stored session as it is. */
-    stop: () => lifecycle.runInBackground(lifecycle.closeCurrent),
-    /** Resolves when the transitions requested so far have finished. */
-    waitUntilIdle: () => mutex.runExclusive(() => {}),
+    stop(): void {
+      stopRevoking();
+      lifecycle.runInBackground(lifecycle.closeCurrent);
+    },
+    /** Resolves when the transitions and revocations requested so far have finished. */
+    waitUntilIdle: () => mutex.runExclusive(() => {}).then(revoker.waitUntilIdle),
   };
 }

@@ -18,7 +18,14 @@ const storedTokenSchema = createJsonColumn(z.object({ accountId: z.string(), tok
 
 /** Keeps the current account in SQLite, where the location task can read it, and its token in the secure store. */
 export function createSessionStorage({ databases, secureStorage }: Pick<Services, "databases" | "secureStorage">) {
+  async function getStoredToken() {
+    return storedTokenSchema.safeParse(await secureStorage.getItem(TOKEN_KEY)).data ?? null;
+  }
+
   return {
+    /** Returns the token of whichever account stored one last. */
+    getStoredToken,
+
     async getAccount(): Promise<StoredAccount | null> {
       const device = await databases.openDeviceDatabase();
       return device.selectFirstRow(storedAccountSchema, "SELECT id, email, status FROM current_account");
@@ -40,7 +47,7 @@ export function createSessionStorage({ databases, secureStorage }: Pick<Services
 
     /** The two stores share no transaction, so the token names its account: it is never sent for another. */
     async getToken(accountId: string): Promise<string | null> {
-      const stored = storedTokenSchema.safeParse(await secureStorage.getItem(TOKEN_KEY)).data;
+      const stored = await getStoredToken();
       return stored?.accountId === accountId ? stored.token : null;
     },
 
