@@ -2,9 +2,7 @@ import { fixSchema, type TrackPoint } from "@gravelnote/domain/recording";
 
 import type { Reader, Transaction } from "../db/database";
 import { booleanColumn } from "../db/parseRows";
-
-/** Keeps a statement far below SQLite's limit of 32,766 variables. */
-const INSERT_ROW_COUNT = 500;
+import { insertRows } from "./insertRows";
 
 const pointSchema = fixSchema.extend({ isSegmentStart: booleanColumn });
 
@@ -21,24 +19,20 @@ export async function deletePointsFrom(transaction: Transaction, firstIndex: num
   await transaction.runStatement("DELETE FROM recording_points WHERE point_index >= ?", [firstIndex]);
 }
 
-export async function insertPoints(transaction: Transaction, firstIndex: number, points: TrackPoint[]): Promise<void> {
-  for (let offset = 0; offset < points.length; offset += INSERT_ROW_COUNT) {
-    const rows = points
-      .slice(offset, offset + INSERT_ROW_COUNT)
-      .map(({ t, lat, lon, altM, accuracyM, speedMs, isSegmentStart }, index) => [
-        firstIndex + offset + index,
-        t,
-        lat,
-        lon,
-        altM,
-        accuracyM,
-        speedMs,
-        Number(isSegmentStart),
-      ]);
-    await transaction.runStatement(
-      `INSERT INTO recording_points (point_index, t, lat, lon, alt_m, accuracy_m, speed_ms, is_segment_start)
-       VALUES ${rows.map(() => "(?, ?, ?, ?, ?, ?, ?, ?)").join(", ")}`,
-      rows.flat(),
-    );
-  }
+export function insertPoints(transaction: Transaction, firstIndex: number, points: TrackPoint[]): Promise<void> {
+  return insertRows(
+    transaction,
+    points.map(({ t, lat, lon, altM, accuracyM, speedMs, isSegmentStart }, index) => [
+      firstIndex + index,
+      t,
+      lat,
+      lon,
+      altM,
+      accuracyM,
+      speedMs,
+      Number(isSegmentStart),
+    ]),
+    (values) =>
+      `INSERT INTO recording_points (point_index, t, lat, lon, alt_m, accuracy_m, speed_ms, is_segment_start) ${values}`,
+  );
 }

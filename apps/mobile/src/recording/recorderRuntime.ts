@@ -1,4 +1,4 @@
-import { excludeDowntime, type Fix } from "@gravelnote/domain/recording";
+import { excludeDowntime, type Fix, shortenDowntime } from "@gravelnote/domain/recording";
 import { Mutex } from "async-mutex";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
@@ -34,9 +34,10 @@ export function getRecorderRuntime(database: Database, clock: Clock): RecorderRu
 
 /** Notes that the app ran at `activeAt`. Silence before this process started is downtime; later, it is a signal gap. */
 export function registerActivity(runtime: RecorderRuntime, recording: Recording, activeAt: number): Recording {
+  const intervals = shortenDowntime(recording.intervals, activeAt);
   return {
     ...recording,
-    intervals: excludeDowntime(recording.intervals, recording.lastActiveAt, Math.min(activeAt, runtime.startedAt)),
+    intervals: excludeDowntime(intervals, recording.lastActiveAt, Math.min(activeAt, runtime.startedAt)),
     lastActiveAt: Math.max(recording.lastActiveAt, activeAt),
   };
 }

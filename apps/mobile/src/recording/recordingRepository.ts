@@ -54,7 +54,8 @@ export async function upsertRecording(transaction: Transaction, recording: Recor
 }
 
 export async function deleteRecording(transaction: Transaction): Promise<void> {
-  for (const table of ["active_recording", "recording_points", "recording_batches", "recording_media"]) {
+  const tables = ["active_recording", "recording_points", "recording_fixes", "recording_snapshots", "recording_media"];
+  for (const table of tables) {
     await transaction.runStatement(`DELETE FROM ${table}`);
   }
 }

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@gravelnote/domain/durations";
 import { MAX_RIDE_POINT_COUNT } from "@gravelnote/domain/limits";
 import { computeDurationS, computeTrackDistanceM, type Fix, splitIntoSegments } from "@gravelnote/domain/recording";
 import * as fc from "fast-check";
@@ -29,25 +30,48 @@ async function recordBatches(batches: Fix[][]) {
   return { points: await listStoredPoints(phone), trackState: (await phone.findRecording())?.trackState };
 }
 
+function splitFixes(fixes: Fix[], batchFixCount: number): Fix[][] {
+  return Array.from({ length: Math.ceil(fixes.length / batchFixCount) }, (_, index) =>
+    fixes.slice(index * batchFixCount, (index + 1) * batchFixCount),
+  );
+}
+
 describe("delivery order", () => {
   const route = generateSampleRoute({ seed: 3, lengthM: 400, roadKind: "trail" });
   const fixes = simulateFixes(route, { speedMs: 5, startedAt: RIDE_STARTED_AT, noiseSigmaM: 5 });
-  const batches = Array.from({ length: Math.ceil(fixes.length / 5) }, (_, index) =>
-    fixes.slice(index * 5, index * 5 + 5),
-  );
+  const batches = splitFixes(fixes, 5);
 
   it("stores the same track for one late batch as for live delivery", async () => {
     expect(await recordBatches([fixes])).toEqual(await recordBatches(fixes.map((fix) => [fix])));
   });
 
-  it("stores the same track for batches in any order", async () => {
-    const expected = await recordBatches(batches);
+  it.each([
+    ["an accurate first fix", batches],
+    ["a first fix that is an outlier", [[createFix(0, 900)], ...splitFixes(fixes.slice(1), 5)]],
+  ])("stores the same track for batches in any order, with %s", async (_name, orderedBatches) => {
+    const expected = await recordBatches(orderedBatches);
+    const shuffles = fc.shuffledSubarray(orderedBatches, { minLength: orderedBatches.length });
     await fc.assert(
-      fc.asyncProperty(fc.shuffledSubarray(batches, { minLength: batches.length }), async (shuffledBatches) => {
+      fc.asyncProperty(shuffles, async (shuffledBatches) => {
         expect(await recordBatches(shuffledBatches)).toEqual(expected);
       }),
       { numRuns: 25 },
     );
+  });
+
+  it("stores the same track for a batch that arrives an hour out of order", async () => {
+    const [first, delayed, ...later] = splitFixes(createStraightFixes({ durationS: 3_800 }), 100);
+    expect(await recordBatches([first, ...later, delayed])).toEqual(await recordBatches([first, delayed, ...later]));
+  });
+
+  it("rewrites no point from more than 2 minutes before a delayed batch", async () => {
+    const orderedBatches = splitFixes(createStraightFixes({ durationS: 599 }), 5);
+    const phone = await startRecording();
+    for (const batch of orderedBatches.toSpliced(100, 1)) await phone.deliverFixes(batch);
+    await phone.account.database.runStatement("UPDATE recording_points SET alt_m = 0");
+    await phone.deliverFixes(orderedBatches[100]);
+    const firstRewritten = (await listStoredPoints(phone)).find(({ altM }) => altM !== 0);
+    expect(firstRewritten?.t).toBeGreaterThan(orderedBatches[100][0].t - 2 * MINUTE_MS);
   });
 
   it("ignores batches that are delivered twice", async () => {
@@ -105,6 +129,47 @@ describe("gaps", () => {
 
   it("bridges a signal gap of any length while the app runs", async () => {
     expect(await recordAcrossGap(1200, false)).toEqual({ distanceM: 1480, segmentCount: 1, durationS: 1240 });
+  });
+});
+
+describe("batches that the system delays past a launch", () => {
+  const [first, ...delayed] = splitFixes(createStraightFixes({ durationS: 1_799 }), 100);
+  const afterLaunch = createStraightFixes({ fromS: 1_800, fromM: 21_600, durationS: 10 });
+
+  async function relaunchAfterFirstBatch(): Promise<TestRecorder> {
+    const firstLaunch = await startRecording();
+    await firstLaunch.deliverFixes(first);
+    return launchRecorder({ driver: firstLaunch.driver, elapsedS: 1_800 });
+  }
+
+  async function recordAfterLaunch(batches: Fix[][]) {
+    const phone = await relaunchAfterFirstBatch();
+    for (const batch of batches) await phone.deliverFixes(batch);
+    return { points: await listStoredPoints(phone), intervals: (await phone.findRecording())?.intervals };
+  }
+
+  it("gives the same track and downtime in any order, whichever of them arrive", async () => {
+    await fc.assert(
+      fc.asyncProperty(fc.shuffledSubarray(delayed), async (shuffledBatches) => {
+        const orderedBatches = delayed.filter((batch) => shuffledBatches.includes(batch));
+        const expected = await recordAfterLaunch([...orderedBatches, afterLaunch]);
+        expect(await recordAfterLaunch([afterLaunch, ...shuffledBatches])).toEqual(expected);
+      }),
+      { numRuns: 15 },
+    );
+  });
+
+  it("stores them after the rider has pressed Stop", async () => {
+    const phone = await relaunchAfterFirstBatch();
+    await phone.recorder.stop();
+    for (const batch of delayed) await phone.deliverFixes(batch);
+    expect(await measureStoredM(phone)).toBe(1_799 * 12);
+  });
+
+  it("joins two segments if their inaccurate fixes show that the app was running", async () => {
+    const inaccurateFixes = delayed.flat().map((fix) => ({ ...fix, accuracyM: 80 }));
+    const { points } = await recordAfterLaunch([afterLaunch, inaccurateFixes]);
+    expect(splitIntoSegments(points)).toHaveLength(1);
   });
 });
 

@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from "@gravelnote/domain/durations";
-import { type Fix, isTrackFull, selectValidFixes } from "@gravelnote/domain/recording";
+import { type Fix, isTrackFull } from "@gravelnote/domain/recording";
 
 import type { Services } from "../platform/services";
 import { appendFixBatch } from "./appendFixBatch";
@@ -57,6 +57,6 @@ function storeBatch(runtime: RecorderRuntime, fixes: readonly Fix[]): Promise<vo
     // An inaccurate fix adds no point, but it shows that the app was running.
     const deliveredTimes = fixes.map((fix) => Math.round(fix.t)).sort((first, second) => first - second);
     const activeRecording = deliveredTimes.reduce((result, t) => registerActivity(runtime, result, t), recording);
-    await upsertRecording(transaction, await appendFixBatch(transaction, activeRecording, selectValidFixes(fixes)));
+    await upsertRecording(transaction, await appendFixBatch(transaction, activeRecording, fixes));
   });
 }

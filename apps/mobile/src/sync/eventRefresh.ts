@@ -1,3 +1,5 @@
+import { DAY_MS, MINUTE_MS } from "@gravelnote/domain/durations";
+
 import type { Clock } from "../platform/deviceTypes";
 import type { EventRepository } from "../repositories/events/eventRepository";
 import {
@@ -11,14 +13,14 @@ import type { RiderEvent } from "../repositories/events/riderEvent";
 import type { ResponseCache } from "../repositories/responseCache";
 
 /** After this time past `endsAt`, an event is refreshed only when opened, so a cycle's cost does not grow with history. */
-const ACTIVE_PERIOD_MS = 14 * 24 * 60 * 60 * 1000;
+const ACTIVE_PERIOD_MS = 14 * DAY_MS;
 
 /**
  * The list of upcoming events grows with the whole service. Each full group of pages postpones its next refresh by one
  * period, which bounds the rate of requests. A list shorter than one group is refreshed in every cycle.
  */
 const UPCOMING_GROUP_PAGE_COUNT = 10;
-const UPCOMING_GROUP_PERIOD_MS = 2 * 60 * 1000;
+const UPCOMING_GROUP_PERIOD_MS = 2 * MINUTE_MS;
 
 export function isEventActive({ endsAt }: { endsAt: number | null }, now: number): boolean {
   return endsAt !== null && now - endsAt < ACTIVE_PERIOD_MS;

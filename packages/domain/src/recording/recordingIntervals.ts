@@ -5,7 +5,14 @@ import { MINUTE_MS } from "../durations";
 /** A longer time without the app running counts as a pause. */
 const MAX_DOWNTIME_MS = 10 * MINUTE_MS;
 
-export const recordingIntervalsSchema = z.array(z.object({ startedAt: z.int(), endedAt: z.int().nullable() }));
+export const recordingIntervalsSchema = z.array(
+  z.object({
+    startedAt: z.int(),
+    endedAt: z.int().nullable(),
+    /** True if the pause before this interval is downtime, not the rider's. */
+    followsDowntime: z.boolean().optional(),
+  }),
+);
 
 /** The periods from Start or Resume to Pause, in order, both ends inclusive. Only the last can be open. */
 export type RecordingIntervals = z.infer<typeof recordingIntervalsSchema>;
@@ -33,7 +40,21 @@ export function excludeDowntime(
   restartedAt: number,
 ): RecordingIntervals {
   if (!hasOpenInterval(intervals) || restartedAt - lastActiveAt <= MAX_DOWNTIME_MS) return intervals;
-  return openInterval(closeInterval(intervals, lastActiveAt), restartedAt);
+  return [...closeInterval(intervals, lastActiveAt), { startedAt: restartedAt, endedAt: null, followsDowntime: true }];
+}
+
+/** Revises the downtime that contains `activeAt`, the time of a delayed fix, as if that fix had arrived in order. */
+export function shortenDowntime(intervals: RecordingIntervals, activeAt: number): RecordingIntervals {
+  const nextIndex = intervals.findIndex(({ startedAt }) => startedAt > activeAt);
+  const previous = intervals[nextIndex - 1];
+  const next = intervals[nextIndex];
+  if (!next?.followsDowntime || !previous || previous.endedAt === null || activeAt <= previous.endedAt)
+    return intervals;
+
+  const untilActive = excludeDowntime([{ ...previous, endedAt: null }], previous.endedAt, activeAt);
+  const untilNext = excludeDowntime(untilActive, activeAt, next.startedAt);
+  const revised = next.endedAt === null ? untilNext : closeInterval(untilNext, next.endedAt);
+  return [...intervals.slice(0, nextIndex - 1), ...revised, ...intervals.slice(nextIndex + 1)];
 }
 
 /** Returns the index of the interval that contains `t`, or -1 if the ride was paused or not yet started. */

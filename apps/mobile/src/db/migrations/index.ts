@@ -3,6 +3,7 @@ import { createRiderEventTables } from "./events";
 import { createNavigationProgressTable } from "./navigation";
 import { createOrganiserTables } from "./organiser";
 import { createRecordingTables } from "./recording";
+import { createRecordingFixTables } from "./recordingFixes";
 import { createRideTables } from "./rides";
 import { createRoadbookTables } from "./roadbooks";
 import { createSyncTables } from "./sync";
@@ -22,4 +23,5 @@ export const accountMigrations = [
   createRiderEventTables,
   createOrganiserTables,
   createTrackRunTable,
+  createRecordingFixTables,
 ];
