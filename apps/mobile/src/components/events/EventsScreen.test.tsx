@@ -55,4 +55,16 @@ describe("before the list has been fetched", () => {
 
     expect(await screen.findByText("Sign in to see events")).toBeOnTheScreen();
   });
+
+  it("opens Sign in from the expired session's message", async () => {
+    const { server, services } = await createPhone();
+    server.stubError("", 401, "unauthorized");
+    await renderApp(services);
+    await pressButton("Continue offline");
+    await selectTab("Events");
+
+    await pressButton("Sign in");
+
+    expect(await screen.findByLabelText("Password")).toBeOnTheScreen();
+  });
 });

@@ -9,6 +9,7 @@ import { useSyncStatus } from "../../../hooks/useSyncStatus";
 import { EmptyState } from "../../common/EmptyState";
 import { ErrorState } from "../../common/ErrorState";
 import { LoadingState } from "../../common/LoadingState";
+import { useAsyncAction } from "../../common/useAsyncAction";
 
 type EmptyEventListProps = { hasFetched: boolean; onCreate(): void; onRetry(): void };
 
@@ -16,7 +17,8 @@ type EmptyEventListProps = { hasFetched: boolean; onCreate(): void; onRetry(): v
 export function EmptyEventList({ hasFetched, onCreate, onRetry }: EmptyEventListProps) {
   const isOnline = useIsOnline();
   const { isSyncing, error } = useSyncStatus();
-  const { expiredEmail } = useSession();
+  const { expiredEmail, requestSignIn } = useSession();
+  const signInRequest = useAsyncAction(requestSignIn, describeError);
   if (!hasFetched && !isOnline) {
     return (
       <EmptyState
@@ -31,7 +33,8 @@ export function EmptyEventList({ hasFetched, onCreate, onRetry }: EmptyEventList
       <EmptyState
         icon={LogIn}
         title="Sign in to see events"
-        message="Your session has ended. Sign in again from Profile."
+        message="Your session has ended. Your rides are safe on this phone."
+        action={{ label: "Sign in", onPress: signInRequest.run }}
       />
     );
   }
