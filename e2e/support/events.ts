@@ -1,6 +1,18 @@
-import { expect } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 import type { Phone } from "./phone";
+
+/** From the end, returns to the top: a sync can insert a row above the visible ones. */
+function scrollToNextPage(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    const list = document
+      .elementsFromPoint(innerWidth / 2, innerHeight / 2)
+      .find((element) => getComputedStyle(element).overflowY === "auto");
+    if (!list) return;
+    const isAtEnd = list.scrollTop + list.clientHeight >= list.scrollHeight - 1;
+    list.scrollTop = isAtEnd ? 0 : list.scrollTop + list.clientHeight;
+  });
+}
 
 /** Opens Event Detail from the Events tab. The list is virtualized and shared by all tests, so this scrolls it. */
 export async function openEvent(phone: Phone, eventName: string): Promise<void> {
@@ -8,10 +20,7 @@ export async function openEvent(phone: Phone, eventName: string): Promise<void> 
   await phone.openTab("Events");
   const card = page.getByRole("button", { name: `${eventName},` }).first();
   await expect(async () => {
-    if (!(await card.isVisible())) {
-      await page.mouse.move(190, 400);
-      await page.mouse.wheel(0, 600);
-    }
+    if (!(await card.isVisible())) await scrollToNextPage(page);
     await expect(card).toBeVisible({ timeout: 500 });
   }).toPass({ intervals: [0] });
   await card.click();
