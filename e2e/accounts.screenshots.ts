@@ -1,6 +1,7 @@
 import { seedHistory } from "../dev/seed/seedHistory";
 import { deleteAccount, expireSession, submitCredentials } from "./support/account";
 import { captureScreen } from "./support/captureScreen";
+import { injectDatabaseFault } from "./support/databaseFaults";
 import { createAccount, test } from "./support/fixtures";
 import { openRide, renameRide } from "./support/history";
 
@@ -54,6 +55,13 @@ test("profile", async ({ openPhone, account }) => {
   await phone.pressButton("Sign out");
   await phone.expectText("will stay on this phone");
   await captureScreen(phone.page, "profile-sign-out");
+});
+
+test("a profile that cannot be read", async ({ phone }) => {
+  await injectDatabaseFault(phone.page, "started_at >= ? AND started_at < ?", "fail");
+  await phone.openTab("Profile");
+  await phone.expectText("Couldn't load your profile");
+  await captureScreen(phone.page, "profile-error");
 });
 
 test("account deletion", async ({ openPhone }) => {

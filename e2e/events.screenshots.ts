@@ -3,6 +3,7 @@ import { HOUR_MS } from "@gravelnote/domain/durations";
 import { seedEvent } from "../dev/seed/seedEvent";
 import { seedSampleEvents } from "../dev/seed/seedSampleEvents";
 import { editRecord } from "../test/apiRecords";
+import { expireSession } from "./support/account";
 import { captureScreen } from "./support/captureScreen";
 import { openEvent, selectSection } from "./support/events";
 import { createAccount, expect, getApiUrl, type TestAccount, test } from "./support/fixtures";
@@ -155,6 +156,18 @@ test("the Events tab before its first fetch", async ({ openPhone, account }) => 
   await phone.setDeviceState({ isOnline: false });
   await phone.expectText("Connect once to see");
   await captureScreen(page, "events-never-fetched");
+});
+
+test("the Events tab after the session expired", async ({ openPhone, account }) => {
+  const phone = await openPhone();
+  await phone.page.route("**/events?scope=*", (route) => route.abort());
+  await phone.signIn(account);
+  await expireSession(phone);
+  await phone.pressButton("Continue offline");
+
+  await phone.openTab("Events");
+  await phone.expectText("Sign in to see events");
+  await captureScreen(phone.page, "events-expired");
 });
 
 test("an event that is gone", async ({ openPhone, account }) => {

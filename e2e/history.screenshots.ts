@@ -102,3 +102,12 @@ test("a history that cannot be read", async ({ phone }) => {
   await phone.expectText("Couldn't load your rides");
   await captureScreen(phone.page, "history-error");
 });
+
+test("a ride that cannot be read", async ({ openPhone, account }) => {
+  await seedShortRide(account);
+  const phone = await openPhone({ account });
+  await injectDatabaseFault(phone.page, "WHERE parent_id = ? ORDER BY created_at, id", "fail");
+  await openRide(phone, SHORT_RIDE_TITLE);
+  await phone.expectText("Couldn't open this ride");
+  await captureScreen(phone.page, "ride-detail-error");
+});

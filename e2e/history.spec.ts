@@ -95,3 +95,18 @@ test("a swipe in the photo viewer shows the next photo", async ({ openPhone, acc
 
   await phone.expectText("Photo 2 of 2");
 });
+
+test("dragging down a sheet with typed text asks before discarding it", async ({ openPhone, account }) => {
+  await seedShortRide(account);
+  const phone = await openPhone({ account });
+  await openRide(phone, SHORT_RIDE_TITLE);
+  await chooseRideOption(phone, "Rename");
+  await phone.fillField("Title", "Second attempt");
+
+  await phone.page.getByRole("dialog").getByRole("heading").hover();
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(190, 840, { steps: 10 });
+  await phone.page.mouse.up();
+
+  await expect(phone.page.getByRole("button", { name: "Discard", exact: true })).toBeVisible();
+});
