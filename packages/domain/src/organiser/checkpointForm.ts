@@ -9,11 +9,18 @@ import {
   MIN_CHECKPOINT_RADIUS_M,
 } from "../limits";
 
-export const checkpointRadiusSchema = createNumberSchema({
-  min: MIN_CHECKPOINT_RADIUS_M,
-  max: MAX_CHECKPOINT_RADIUS_M,
-  isInteger: true,
-});
+const GROUPED_THOUSANDS_PATTERN = /^\d{1,3}([,.\s]\d{3})+$/;
+
+/** Reads "1,000" as a thousand. As a decimal it would be the valid integer 1. */
+function createIntegerSchema(min: number, max: number) {
+  return z
+    .string()
+    .trim()
+    .transform((text) => (GROUPED_THOUSANDS_PATTERN.test(text) ? text.replace(/\D/g, "") : text))
+    .pipe(createNumberSchema({ min, max, isInteger: true }));
+}
+
+export const checkpointRadiusSchema = createIntegerSchema(MIN_CHECKPOINT_RADIUS_M, MAX_CHECKPOINT_RADIUS_M);
 
 function isCodeUsed(code: string, usedCodes: readonly string[]): boolean {
   return usedCodes.some((usedCode) => usedCode.toUpperCase() === code.toUpperCase());
@@ -26,7 +33,7 @@ export function createCheckpointFormSchema(usedCodes: readonly string[]) {
       (code) => !isCodeUsed(code, usedCodes),
       "Already used on this track",
     ),
-    points: createNumberSchema({ min: 0, max: MAX_CHECKPOINT_POINTS, isInteger: true }),
+    points: createIntegerSchema(0, MAX_CHECKPOINT_POINTS),
     radiusM: checkpointRadiusSchema,
     position: z
       .object({ lat: z.number(), lon: z.number() })

@@ -56,6 +56,16 @@ describe("the checkpoint form", () => {
     expect(error?.issues).toMatchObject([{ path: Object.keys(change) }]);
   });
 
+  it.each([
+    ["1,000", 1000],
+    ["1.000", 1000],
+    ["10 000", 10_000],
+    ["15,0", 15],
+    [" 15.00 ", 15],
+  ])("parses the points %j as %d", (points, expected) => {
+    expect(createCheckpointFormSchema([]).parse({ ...values, points }).points).toBe(expected);
+  });
+
   it("suggests a code that the track does not use", () => {
     expect(suggestCheckpointCode(["CP1", "CP3"])).toBe("CP4");
   });
