@@ -15,7 +15,7 @@ export function getAppendOrder(siblings: readonly OrderedRecord[], maxCount: num
 
 type RecordMove = { siblings: readonly OrderedRecord[]; id: string; offset: MoveOffset };
 
-/** Renumbers the sorted `siblings` from 0, which also separates equal orders written by two phones. */
+/** Swaps a record's `order` with its neighbour's. Other `siblings` change only where two phones wrote equal orders. */
 export async function moveRecord(
   transaction: Transaction,
   records: RecordStore,
@@ -28,7 +28,9 @@ export async function moveRecord(
   const reordered = [...siblings];
   reordered[index] = neighbour;
   reordered[index + offset] = moved;
-  for (const [order, sibling] of reordered.entries()) {
+  let order = -1;
+  for (const [position, sibling] of reordered.entries()) {
+    order = Math.max(order + 1, siblings[position]?.order ?? 0);
     if (sibling.order !== order) await records.updateRecord(transaction, descriptor, sibling.id, { order });
   }
 }

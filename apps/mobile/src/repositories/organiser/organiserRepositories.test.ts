@@ -5,7 +5,9 @@ import { describe, expect, it } from "vitest";
 import { createMemoryServices } from "../../../../../test/memory/memoryServices";
 import { openTestAccount } from "../../../../../test/memory/testAccount";
 import { saveTestDraft, TEST_CHECKPOINT } from "../../../../../test/memory/testOrganisedEvent";
+import { categoryDescriptor } from "../../sync/descriptors/category";
 
+const LAST_UUID = "ffffffff-ffff-4fff-bfff-ffffffffffff";
 const ACCEPTANCE = { review: "accepted", reason: null } as const;
 
 async function setUpDraft() {
@@ -58,6 +60,25 @@ describe("an event's parts", () => {
     await categories.addCategory(eventId, "Classic");
     await categories.moveCategory(category, 1);
     expect((await getEvent()).categories.map(({ name }) => name)).toEqual(["Enduro", "Open", "Classic"]);
+  });
+
+  it("changes only the two swapped records when the orders have a gap", async () => {
+    const { checkpoints, eventId, trackId, checkpoint } = await setUpDraft();
+    for (const code of ["CP2", "CP3", "CP4"]) await checkpoints.addCheckpoint(trackId, { ...TEST_CHECKPOINT, code });
+    await checkpoints.archiveCheckpoint(eventId, checkpoint);
+    const [second = checkpoint, , fourth] = await checkpoints.listCheckpoints(trackId);
+    await checkpoints.moveCheckpoint(second, 1);
+    expect(await checkpoints.listCheckpoints(trackId)).toMatchObject([{ code: "CP3" }, { code: "CP2" }, { ...fourth }]);
+  });
+
+  it("moves a category past one with an equal order", async () => {
+    const { account, categories, eventId, category, getEvent } = await setUpDraft();
+    const data = { eventId, name: "Enduro", order: category.order, archived: false };
+    await account.database.runTransaction((transaction) =>
+      account.records.saveRecords(transaction, categoryDescriptor, [{ id: LAST_UUID, data }]),
+    );
+    await categories.moveCategory(category, 1);
+    expect((await getEvent()).categories.map(({ name }) => name)).toEqual(["Enduro", "Open"]);
   });
 
   it("refuses a category past the limit", async () => {
