@@ -1,4 +1,4 @@
-import { expect, it } from "vitest";
+import { expect, it, vi } from "vitest";
 
 import { createMemoryServices } from "../../../../test/memory/memoryServices";
 import { openTestAccount } from "../../../../test/memory/testAccount";
@@ -113,4 +113,16 @@ it("returns new items after a page that was already read changes", async () => {
   await cache.refreshResource(NUMBERS);
 
   expect(await cache.readItems(NUMBERS)).toEqual([1, 3]);
+});
+
+it("does not read a refreshed resource's bodies back from the database", async () => {
+  const { cache, server, database } = await setUpCache([[1], [2]]);
+  await cache.readItems(NUMBERS);
+  const selectRows = vi.spyOn(database, "selectRows");
+
+  server.pages = [[1], [3]];
+  await cache.refreshResource(NUMBERS);
+  await cache.readItems(NUMBERS);
+
+  expect(selectRows.mock.calls.filter(([, sql]) => sql.includes("body"))).toEqual([]);
 });

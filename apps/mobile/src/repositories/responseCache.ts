@@ -25,12 +25,19 @@ const bodyRowSchema = z.object({ etag: z.string().nullable(), body: z.string() }
 
 type PageHeader = z.output<typeof pageHeaderSchema>;
 
-/** `body` is null if the stored page is still current. */
-type FetchedPage = PageHeader & { body: string | null };
+/** `body` is null, and `items` undefined, if the stored page is still current. */
+type FetchedPage = PageHeader & { body: string | null; items?: unknown[] };
+
+type ParsedPage = { etag: string | null; items: unknown[] };
+type ParsedResource = { pages: ParsedPage[]; version: string | null; items: unknown[] };
 
 /** Identifies the content of `pages`. Null if a page has no ETag. */
 function getContentVersion(pages: readonly { etag: string | null }[]): string | null {
   return pages.every(({ etag }) => etag !== null) ? pages.map(({ etag }) => etag).join() : null;
+}
+
+function joinParsedPages(pages: ParsedPage[]): ParsedResource {
+  return { pages, version: getContentVersion(pages), items: pages.flatMap(({ items }) => items) };
 }
 
 export type ResponseCache = ReturnType<typeof createResponseCache>;
@@ -38,7 +45,7 @@ export type ResponseCache = ReturnType<typeof createResponseCache>;
 /** Keeps the last response of routes that serve other accounts' data, so that they can be read offline. */
 export function createResponseCache({ database, api }: { database: Database; api: ApiClient }) {
   // Every write to the table reruns every query on it, and an organiser's logs are megabytes of JSON.
-  const parsedItemsByUrl = new Map<string, { version: string | null; items: unknown[] }>();
+  const parsedResourcesByUrl = new Map<string, ParsedResource>();
 
   async function fetchPage<Body>(
     { url, expectedField }: Resource<Body>,
@@ -50,7 +57,13 @@ export function createResponseCache({ database, api }: { database: Database; api
     const response = await api.sendRequest({ method: "GET", url, params: { cursor }, headers, signal });
     if (stored && response.status === 304) return { ...stored, body: null };
     const body = parseJsonBody<Body & Partial<Page<unknown>>>(response, expectedField);
-    return { cursor, nextCursor: body.nextCursor ?? null, etag: response.etag ?? null, body: response.body };
+    return {
+      cursor,
+      nextCursor: body.nextCursor ?? null,
+      etag: response.etag ?? null,
+      body: response.body,
+      items: body.items,
+    };
   }
 
   async function fetchPages<Body>(resource: Resource<Body>, storedPages: PageHeader[], signal?: AbortSignal) {
@@ -85,6 +98,15 @@ export function createResponseCache({ database, api }: { database: Database; api
     });
   }
 
+  /** Saves a resource that is in use from being read back and parsed again after a refresh. */
+  function updateParsedResource(url: string, fetchedPages: FetchedPage[]): void {
+    const previousPages = parsedResourcesByUrl.get(url)?.pages;
+    if (!previousPages) return;
+    const pages = fetchedPages.map(({ etag, items }, index) => (items ? { etag, items } : previousPages[index]));
+    // A previous page that is out of date keeps its own ETag, so `readItems` detects it.
+    if (pages.every((page) => page !== undefined)) parsedResourcesByUrl.set(url, joinParsedPages(pages));
+  }
+
   function readPageHeaders<Body>({ url }: Resource<Body>): Promise<PageHeader[]> {
     const sql = "SELECT cursor, next_cursor, etag FROM cached_pages WHERE url = ? ORDER BY page_index";
     return database.selectRows(pageHeaderSchema, sql, [url]);
@@ -102,7 +124,9 @@ export function createResponseCache({ database, api }: { database: Database; api
       const storedPages = await readPageHeaders(resource);
       const pages = await fetchPages(resource, storedPages, signal);
       const hasChanged = pages.length !== storedPages.length || pages.some(({ body }) => body !== null);
-      if (hasChanged) await storePages(resource.url, pages);
+      if (!hasChanged) return;
+      await storePages(resource.url, pages);
+      updateParsedResource(resource.url, pages);
     },
 
     countPages: async <Body>(resource: Resource<Body>): Promise<number> => (await readPageHeaders(resource)).length,
@@ -113,15 +137,15 @@ export function createResponseCache({ database, api }: { database: Database; api
 
     /** Returns the items of all pages, or null if the resource has not been fetched. Callers must not mutate them. */
     async readItems<Item>(resource: Resource<Page<Item>>): Promise<Item[] | null> {
-      const parsed = parsedItemsByUrl.get(resource.url);
-      // A URL always has the same item type.
-      if (parsed?.version && parsed.version === getContentVersion(await readPageHeaders(resource))) {
-        return parsed.items as Item[];
+      const headers = await readPageHeaders(resource);
+      let parsed = parsedResourcesByUrl.get(resource.url);
+      if (!parsed?.version || parsed.version !== getContentVersion(headers)) {
+        const pages = await readPages(resource);
+        parsed = joinParsedPages(pages.map(({ etag, body }) => ({ etag, items: body.items })));
+        parsedResourcesByUrl.set(resource.url, parsed);
       }
-      const pages = await readPages(resource);
-      const items = pages.flatMap(({ body }) => body.items);
-      parsedItemsByUrl.set(resource.url, { version: getContentVersion(pages), items });
-      return pages.length > 0 ? items : null;
+      // A URL always has the same item type.
+      return parsed.pages.length > 0 ? (parsed.items as Item[]) : null;
     },
   };
 }
