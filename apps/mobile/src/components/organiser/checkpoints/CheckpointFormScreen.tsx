@@ -73,7 +73,8 @@ function CheckpointForm({ plan, checkpointId }: { plan: TrackPlan; checkpointId:
         onCameraChange={setCamera}
         onPlace={placeCheckpoint}
       />
-      <View className="flex-[6] pt-1">
+      {/* With the keyboard open on a small phone, the map shrinks so that a field and its error stay in view. */}
+      <View className="min-h-32 flex-[6] pt-1">
         <ScrollContent>
           {isOffRoute && (
             <Banner

@@ -16,6 +16,8 @@ import type { RoadbookRoute } from "../tracks/useRoadbookRoute";
 /** A tap this close to the route, in layout points, lands on it. */
 const SNAP_TOLERANCE = 14;
 const EDITED_ID = "edited";
+/** Keeps the route clear of the hint. */
+const MAP_PADDING = { top: 40, right: 0, bottom: 0, left: 0 };
 
 type CheckpointMapProps = {
   route: RoadbookRoute | null | undefined;
@@ -57,6 +59,7 @@ export function CheckpointMap(props: CheckpointMapProps) {
         lines={route?.mapLines}
         markers={markers}
         circles={circles}
+        padding={MAP_PADDING}
         onPress={handlePress}
         onUserMove={() => onCameraChange({ mode: "free" })}
       />

@@ -10,7 +10,7 @@ import type { TrackPlan } from "../tracks/useTrackPlan";
 
 const DEFAULT_POINTS = 10;
 
-/** Edits the checkpoint with `checkpointId`, or adds one with the points of the track's last. */
+/** Edits the checkpoint with `checkpointId`. If there is none, or another phone removes it, saving adds one. */
 export function useCheckpointForm({ track, checkpoints }: TrackPlan, checkpointId: string | undefined) {
   const navigation = useNavigation();
   const repository = useAccount().organiser.checkpoints;
@@ -33,9 +33,7 @@ export function useCheckpointForm({ track, checkpoints }: TrackPlan, checkpointI
     submitForm: (allowLeaving: () => void) =>
       form.handleSubmit(async ({ position, ...values }) => {
         const fields = { ...values, ...position };
-        await (checkpointId
-          ? repository.updateCheckpoint(checkpointId, fields)
-          : repository.addCheckpoint(track.id, fields));
+        await (saved ? repository.updateCheckpoint(saved.id, fields) : repository.addCheckpoint(track.id, fields));
         allowLeaving();
         navigation.goBack();
       })(),

@@ -18,6 +18,11 @@ import type { ConsoleSummary } from "./useConsoleSummary";
 
 type ConsoleLinksProps = { event: OrganisedEvent; summary: ConsoleSummary; now: number };
 
+function describeEntrants(entrantCount: number | undefined): string {
+  if (entrantCount === undefined) return "Not loaded yet";
+  return entrantCount === 0 ? "None yet" : formatCount(entrantCount, "rider");
+}
+
 function describeTracks(tracks: readonly EventTrack[]): string {
   if (tracks.length === 0) return "None yet";
   const checkpointCount = tracks.reduce((sum, track) => sum + track.checkpointCount, 0);
@@ -41,7 +46,7 @@ export function ConsoleLinks({ event, summary, now }: ConsoleLinksProps) {
       route: "EventEntrants",
       title: "Entrants",
       icon: Users,
-      subtitle: entrantCount ? formatCount(entrantCount, "rider") : "None yet",
+      subtitle: describeEntrants(entrantCount),
     },
   ] as const;
   const updatesLink = {

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import { formatEventHours } from "../../../formatting/eventHours";
+import { useIsCompactLayout } from "../../../hooks/useIsCompactLayout";
 import { useSyncStatus } from "../../../hooks/useSyncStatus";
 import type { OrganisedEvent } from "../../../repositories/organiser/organisedEvent";
 import type { UnsentChange } from "../../../repositories/organiser/rejectionRepository";
@@ -17,6 +18,7 @@ type EventHeaderCardProps = { event: OrganisedEvent; now: number; unsentChanges:
 
 export function EventHeaderCard({ event, now, unsentChanges }: EventHeaderCardProps) {
   const segments = useRoadbookPreview(event.tracks.find((track) => track.roadbookId !== null)?.roadbookId ?? null);
+  const isCompact = useIsCompactLayout();
   const { isEnabled } = useSyncStatus();
 
   function getSyncState(changes: UnsentChange[]) {
@@ -35,7 +37,7 @@ export function EventHeaderCard({ event, now, unsentChanges }: EventHeaderCardPr
         </View>
         {segments.length > 0 && (
           <View>
-            <RouteOutline segments={segments} width={112} height={88} hasCasing />
+            <RouteOutline segments={segments} width={isCompact ? 64 : 112} height={88} hasCasing />
           </View>
         )}
       </View>

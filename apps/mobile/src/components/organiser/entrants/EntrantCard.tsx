@@ -17,6 +17,11 @@ const FLAG_LABELS: Record<Schemas["EntrantFlag"], string> = {
   received_after_end: "Entry arrived after the event ended",
 };
 
+/** Prefers a letter or a digit: the first code point of a flag emoji is half a flag. */
+function getInitial(name: string): string | undefined {
+  return (name.match(/[\p{L}\p{N}]/u)?.[0] ?? Array.from(name)[0])?.toUpperCase();
+}
+
 /** Opens the rider's logs. */
 export function EntrantCard({ event, entrant }: { event: OrganisedEvent; entrant: Entrant }) {
   const navigation = useNavigation();
@@ -29,7 +34,7 @@ export function EntrantCard({ event, entrant }: { event: OrganisedEvent; entrant
     >
       <View aria-hidden className="h-10 w-10 items-center justify-center rounded-full bg-surface-muted">
         <Text variant="bodyHeavy" maxFontSizeMultiplier={1.3}>
-          {Array.from(name)[0]?.toUpperCase()}
+          {getInitial(name)}
         </Text>
       </View>
       <View className="flex-1 items-start">

@@ -17,10 +17,10 @@ import { QueryScreen } from "../shared/QueryScreen";
 import { SearchField } from "../shared/SearchField";
 import { createTextMatcher } from "../shared/textSearch";
 import { useEntrants } from "../shared/useEntries";
-import { useEntriesRefresh } from "../shared/useEntriesRefresh";
+import { createRefreshAction, useEntriesRefresh } from "../shared/useEntriesRefresh";
 import { useOrganisedEvent } from "../shared/useOrganisedEvent";
 import { EntrantCard } from "./EntrantCard";
-import { buildEntrantListItems } from "./entrantListItems";
+import { buildEntrantListItems, sortEntrants } from "./entrantListItems";
 
 const TITLE = "Entrants";
 
@@ -40,13 +40,12 @@ function EntrantList({ event }: { event: OrganisedEvent }) {
   const refresh = useEntriesRefresh(event);
   const { data: entrants, isError, refetch } = useEntrants(event.id);
   const [search, setSearch] = useState("");
+  const sortedEntrants = useMemo(() => sortEntrants(entrants ?? []), [entrants]);
   const items = useMemo(() => {
     const isMatch = createTextMatcher(search);
-    return buildEntrantListItems(
-      event.categories,
-      entrants?.filter(({ displayName }) => isMatch(formatRiderName(displayName))) ?? [],
-    );
-  }, [event.categories, entrants, search]);
+    const matches = sortedEntrants.filter(({ displayName }) => isMatch(formatRiderName(displayName)));
+    return buildEntrantListItems(event.categories, matches);
+  }, [event.categories, sortedEntrants, search]);
 
   if (isError) return <ErrorState title="Couldn't load the entrants" onRetry={refetch} />;
   if (entrants === undefined) return <LoadingState label="Loading entrants" />;
@@ -57,6 +56,7 @@ function EntrantList({ event }: { event: OrganisedEvent }) {
         icon={Users}
         title="No entrants yet"
         message="Riders show up here, by category, once they join and their phones have signal."
+        action={createRefreshAction("Check again", refresh)}
       />
     );
   }

@@ -6,7 +6,7 @@ export type EntrantListItem =
   | { kind: "category"; key: string; name: string; entrantCount: number }
   | { kind: "entrant"; key: string; entrant: Entrant };
 
-/** Groups entrants by category, each by name. Late entrants of a removed category come last. */
+/** Groups entrants by category, keeping their order. Late entrants of a removed category come last. */
 export function buildEntrantListItems(
   categories: readonly Category[],
   entrants: readonly Entrant[],
@@ -21,7 +21,7 @@ export function buildEntrantListItems(
     if (members.length === 0) return [];
     return [
       { kind: "category", key, name, entrantCount: members.length },
-      ...sortEntrants(members).map((entrant) => ({ kind: "entrant" as const, key: entrant.riderId, entrant })),
+      ...members.map((entrant) => ({ kind: "entrant" as const, key: entrant.riderId, entrant })),
     ];
   });
 }

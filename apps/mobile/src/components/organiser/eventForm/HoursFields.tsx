@@ -10,10 +10,10 @@ import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import { useMemo } from "react";
 import { useController } from "react-hook-form";
 
-import { useServices } from "../../../contexts/ServicesContext";
 import { formatTimeZone } from "../../../formatting/eventHours";
 import { Card } from "../../common/Card";
 import { SwitchRow } from "../../common/SwitchRow";
+import { Text } from "../../common/Text";
 import { SelectField } from "../shared/SelectField";
 import { WallClockField } from "../shared/WallClockField";
 import type { EventFormHandle } from "./useEventForm";
@@ -22,11 +22,12 @@ type HoursFieldsProps = { form: EventFormHandle; areHoursRequired: boolean };
 
 export function HoursFields({ form, areHoursRequired }: HoursFieldsProps) {
   const { control } = form;
-  const { clock } = useServices();
   const { field: hasHours } = useController({ control, name: "hasHours" });
-  const { field: timezone } = useController({ control, name: "timezone" });
+  const { field: timezone } = useController({ control, name: "timezone", rules: { deps: ["start", "end"] } });
   const start = useController({ control, name: "start" });
   const end = useController({ control, name: "end" });
+  // The offsets are those of the event's first day, which daylight saving can make differ from today's.
+  const startDayNoon = Date.parse(`${start.field.value.date}T12:00Z`);
   const zoneOptions = useMemo(
     () =>
       listTimeZones([timezone.value, DEVICE_TIME_ZONE]).map(({ id, city, country }) => ({
@@ -81,7 +82,11 @@ export function HoursFields({ form, areHoursRequired }: HoursFieldsProps) {
         hint={`Every rider sees these hours in ${formatTimeZone(timezone.value)}, and can log checkpoints only within them.`}
         options={zoneOptions}
         selectedId={timezone.value}
-        getDetail={(zone) => formatUtcOffset(clock.now(), zone)}
+        renderDetail={(zone) => (
+          <Text variant="caption" color="text-muted">
+            {formatUtcOffset(startDayNoon, zone)}
+          </Text>
+        )}
         onSelect={timezone.onChange}
       />
     </>

@@ -7,6 +7,14 @@ import { EMPTY_LOG_FILTER } from "./logFilter";
 import { LOG_FLAGS } from "./logFlags";
 import type { LogReviewState } from "./useLogReview";
 
+const MAX_NAME_LENGTH = 24;
+
+/** The banner does not scroll, so three names at their limit would leave no room for the list. */
+function truncateName(name: string): string {
+  const characters = Array.from(name);
+  return characters.length > MAX_NAME_LENGTH ? `${characters.slice(0, MAX_NAME_LENGTH).join("").trim()}…` : name;
+}
+
 export function ActiveFilterBanner({
   event,
   state: { filter, setFilter, lookups },
@@ -26,7 +34,12 @@ export function ActiveFilterBanner({
     <Banner
       tone="accent"
       icon={ListFilter}
-      message={names.filter(Boolean).join(" · ") || "Filtered"}
+      message={
+        names
+          .filter((name) => name !== undefined)
+          .map(truncateName)
+          .join(" · ") || "Filtered"
+      }
       action={{ label: "Clear", onPress: () => setFilter(EMPTY_LOG_FILTER) }}
     />
   );

@@ -4,6 +4,7 @@ import Undo2 from "lucide-react-native/icons/undo-2";
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
 
+import { formatWeekdayTime } from "../../../formatting/dates";
 import { formatQuantity, getMetreQuantity, getProximityQuantity } from "../../../formatting/quantities";
 import type { EventLog } from "../../../repositories/organiser/entryRepository";
 import type { OrganisedEvent } from "../../../repositories/organiser/organisedEvent";
@@ -12,7 +13,7 @@ import { Button } from "../../common/Button";
 import { Card } from "../../common/Card";
 import { Text } from "../../common/Text";
 import { formatRiderName } from "../../events/ResultRow";
-import { formatLogTime, LogHeading } from "./LogHeading";
+import { LogHeading } from "./LogHeading";
 import type { LogLookups } from "./logFilter";
 import { listFlagBadges } from "./logFlags";
 
@@ -31,7 +32,7 @@ export function LogCard({ event, log, lookups, onDecide }: LogCardProps) {
   const checkpoint = lookups.checkpointsById.get(log.checkpointId);
   const badges = listFlagBadges(log, event.endsAt);
   const details = [
-    formatLogTime(log.loggedAt, event.timezone),
+    formatWeekdayTime(log.loggedAt, event.timezone),
     `${formatQuantity(getProximityQuantity(log.distanceM))} away`,
     `GPS ±${formatQuantity(getMetreQuantity(log.accuracyM))}`,
   ];

@@ -5,6 +5,7 @@ import type { OrganisedEvent } from "../../../repositories/organiser/organisedEv
 import { BottomSheet } from "../../common/BottomSheet";
 import { Button } from "../../common/Button";
 import { ChoiceChips } from "../../common/ChoiceChips";
+import type { Option } from "../shared/OptionSheet";
 import { SelectField } from "../shared/SelectField";
 import { listCheckpointOptions, listRiderOptions } from "./entryOptions";
 import { EMPTY_LOG_FILTER, type LogFilter } from "./logFilter";
@@ -13,6 +14,10 @@ import type { LogReviewState } from "./useLogReview";
 
 /** The id of the option that clears a field. */
 const ANY_ID = "";
+
+function toOption({ id, name }: { id: string; name: string }): Option {
+  return { id, title: name };
+}
 
 type LogFilterSheetProps = { event: OrganisedEvent; state: LogReviewState; onClose(): void };
 
@@ -32,6 +37,8 @@ export function LogFilterSheet({
     () =>
       [
         { name: "riderId", label: "Rider", options: listRiderOptions(event, [...lookups.entrantsById.values()]) },
+        { name: "categoryId", label: "Category", options: event.categories.map(toOption) },
+        { name: "trackId", label: "Track", options: event.tracks.map(toOption) },
         {
           name: "checkpointId",
           label: "Checkpoint",
@@ -40,10 +47,6 @@ export function LogFilterSheet({
       ] as const,
     [event, lookups],
   );
-  const chipFields = [
-    { name: "trackId", label: "Track", choices: event.tracks },
-    { name: "categoryId", label: "Category", choices: event.categories },
-  ] as const;
 
   function changeFilter<Name extends keyof LogFilter>(name: Name, value: LogFilter[Name] | typeof ANY_ID): void {
     setFilter({ ...filter, [name]: value === ANY_ID ? null : value });
@@ -66,20 +69,6 @@ export function LogFilterSheet({
         value={filter.flag ?? ANY_ID}
         onChange={(flag) => changeFilter("flag", flag)}
       />
-      {chipFields
-        .filter(({ choices }) => choices.length > 1)
-        .map(({ name, label, choices }) => (
-          <ChoiceChips
-            key={name}
-            label={label}
-            options={[
-              { value: ANY_ID, label: "Any" },
-              ...choices.map((choice) => ({ value: choice.id, label: choice.name })),
-            ]}
-            value={filter[name] ?? ANY_ID}
-            onChange={(id) => changeFilter(name, id)}
-          />
-        ))}
       {selectFields.map(({ name, label, options }) => (
         <SelectField
           key={name}

@@ -1,4 +1,3 @@
-import { dayjs } from "@gravelnote/domain/time";
 import { View } from "react-native";
 
 import { formatNumber } from "../../../formatting/quantities";
@@ -36,9 +35,4 @@ export function LogHeading({ riderName, checkpoint, details }: LogHeadingProps) 
       </View>
     </View>
   );
-}
-
-/** "Sat 11:42 am". */
-export function formatLogTime(instant: number, timeZone: string): string {
-  return dayjs(instant).tz(timeZone).format("ddd h:mm a");
 }

@@ -1,12 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-import CheckCheck from "lucide-react-native/icons/check-check";
-import ListFilter from "lucide-react-native/icons/list-filter";
-import MapPin from "lucide-react-native/icons/map-pin";
-import Trophy from "lucide-react-native/icons/trophy";
-
 import { formatNumber } from "../../../formatting/quantities";
 import type { OrganisedEvent } from "../../../repositories/organiser/organisedEvent";
-import { EmptyState } from "../../common/EmptyState";
 import { ErrorState } from "../../common/ErrorState";
 import { LoadingState } from "../../common/LoadingState";
 import { SectionLabel } from "../../common/SectionLabel";
@@ -14,8 +7,8 @@ import { CardList } from "../shared/CardList";
 import { EntriesUnavailable } from "../shared/EntriesUnavailable";
 import { useEntriesRefresh } from "../shared/useEntriesRefresh";
 import { BulkAcceptCard } from "./BulkAcceptCard";
+import { EmptyLogList } from "./EmptyLogList";
 import { LogCard } from "./LogCard";
-import { hasActiveFilter } from "./logFilter";
 import type { LogListItem } from "./logListItems";
 import { ManualLogCard } from "./ManualLogCard";
 import type { LogDecisions } from "./useLogDecisions";
@@ -60,51 +53,6 @@ export function LogList({ event, state, decisions }: LogListProps) {
       renderItem={renderItem}
       refreshing={refresh.isRefreshing}
       onRefresh={refresh.refreshEntries}
-    />
-  );
-}
-
-type EmptyLogListProps = { eventId: string; state: LogReviewState; refresh: ReturnType<typeof useEntriesRefresh> };
-
-function EmptyLogList({ eventId, state: { allLogs, filter, review }, refresh }: EmptyLogListProps) {
-  const navigation = useNavigation();
-  if (hasActiveFilter(filter)) {
-    return <EmptyState icon={ListFilter} title="No logs match" message="Try another tab, or clear the filter." />;
-  }
-  if (review !== "pending") {
-    return (
-      <EmptyState
-        icon={MapPin}
-        title={`Nothing ${review} yet`}
-        message={`Logs that are ${review} show up here, where you can change your mind.`}
-      />
-    );
-  }
-  if (allLogs?.length === 0) {
-    return (
-      <EmptyState
-        icon={MapPin}
-        title="No logs yet"
-        message="Logs arrive when riders get signal, which can be hours after they pass a checkpoint."
-        action={{
-          label: "Check again",
-          variant: "strong",
-          isLoading: refresh.isRefreshing,
-          onPress: refresh.refreshEntries,
-        }}
-      />
-    );
-  }
-  return (
-    <EmptyState
-      icon={CheckCheck}
-      title="All reviewed"
-      message="Riders who are still out of range may send more later."
-      action={{
-        label: "Preview results",
-        icon: Trophy,
-        onPress: () => navigation.navigate("EventResults", { eventId }, { pop: true }),
-      }}
     />
   );
 }

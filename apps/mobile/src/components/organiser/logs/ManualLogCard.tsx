@@ -1,6 +1,7 @@
 import Undo2 from "lucide-react-native/icons/undo-2";
 
 import { useAccount } from "../../../contexts/AccountContext";
+import { formatWeekdayTime } from "../../../formatting/dates";
 import type { ManualLog } from "../../../repositories/organiser/entryRepository";
 import type { OrganisedEvent } from "../../../repositories/organiser/organisedEvent";
 import { Button } from "../../common/Button";
@@ -9,7 +10,7 @@ import { Text } from "../../common/Text";
 import { useShowToast } from "../../common/ToastProvider";
 import { useSaveAction } from "../../common/useSaveAction";
 import { formatRiderName } from "../../events/ResultRow";
-import { formatLogTime, LogHeading } from "./LogHeading";
+import { LogHeading } from "./LogHeading";
 import type { LogLookups } from "./logFilter";
 
 type ManualLogCardProps = { event: OrganisedEvent; log: ManualLog; lookups: LogLookups };
@@ -34,7 +35,7 @@ export function ManualLogCard({ event, log: { id, ...log }, lookups }: ManualLog
       <LogHeading
         riderName={riderName}
         checkpoint={checkpoint}
-        details={[formatLogTime(log.loggedAt, event.timezone)]}
+        details={[formatWeekdayTime(log.loggedAt, event.timezone)]}
       />
       <Text>{`“${log.reason}”`}</Text>
       <Button

@@ -1,3 +1,4 @@
+import { clampNumber } from "@gravelnote/domain/geometry";
 import { createManualLogFormSchema, toWallClock } from "@gravelnote/domain/organiser";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
@@ -74,9 +75,13 @@ function ManualLogForm({ event, hours, entrants, riderId }: ManualLogFormProps) 
   const showToast = useShowToast();
   const { clock } = useServices();
   const { entries } = useAccount().organiser;
-  const checkpoints = useCheckpointLabels(event.id).data ?? [];
+  const checkpoints = useCheckpointLabels(event.id).data;
+  const checkpointOptions = useMemo(
+    () => listCheckpointOptions(checkpoints?.filter(({ isArchived }) => !isArchived) ?? []),
+    [checkpoints],
+  );
   const riderOptions = useMemo(() => listRiderOptions(event, entrants), [event, entrants]);
-  const suggestedAt = Math.min(Math.max(clock.now(), hours.startsAt), hours.endsAt);
+  const suggestedAt = clampNumber(clock.now(), hours.startsAt, hours.endsAt);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createManualLogFormSchema(hours)),
     defaultValues: { riderId, checkpointId: "", loggedAt: toWallClock(suggestedAt, hours.timezone), reason: "" },
@@ -111,7 +116,7 @@ function ManualLogForm({ event, hours, entrants, riderId }: ManualLogFormProps) 
         <SelectField
           label="Checkpoint"
           searchLabel="Search by code or track"
-          options={listCheckpointOptions(checkpoints.filter(({ isArchived }) => !isArchived))}
+          options={checkpointOptions}
           selectedId={checkpoint.field.value}
           onSelect={checkpoint.field.onChange}
           error={checkpoint.fieldState.error?.message}

@@ -33,10 +33,13 @@ export function useLogReview(eventId: string, initialRiderId: string | undefined
   );
   const listing = useMemo(() => {
     const matchingLogs = filterLogs(allLogs ?? [], filter, lookups);
+    const matchingManualLogs = filterLogs(manualLogs ?? [], filter, lookups);
     const logs = matchingLogs.filter((log) => log.review === review);
     return {
       logs,
-      items: buildLogListItems(review, logs, filterLogs(manualLogs ?? [], filter, lookups)),
+      items: buildLogListItems(review, logs, matchingManualLogs),
+      /** A review whose tab has a match, if there is one. */
+      matchingReview: matchingManualLogs.length > 0 ? "accepted" : matchingLogs[0]?.review,
       pendingCount: matchingLogs.filter((log) => log.review === "pending").length,
     };
   }, [allLogs, manualLogs, filter, lookups, review]);

@@ -3,7 +3,6 @@ import ListChecks from "lucide-react-native/icons/list-checks";
 import Timer from "lucide-react-native/icons/timer";
 
 import { describeError } from "../../../api/describeError";
-import { useAccount } from "../../../contexts/AccountContext";
 import { useServices } from "../../../contexts/ServicesContext";
 import { formatCount } from "../../../formatting/quantities";
 import type { OrganisedEvent } from "../../../repositories/organiser/organisedEvent";
@@ -18,12 +17,10 @@ type PublishResultsDialogProps = { event: OrganisedEvent; state: ResultsState; o
 export function PublishResultsDialog({ event, state, onClose }: PublishResultsDialogProps) {
   const showToast = useShowToast();
   const { clock } = useServices();
-  const { organiser } = useAccount();
   const publishing = useAsyncAction(async () => {
-    const { resultCount } = await organiser.publishResults(event.id);
+    const { resultCount } = await state.publishResults();
     onClose();
     showToast({ message: `Results published for ${formatCount(resultCount, "rider")}` });
-    state.recomputePreview();
   }, describeError);
 
   return (

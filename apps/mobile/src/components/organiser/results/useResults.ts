@@ -1,5 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import type { Schemas } from "../../../api/schemas";
@@ -8,6 +6,7 @@ import { useDatabaseQuery } from "../../../hooks/useDatabaseQuery";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { PRIZE_TABLES } from "../../../repositories/organiser/prizeRepository";
 import { usePublishedResults } from "./usePublishedResults";
+import { useResultsPreview } from "./useResultsPreview";
 
 export type ResultWithChange = Schemas["Result"] & {
   /** The published rank of a prize winner, if publishing would change it. */
@@ -16,41 +15,20 @@ export type ResultWithChange = Schemas["Result"] & {
 
 export type ResultsState = ReturnType<typeof useResults>;
 
-function haveStandingsChanged(published: readonly Schemas["Result"][], preview: readonly Schemas["Result"][]): boolean {
-  const serializeStanding = ({ riderId, rank, points, tracksCompleted }: Schemas["Result"]) =>
-    `${riderId} ${rank} ${points} ${tracksCompleted}`;
-  const publishedStandings = new Set(published.map(serializeStanding));
-  return (
-    published.length !== preview.length || preview.some((result) => !publishedStandings.has(serializeStanding(result)))
-  );
-}
-
 /** A fresh preview while online, and otherwise the published results. Either carries this phone's prizes. */
 export function useResults(eventId: string) {
-  const { id: accountId, organiser, refreshEvent } = useAccount();
+  const { organiser } = useAccount();
   const isOnline = useIsOnline();
-  const isFocused = useIsFocused();
   const published = usePublishedResults(eventId).data;
-  const preview = useQuery({
-    queryKey: [accountId, "resultsPreview", eventId],
-    async queryFn() {
-      const page = await organiser.previewResults(eventId);
-      // Keeps the published results on this phone, so that prizes can be awarded offline.
-      await refreshEvent(eventId);
-      return page;
-    },
-    // Returning from the logs, or reconnecting, computes the preview again.
-    enabled: isOnline && isFocused,
-    staleTime: 0,
-  });
+  const { query: preview, publishResults } = useResultsPreview(eventId);
   const { data: prizes } = useDatabaseQuery({
     queryKey: ["prizes", eventId],
     tables: PRIZE_TABLES,
     queryFn: () => organiser.prizes.listPrizes(eventId),
   });
 
-  const previewPage = isOnline && !preview.isError ? preview.data : undefined;
   const isPreviewUnavailable = !isOnline || preview.isError;
+  const previewPage = isPreviewUnavailable ? undefined : preview.data;
   const publishedResults = isPreviewUnavailable ? published?.results : undefined;
   const rows = useMemo(() => {
     const prizesByRiderId = new Map(prizes?.map(({ riderId, name }) => [riderId, name]));
@@ -65,7 +43,7 @@ export function useResults(eventId: string) {
   }, [previewPage, publishedResults, prizes]);
 
   return {
-    hasUnpublishedChanges: Boolean(rows && published?.results && haveStandingsChanged(published.results, rows)),
+    hasUnpublishedChanges: previewPage?.hasUnpublishedChanges ?? false,
     /** Undefined while there is nothing to show. */
     rows,
     isOnline,
@@ -73,7 +51,8 @@ export function useResults(eventId: string) {
     isComputing: preview.isFetching,
     error: preview.error,
     pendingLogCount: previewPage?.pendingLogCount ?? 0,
-    publishedAt: published?.publishedAt ?? null,
+    publishedAt: (previewPage ?? published)?.publishedAt ?? null,
+    publishResults,
     recomputePreview: () => void preview.refetch(),
   };
 }

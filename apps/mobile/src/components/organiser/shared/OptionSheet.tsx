@@ -1,14 +1,11 @@
 import { FlashList } from "@shopify/flash-list";
 import Check from "lucide-react-native/icons/check";
-import X from "lucide-react-native/icons/x";
-import { useState } from "react";
+import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { BottomSheet } from "../../common/BottomSheet";
 import { Icon } from "../../common/Icon";
-import { IconButton } from "../../common/IconButton";
 import { ListRow } from "../../common/ListRow";
-import { Overlay } from "../../common/Overlay";
 import { Text } from "../../common/Text";
 import { SearchField } from "./SearchField";
 import { createTextMatcher } from "./textSearch";
@@ -20,26 +17,23 @@ export type OptionSheetProps = {
   searchLabel: string;
   options: readonly Option[];
   selectedId?: string;
-  /** Computes an option's trailing text, for the visible rows only. */
-  getDetail?(id: string): string;
+  /** Renders the end of an option's row, for the visible rows only. */
+  renderDetail?(id: string): ReactNode;
   onSelect(id: string): void;
   onClose(): void;
 };
 
 /** A searchable list of any length. Choosing an option calls `onClose`, then `onSelect`. */
-export function OptionSheet({
-  title,
-  searchLabel,
-  options,
-  selectedId,
-  getDetail,
-  onSelect,
-  onClose,
-}: OptionSheetProps) {
-  const insets = useSafeAreaInsets();
+export function OptionSheet(props: OptionSheetProps) {
+  const { title, searchLabel, options, selectedId, renderDetail, onSelect, onClose } = props;
   const { height } = useWindowDimensions();
   const [search, setSearch] = useState("");
-  const isMatch = createTextMatcher(search);
+  // An event can have 25,000 checkpoints, so the field updates before the list does.
+  const deferredSearch = useDeferredValue(search);
+  const matches = useMemo(() => {
+    const isMatch = createTextMatcher(deferredSearch);
+    return options.filter((option) => isMatch(`${option.title} ${option.subtitle ?? ""}`));
+  }, [options, deferredSearch]);
 
   function renderOption({ item }: { item: Option }) {
     return (
@@ -49,11 +43,7 @@ export function OptionSheet({
         trailing={
           <>
             {item.id === selectedId && <Icon icon={Check} color="accent-text" />}
-            {getDetail && (
-              <Text variant="caption" color="text-muted">
-                {getDetail(item.id)}
-              </Text>
-            )}
+            {renderDetail?.(item.id)}
           </>
         }
         onPress={() => {
@@ -65,17 +55,11 @@ export function OptionSheet({
   }
 
   return (
-    <Overlay accessibilityLabel={title} placement="bottom" onClose={onClose}>
-      <View className="shrink gap-2 rounded-t-3xl bg-surface pt-3" style={{ height }}>
-        <View className="flex-row items-center justify-between pr-2 pl-4">
-          <Text role="heading" variant="heading" className="shrink">
-            {title}
-          </Text>
-          <IconButton icon={X} label="Close" color="text-muted" onPress={onClose} />
-        </View>
+    <BottomSheet title={title} isScrollable={false} onClose={onClose}>
+      <View className="shrink gap-2 pt-2" style={{ height }}>
         <SearchField label={searchLabel} value={search} onChange={setSearch} className="mx-4" />
         <FlashList
-          data={options.filter((option) => isMatch(`${option.title} ${option.subtitle ?? ""}`))}
+          data={matches}
           keyExtractor={(option) => option.id}
           renderItem={renderOption}
           ListEmptyComponent={
@@ -83,11 +67,10 @@ export function OptionSheet({
               Nothing matches that search.
             </Text>
           }
-          contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
         />
       </View>
-    </Overlay>
+    </BottomSheet>
   );
 }

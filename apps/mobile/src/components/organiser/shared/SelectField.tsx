@@ -30,7 +30,7 @@ export function SelectField({ label, placeholder = "Choose", hint, error, ...she
           error ? "border-danger" : "border-border",
         )}
       >
-        <Text color={selected ? "text" : "text-muted"} className="flex-1">
+        <Text color={selected ? "text" : "text-muted"} numberOfLines={2} className="flex-1">
           {selected?.title ?? placeholder}
           {selected?.subtitle ? <Text color="text-muted">{` · ${selected.subtitle}`}</Text> : null}
         </Text>

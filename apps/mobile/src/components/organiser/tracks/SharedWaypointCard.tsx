@@ -10,9 +10,14 @@ import { formatRoadbookKm } from "../../roadbook/waypointLabels";
 
 type SharedWaypointCardProps = { row: RoadbookRow; waypointCount: number };
 
+function getWaypointName(number: number, waypointCount: number): string {
+  if (number === 1) return "Start";
+  return number === waypointCount ? "Finish" : `Waypoint ${number}`;
+}
+
 export function SharedWaypointCard({ row, waypointCount }: SharedWaypointCardProps) {
   const { number, waypoint } = row;
-  const name = { 1: "Start", [waypointCount]: "Finish" }[number] ?? `Waypoint ${number}`;
+  const name = getWaypointName(number, waypointCount);
   return (
     <Card padding="compact" className="gap-3">
       <View className="flex-row items-center gap-3">
