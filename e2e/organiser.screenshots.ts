@@ -1,11 +1,12 @@
 import { getLiveEventOptions } from "../dev/seed/sampleEvents";
 import { joinEvent, logCheckpoints } from "../dev/seed/seedEntry";
-import { seedEvent } from "../dev/seed/seedEvent";
+import { postUpdate, seedEvent } from "../dev/seed/seedEvent";
 import { seedSampleEvents } from "../dev/seed/seedSampleEvents";
 import { captureScreen } from "./support/captureScreen";
 import { injectDatabaseFault } from "./support/databaseFaults";
 import { openEvent } from "./support/events";
-import { createAccount, getApiUrl, type TestAccount, test } from "./support/fixtures";
+import { createAccount, expect, getApiUrl, type TestAccount, test } from "./support/fixtures";
+import { buildLongText, seedLongEvent } from "./support/longEvent";
 import { chooseOption, goBack, openConsole, openPart } from "./support/organiser";
 import type { Phone } from "./support/phone";
 
@@ -154,6 +155,7 @@ test("review and results", async ({ account, openPhone }) => {
   await phone.fillField("Prize", "A set of rally tyres");
   await capture(phone, "prize-sheet", "Prize for");
   await phone.pressButton("Save");
+  await expect(phone.page.getByRole("dialog")).toBeHidden();
   await capture(phone, "results-published", "Published just now");
   await phone.pressButton("Review");
   await phone.pressButton(/^Accept \d+ flagged logs$/);
@@ -209,4 +211,40 @@ test("confirming flagged logs", async ({ account, openPhone }) => {
   await openPart(phone, "Checkpoint logs");
   await phone.pressButton(/^Accept .*logs$/);
   await capture(phone, "logs-flagged-dialog", "Accept 2 flagged logs?");
+});
+
+test("an event at its limits", async ({ account, openPhone }) => {
+  const event = await seedLongEvent(account.session);
+  await postUpdate(event, {
+    title: buildLongText("Briefing"),
+    body: buildLongText("Fuel", 20_000),
+    postedAt: Date.now(),
+  });
+  const rider = (await createAccount(buildLongText("🇦🇺 Alexandra"))).session;
+  await joinEvent(event, rider);
+  await logCheckpoints(event, rider, event.checkpoints.slice(498, 500));
+  const phone = await openPhone({ account });
+  await openConsole(phone, event.record.data.name);
+  await capture(phone, "long-console", "Review 2 logs");
+  await openPart(phone, "Categories");
+  await capture(phone, "long-categories", "Limit of 50 reached");
+  await goBack(phone);
+  await openPart(phone, "Tracks and checkpoints");
+  await capture(phone, "long-tracks", "500 checkpoints");
+  await phone.pressButton(/^Stage 1 /);
+  await capture(phone, "long-track", "Limit of 500 reached");
+  await phone.pressButton(/^CP1,/);
+  await capture(phone, "long-checkpoint", "Tap to move it");
+  await goBack(phone);
+  await goBack(phone);
+  await goBack(phone);
+  await openPart(phone, "Updates");
+  await capture(phone, "long-updates", /^Briefing/);
+  await goBack(phone);
+  await openPart(phone, "Entrants");
+  await capture(phone, "long-entrants", "Alexandra");
+  await phone.pressButton(/Alexandra/);
+  await capture(phone, "long-logs", "CP500");
+  await phone.pressButton("Filter logs");
+  await capture(phone, "long-logs-filter", "No flags");
 });

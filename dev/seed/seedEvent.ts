@@ -26,6 +26,8 @@ export type SeededEvent = Awaited<ReturnType<typeof seedEvent>>;
 export type SeededTrack = ReturnType<typeof buildTrack>;
 export type SeededCheckpoint = SeededTrack["checkpoints"][number];
 
+const CHECKPOINTS_PER_PUSH = 100;
+
 const DEFAULT_TRACK: TrackOptions = {
   name: "Creek Road",
   difficulty: "beginner",
@@ -87,7 +89,10 @@ export async function seedEvent(organiser: HttpSession, options: EventOptions = 
 
   await organiser.storeRecords([event, ...categories]);
   for (const { route: _route, roadbook, photo, checkpoints, ...track } of tracks) {
-    await organiser.storeRecords([roadbook, photo, track, ...checkpoints]);
+    await organiser.storeRecords([roadbook, photo, track]);
+    for (let start = 0; start < checkpoints.length; start += CHECKPOINTS_PER_PUSH) {
+      await organiser.storeRecords(checkpoints.slice(start, start + CHECKPOINTS_PER_PUSH));
+    }
     await organiser.uploadPhoto(photo.id, SAMPLE_PHOTO);
   }
   const checkpoints = tracks.flatMap((track) => track.checkpoints);
