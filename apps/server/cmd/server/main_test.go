@@ -9,6 +9,7 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/stretchr/testify/require"
 	"golang.org/x/crypto/bcrypt"
 
 	"gravelnote/server/internal/testdb"
@@ -21,20 +22,6 @@ func runCommand(t *testing.T, databaseURL string, args ...string) (output string
 	return strings.TrimSpace(buffer.String()), err
 }
 
-func requireNoError(t *testing.T, err error) {
-	t.Helper()
-	if err != nil {
-		t.Fatal(err)
-	}
-}
-
-func requireErrorText(t *testing.T, expected string, err error) {
-	t.Helper()
-	if err == nil || !strings.Contains(err.Error(), expected) {
-		t.Errorf("expected an error with %q, got %v", expected, err)
-	}
-}
-
 func TestResetPasswordPrintsTheAccountsNewPassword(t *testing.T) {
 	databaseURL := testdb.NewURL(t)
 	database := testdb.Open(t, databaseURL)
@@ -42,27 +29,27 @@ func TestResetPasswordPrintsTheAccountsNewPassword(t *testing.T) {
 
 	password, err := runCommand(t, databaseURL, "reset-password", userID.String()+"@Example.com")
 
-	requireNoError(t, err)
+	require.NoError(t, err)
 	user, err := database.FindUser(t.Context(), userID)
-	requireNoError(t, err)
-	requireNoError(t, bcrypt.CompareHashAndPassword(user.PasswordHash, []byte(password)))
+	require.NoError(t, err)
+	require.NoError(t, bcrypt.CompareHashAndPassword(user.PasswordHash, []byte(password)))
 }
 
 func TestResetPasswordNamesAnUnknownEmail(t *testing.T) {
 	_, err := runCommand(t, testdb.NewURL(t), "reset-password", "nobody@example.com")
 
-	requireErrorText(t, "nobody@example.com", err)
+	require.ErrorContains(t, err, "nobody@example.com")
 }
 
 func TestRotateSyncEpochChangesTheEpoch(t *testing.T) {
 	databaseURL := testdb.NewURL(t)
 	database := testdb.Open(t, databaseURL)
 	previousEpoch, err := database.GetSyncEpoch(t.Context())
-	requireNoError(t, err)
+	require.NoError(t, err)
 
 	_, err = runCommand(t, databaseURL, "rotate-sync-epoch")
 
-	requireNoError(t, err)
+	require.NoError(t, err)
 	if epoch, err := database.GetSyncEpoch(t.Context()); err != nil || epoch == previousEpoch {
 		t.Errorf("expected an epoch other than %s, got %s and error %v", previousEpoch, epoch, err)
 	}
@@ -71,19 +58,19 @@ func TestRotateSyncEpochChangesTheEpoch(t *testing.T) {
 func TestUnknownCommandPrintsTheUsage(t *testing.T) {
 	_, err := runCommand(t, "", "reset-everything")
 
-	requireErrorText(t, "usage:", err)
+	require.ErrorContains(t, err, "usage:")
 }
 
 func TestInvalidProxyRangeNamesItsSetting(t *testing.T) {
 	_, err := loadConfig(map[string]string{"TRUSTED_PROXY_CIDRS": "10.0.0.1"})
 
-	requireErrorText(t, "TRUSTED_PROXY_CIDRS", err)
+	require.ErrorContains(t, err, "TRUSTED_PROXY_CIDRS")
 }
 
 func TestEmptySettingsMeanNoOriginsAndNoProxies(t *testing.T) {
 	loaded, err := loadConfig(map[string]string{"CORS_ALLOWED_ORIGINS": "", "TRUSTED_PROXY_CIDRS": ""})
 
-	requireNoError(t, err)
+	require.NoError(t, err)
 	if len(loaded.AllowedOrigins) > 0 || len(loaded.TrustedProxyCIDRs) > 0 {
 		t.Errorf("expected two empty lists, got %q and %q", loaded.AllowedOrigins, loaded.TrustedProxyCIDRs)
 	}
@@ -102,7 +89,7 @@ func (l closeSignalListener) Close() error {
 
 func TestShutdownLetsARequestInProgressFinish(t *testing.T) {
 	tcpListener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
-	requireNoError(t, err)
+	require.NoError(t, err)
 	listener := closeSignalListener{tcpListener, make(chan struct{})}
 	serveContext, startShutdown := context.WithCancel(t.Context())
 	defer startShutdown()
@@ -117,14 +104,14 @@ func TestShutdownLetsARequestInProgressFinish(t *testing.T) {
 	}()
 
 	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, "http://"+listener.Addr().String(), nil)
-	requireNoError(t, err)
+	require.NoError(t, err)
 	response, err := http.DefaultClient.Do(request)
-	requireNoError(t, err)
+	require.NoError(t, err)
 	body, err := io.ReadAll(response.Body)
-	requireNoError(t, err)
-	requireNoError(t, response.Body.Close())
+	require.NoError(t, err)
+	require.NoError(t, response.Body.Close())
 
-	requireNoError(t, <-serveErrors)
+	require.NoError(t, <-serveErrors)
 	if string(body) != "finished" {
 		t.Errorf("expected the whole response, got %q", body)
 	}

@@ -7,6 +7,7 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 
 	"gravelnote/server/internal/store"
 	"gravelnote/server/internal/testdb"
@@ -15,7 +16,7 @@ import (
 func writeBodyFile(t *testing.T, body string) string {
 	t.Helper()
 	path := filepath.Join(t.TempDir(), "update.md")
-	requireNoError(t, os.WriteFile(path, []byte(body), 0o600))
+	require.NoError(t, os.WriteFile(path, []byte(body), 0o600))
 	return path
 }
 
@@ -24,9 +25,9 @@ func TestPublishUpdatePostsTheFileToEveryUser(t *testing.T) {
 
 	_, err := runCommand(t, databaseURL, "publish-update", "Fire season", writeBodyFile(t, "Check **closures**"))
 
-	requireNoError(t, err)
+	require.NoError(t, err)
 	updates, err := testdb.Open(t, databaseURL).ListCommunityUpdates(t.Context(), uuid.New(), store.Page{Limit: 10})
-	requireNoError(t, err)
+	require.NoError(t, err)
 	if len(updates) != 1 || updates[0].Title != "Fire season" || updates[0].Body != "Check **closures**" {
 		t.Errorf("expected the one published update, got %+v", updates)
 	}
@@ -35,5 +36,5 @@ func TestPublishUpdatePostsTheFileToEveryUser(t *testing.T) {
 func TestPublishUpdateNamesTheLimitOfALongBody(t *testing.T) {
 	_, err := runCommand(t, testdb.NewURL(t), "publish-update", "Fire season", writeBodyFile(t, strings.Repeat("a", 20_001)))
 
-	requireErrorText(t, "20000", err)
+	require.ErrorContains(t, err, "20000")
 }

@@ -5,6 +5,8 @@ import (
 	"testing"
 	"testing/synctest"
 	"time"
+
+	"github.com/stretchr/testify/require"
 )
 
 // countFailures returns a limiter that has seen count failures.
@@ -12,9 +14,7 @@ func countFailures(t *testing.T, count int, createAttempt func(index int) attemp
 	t.Helper()
 	limiter := newFailureLimiter()
 	for index := range count {
-		if err := limiter.countFailure(createAttempt(index)); err != nil {
-			t.Fatal(err)
-		}
+		require.NoError(t, limiter.countFailure(createAttempt(index)))
 	}
 	return limiter
 }
@@ -57,8 +57,6 @@ func TestFailuresExpire(t *testing.T) {
 		// synctest's clock is simulated, so this returns at once.
 		time.Sleep(2 * FailureWindow)
 
-		if err := limiter.checkAttempt(guess); err != nil {
-			t.Error(err)
-		}
+		require.NoError(t, limiter.checkAttempt(guess))
 	})
 }

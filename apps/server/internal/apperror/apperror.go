@@ -2,7 +2,6 @@
 package apperror
 
 import (
-	"errors"
 	"fmt"
 
 	"gravelnote/server/internal/api"
@@ -43,10 +42,4 @@ func NewInvalidField(field, format string, args ...any) error {
 // NewAccountDeleted returns the only error that makes a phone erase its data.
 func NewAccountDeleted() error {
 	return New(api.ErrorCodeAccountDeleted, "the account has been deleted")
-}
-
-// HasCode reports whether err is, or wraps, an Error with the given code.
-func HasCode(err error, code api.ErrorCode) bool {
-	coded, ok := errors.AsType[*Error](err)
-	return ok && coded.Code == code
 }

@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 
 	"gravelnote/server/internal/api"
 	"gravelnote/server/internal/store"
@@ -19,12 +20,8 @@ import (
 func loadFixture[T any](t *testing.T, name string) (fixture T) {
 	t.Helper()
 	encoded, err := os.ReadFile(filepath.Join("..", "..", "..", "..", "test", "fixtures", name))
-	if err != nil {
-		t.Fatal(err)
-	}
-	if err := json.Unmarshal(encoded, &fixture); err != nil {
-		t.Fatal(err)
-	}
+	require.NoError(t, err)
+	require.NoError(t, json.Unmarshal(encoded, &fixture))
 	return fixture
 }
 

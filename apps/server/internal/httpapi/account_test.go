@@ -10,6 +10,8 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/stretchr/testify/require"
+
 	"gravelnote/server/internal/account"
 	"gravelnote/server/internal/api"
 	"gravelnote/server/internal/record"
@@ -64,14 +66,14 @@ func TestSessionIsStoredUnderTheSHA256OfItsToken(t *testing.T) {
 
 	userID, err := sharedDatabase.FindSessionUserID(t.Context(), tokenHash[:])
 
-	requireNoError(t, err)
+	require.NoError(t, err)
 	requireEqual(t, &phone.user.ID, userID)
 }
 
 func TestEveryRouteWithSecurityRefusesARequestWithoutAToken(t *testing.T) {
 	client := newTestServer(t).newClient()
 	spec, err := api.GetSpec()
-	requireNoError(t, err)
+	require.NoError(t, err)
 	const id = "00000000-0000-4000-8000-000000000000"
 	for pattern, pathItem := range spec.Paths.Map() {
 		path := pathParameterPattern.ReplaceAllString(pattern, id) + "?id=" + id + "&scope=joined"
@@ -86,9 +88,17 @@ func TestEveryRouteWithSecurityRefusesARequestWithoutAToken(t *testing.T) {
 func TestDatabaseOutageIsA500AndNotA401(t *testing.T) {
 	database := testdb.New(t)
 	phone := newTestServer(t, useDatabase(database), discardLogs).signUp()
-	requireNoError(t, database.Close())
+	require.NoError(t, database.Close())
 
-	failure := phone.sendGet("/sync/pull").requireError(http.StatusInternalServerError, api.ErrorCodeInternal)
+	phone.sendGet("/sync/pull").requireError(http.StatusInternalServerError, api.ErrorCodeInternal)
+}
+
+func TestInternalErrorHidesItsCause(t *testing.T) {
+	database := testdb.New(t)
+	phone := newTestServer(t, useDatabase(database), discardLogs).signUp()
+	require.NoError(t, database.Close())
+
+	failure := decodeBody[api.Error](phone.sendGet("/sync/pull"))
 
 	requireEqual(t, "internal server error", failure.Message)
 }
@@ -188,7 +198,7 @@ func TestPasswordResetEndsSessionsWithoutReportingADeletion(t *testing.T) {
 
 	_, err := account.ResetPassword(t.Context(), sharedDatabase, server.deps.Passwords, phone.user.Email)
 
-	requireNoError(t, err)
+	require.NoError(t, err)
 	phone.sendGet("/sync/pull").requireError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
 }
 

@@ -8,6 +8,8 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/stretchr/testify/require"
+
 	"gravelnote/server/internal/api"
 )
 
@@ -16,8 +18,8 @@ func compressBody(t testing.TB, body string) string {
 	var buffer bytes.Buffer
 	writer := gzip.NewWriter(&buffer)
 	_, err := writer.Write([]byte(body))
-	requireNoError(t, err)
-	requireNoError(t, writer.Close())
+	require.NoError(t, err)
+	require.NoError(t, writer.Close())
 	return buffer.String()
 }
 
@@ -108,7 +110,7 @@ func FuzzCountJSONValuesAgreesWithTheDecoder(f *testing.F) {
 		}
 		// Encoding again removes duplicate keys, and the indentation adds white space.
 		encoded, err := json.MarshalIndent(value, "", " ")
-		requireNoError(t, err)
+		require.NoError(t, err)
 
 		requireEqual(t, countDecodedValues(value), countJSONValues(encoded))
 	})

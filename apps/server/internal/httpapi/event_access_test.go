@@ -8,6 +8,7 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 
 	"gravelnote/server/internal/api"
 	"gravelnote/server/internal/record"
@@ -67,7 +68,7 @@ func (r accessRally) sendRoute(client *testClient, route routeAccess) testRespon
 
 func TestAccessTableCoversEveryEventRoute(t *testing.T) {
 	spec, err := api.GetSpec()
-	requireNoError(t, err)
+	require.NoError(t, err)
 	covered := mapItems(eventRoutes, func(route routeAccess) string { return route.pattern })
 
 	for pattern := range spec.Paths.Map() {

@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 	"github.com/twpayne/go-polyline"
 
 	"gravelnote/server/internal/api"
@@ -135,7 +136,7 @@ func TestJoinedRiderSeesA100PointPreviewWithBothEndsOfTheRoute(t *testing.T) {
 
 	preview, _, err := polyline.DecodeCoords([]byte(*r.getDetail(r.addRider()).Tracks[0].PreviewLine))
 
-	requireNoError(t, err)
+	require.NoError(t, err)
 	requireEqual(t, 100, len(preview))
 	requireEqual(t, "[-37.00000 145.00000] [-37.00000 146.00000]", fmt.Sprintf("%.5f %.5f", preview[0], preview[99]))
 }

@@ -7,6 +7,7 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 
 	"gravelnote/server/internal/api"
 	"gravelnote/server/internal/event"
@@ -126,7 +127,7 @@ func TestCommunityUpdatesAreOfJoinedEventsAndTheOperator(t *testing.T) {
 	joined, other := newUnsentRally(t, server).storeAllRecords(), newUnsentRally(t, server).storeAllRecords()
 	joined.organiser.storeRecords(joined.newUpdate("Joined event", testStartTimeMs+1))
 	other.organiser.storeRecords(other.newUpdate("Other event", testStartTimeMs+2))
-	requireNoError(t, event.NewService(server.deps.Database, server.deps.Now).PublishOperatorUpdate(t.Context(), "Operator", "Hello"))
+	require.NoError(t, event.NewService(server.deps.Database, server.deps.Now).PublishOperatorUpdate(t.Context(), "Operator", "Hello"))
 
 	requireEqual(t, []string{"Joined event", "Operator"}, listUpdateTitles(joined.addRider(), "/updates"))
 }

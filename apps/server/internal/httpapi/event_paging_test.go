@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
 
 	"gravelnote/server/internal/api"
@@ -78,7 +79,7 @@ func (r *testRally) insertEntrants(entrantCount int) []string {
 			})
 		})
 	}
-	requireNoError(r.t, inserts.Wait())
+	require.NoError(r.t, inserts.Wait())
 	slices.Sort(riderIDs)
 	return riderIDs
 }

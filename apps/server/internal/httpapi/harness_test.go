@@ -17,6 +17,7 @@ import (
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/getkin/kin-openapi/routers/gorillamux"
 	"github.com/google/go-cmp/cmp"
+	"github.com/stretchr/testify/require"
 	"golang.org/x/crypto/bcrypt"
 
 	"gravelnote/server/internal/account"
@@ -58,9 +59,9 @@ func newUnstartedTestServer(t testing.TB, overrides ...func(*Dependencies)) *tes
 	server.nowMs.Store(testStartTimeMs)
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn}))
 	files, err := media.OpenFiles(server.mediaDirectory, logger)
-	requireNoError(t, err)
+	require.NoError(t, err)
 	passwords, err := account.NewPasswords(bcrypt.MinCost)
-	requireNoError(t, err)
+	require.NoError(t, err)
 	server.deps = Dependencies{
 		Database:  sharedDatabase,
 		Files:     files,
@@ -72,7 +73,7 @@ func newUnstartedTestServer(t testing.TB, overrides ...func(*Dependencies)) *tes
 		override(&server.deps)
 	}
 	handler, err := NewHandler(server.deps)
-	requireNoError(t, err)
+	require.NoError(t, err)
 	server.Server = httptest.NewUnstartedServer(handler)
 	t.Cleanup(server.Close)
 	return server
@@ -118,13 +119,13 @@ func (c *testClient) sendRequest(method, path string, body io.Reader) testRespon
 	t := c.server.t
 	t.Helper()
 	request, err := http.NewRequestWithContext(t.Context(), method, c.server.URL+path, body)
-	requireNoError(t, err)
+	require.NoError(t, err)
 	request.Header = c.header.Clone()
 	httpResponse, err := c.server.Client().Do(request)
-	requireNoError(t, err)
+	require.NoError(t, err)
 	responseBody, err := io.ReadAll(httpResponse.Body)
-	requireNoError(t, err)
-	requireNoError(t, httpResponse.Body.Close())
+	require.NoError(t, err)
+	require.NoError(t, httpResponse.Body.Close())
 	response := testResponse{t: t, status: httpResponse.StatusCode, header: httpResponse.Header, body: responseBody}
 	response.validateAgainstSpec(request)
 	return response
@@ -141,13 +142,13 @@ var loadSpecRouter = sync.OnceValues(func() (routers.Router, error) {
 func (r testResponse) validateAgainstSpec(request *http.Request) {
 	r.t.Helper()
 	router, err := loadSpecRouter()
-	requireNoError(r.t, err)
+	require.NoError(r.t, err)
 	route, pathParams, err := router.FindRoute(request)
 	if err != nil {
 		// The test is about an undeclared route, which has no schema.
 		return
 	}
-	requireNoError(r.t, openapi3filter.ValidateResponse(r.t.Context(), &openapi3filter.ResponseValidationInput{
+	require.NoError(r.t, openapi3filter.ValidateResponse(r.t.Context(), &openapi3filter.ResponseValidationInput{
 		RequestValidationInput: &openapi3filter.RequestValidationInput{Request: request, PathParams: pathParams, Route: route},
 		Status:                 r.status,
 		Header:                 r.header,
@@ -177,22 +178,15 @@ func (r testResponse) requireError(expectedStatus int, expectedCode api.ErrorCod
 func decodeBody[T any](r testResponse) T {
 	r.t.Helper()
 	var body T
-	requireNoError(r.t, json.Unmarshal(r.body, &body))
+	require.NoError(r.t, json.Unmarshal(r.body, &body))
 	return body
 }
 
 func encodeJSON(t testing.TB, value any) []byte {
 	t.Helper()
 	encoded, err := json.Marshal(value)
-	requireNoError(t, err)
+	require.NoError(t, err)
 	return encoded
-}
-
-func requireNoError(t testing.TB, err error) {
-	t.Helper()
-	if err != nil {
-		t.Fatal(err)
-	}
 }
 
 func requireEqual[T any](t testing.TB, expected, actual T) {

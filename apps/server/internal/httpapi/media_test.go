@@ -6,6 +6,8 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/stretchr/testify/require"
+
 	"gravelnote/server/internal/api"
 )
 
@@ -34,14 +36,22 @@ func TestPhotoOver10MBWithoutAContentLengthIsRefused(t *testing.T) {
 	response.requireError(http.StatusRequestEntityTooLarge, api.ErrorCodeBodyTooLarge)
 }
 
-func TestRefusedUploadLeavesOnlyTheStoredFile(t *testing.T) {
-	server := newTestServer(t)
-	phone := server.signUp()
+func TestRefusedUploadKeepsTheStoredPhoto(t *testing.T) {
+	phone := newTestServer(t).signUp()
 	_, photo := phone.storeRideWithPhoto()
 
 	phone.sendPhoto(photo.ID, []byte("\xff\xd8\xff<script>")).requireError(http.StatusUnsupportedMediaType, api.ErrorCodeUnsupportedMediaType)
 
 	requireEqual(t, createJPEG(t), phone.getPhoto(photo.ID).body)
+}
+
+func TestRefusedUploadLeavesNoTemporaryFile(t *testing.T) {
+	server := newTestServer(t)
+	phone := server.signUp()
+	_, photo := phone.storeRideWithPhoto()
+
+	phone.sendPhoto(photo.ID, []byte("\xff\xd8\xff<script>")).requireStatus(http.StatusUnsupportedMediaType)
+
 	requireEqual(t, 1, len(server.listMediaFiles()))
 }
 
@@ -71,7 +81,7 @@ func TestInterruptedUploadIsNotStored(t *testing.T) {
 	phone.storeRecords(ride, photo)
 	upload := phone.startStalledRequest("/media?id="+photo.ID.String(), createJPEG(t))
 
-	requireNoError(t, upload.connection.CloseWrite())
+	require.NoError(t, upload.connection.CloseWrite())
 
 	requireEqual(t, http.StatusBadRequest, upload.readStatus())
 	requireEqual(t, nil, server.listMediaFiles())

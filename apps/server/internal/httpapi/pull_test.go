@@ -5,6 +5,8 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/stretchr/testify/require"
+
 	"gravelnote/server/internal/api"
 	"gravelnote/server/internal/record"
 	"gravelnote/server/internal/testdb"
@@ -69,7 +71,7 @@ func TestCursorAheadOfARestoredDatabaseMissesNothingAfterRotation(t *testing.T) 
 	database := testdb.New(t)
 	phone, ride := newTestServer(t, useDatabase(database)).signUp(), newRide()
 	cursorBeforeRestore := phone.pullPage("").Epoch + ".5000"
-	requireNoError(t, database.RotateSyncEpoch(t.Context()))
+	require.NoError(t, database.RotateSyncEpoch(t.Context()))
 
 	phone.storeRecords(ride)
 

@@ -9,6 +9,7 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 
 	"gravelnote/server/internal/api"
 	"gravelnote/server/internal/record"
@@ -76,7 +77,7 @@ func newRoadbook() record.Envelope[api.RoadbookData] {
 func createJPEG(t testing.TB) []byte {
 	t.Helper()
 	var buffer bytes.Buffer
-	requireNoError(t, jpeg.Encode(&buffer, image.NewGray(image.Rect(0, 0, 16, 16)), nil))
+	require.NoError(t, jpeg.Encode(&buffer, image.NewGray(image.Rect(0, 0, 16, 16)), nil))
 	return buffer.Bytes()
 }
 
@@ -99,7 +100,7 @@ func requireRejected(t testing.TB, expectedCode api.ErrorCode, expectedField str
 func requireSameJSON(t testing.TB, expected, actual any) {
 	t.Helper()
 	var expectedValue, actualValue any
-	requireNoError(t, json.Unmarshal(encodeJSON(t, expected), &expectedValue))
-	requireNoError(t, json.Unmarshal(encodeJSON(t, actual), &actualValue))
+	require.NoError(t, json.Unmarshal(encodeJSON(t, expected), &expectedValue))
+	require.NoError(t, json.Unmarshal(encodeJSON(t, actual), &actualValue))
 	requireEqual(t, expectedValue, actualValue)
 }

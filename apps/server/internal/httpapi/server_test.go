@@ -5,6 +5,8 @@ import (
 	"testing"
 	"time"
 
+	"github.com/stretchr/testify/require"
+
 	"gravelnote/server/internal/api"
 	"gravelnote/server/internal/testdb"
 )
@@ -14,7 +16,7 @@ const previewOrigin = "http://localhost:8082"
 func TestHealthIsA503WithoutTheDatabase(t *testing.T) {
 	database := testdb.New(t)
 	client := newTestServer(t, useDatabase(database), discardLogs).newClient()
-	requireNoError(t, database.Close())
+	require.NoError(t, database.Close())
 
 	client.sendGet("/healthz").requireError(http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
 }

@@ -8,6 +8,8 @@ import (
 	"testing"
 	"time"
 
+	"github.com/stretchr/testify/require"
+
 	"gravelnote/server/internal/api"
 )
 
@@ -23,26 +25,26 @@ func (c *testClient) startStalledRequest(path string, body []byte) stalledReques
 	t := c.server.t
 	t.Helper()
 	connection, err := net.DialTCP("tcp", nil, c.server.Listener.Addr().(*net.TCPAddr))
-	requireNoError(t, err)
-	t.Cleanup(func() { requireNoError(t, connection.Close()) })
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, connection.Close()) })
 	request := stalledRequest{t: t, connection: connection, responses: bufio.NewReader(connection), lastByte: body[len(body)-1:]}
 
 	_, err = fmt.Fprintf(connection,
 		"POST %s HTTP/1.1\r\nHost: test\r\nAuthorization: %s\r\nContent-Type: application/json\r\nContent-Length: %d\r\nExpect: 100-continue\r\n\r\n",
 		path, c.header.Get("Authorization"), len(body))
-	requireNoError(t, err)
+	require.NoError(t, err)
 	// The server sends 100 Continue when the handler starts to read the body.
 	requireEqual(t, http.StatusContinue, request.readStatus())
 	_, err = connection.Write(body[:len(body)-1])
-	requireNoError(t, err)
+	require.NoError(t, err)
 	return request
 }
 
 func (r stalledRequest) readStatus() int {
 	r.t.Helper()
 	response, err := http.ReadResponse(r.responses, nil)
-	requireNoError(r.t, err)
-	requireNoError(r.t, response.Body.Close())
+	require.NoError(r.t, err)
+	require.NoError(r.t, response.Body.Close())
 	return response.StatusCode
 }
 
@@ -50,7 +52,7 @@ func (r stalledRequest) readStatus() int {
 func (r stalledRequest) finishBody() int {
 	r.t.Helper()
 	_, err := r.connection.Write(r.lastByte)
-	requireNoError(r.t, err)
+	require.NoError(r.t, err)
 	return r.readStatus()
 }
 

@@ -7,6 +7,8 @@ import (
 	"path/filepath"
 	"testing"
 
+	"github.com/stretchr/testify/require"
+
 	"gravelnote/server/internal/api"
 	"gravelnote/server/internal/record"
 	"gravelnote/server/internal/store"
@@ -27,7 +29,7 @@ func getKey[T any](pushed record.Envelope[T]) store.RecordKey {
 func findStoredRecord(t testing.TB, key store.RecordKey) *store.Record {
 	t.Helper()
 	stored, err := sharedDatabase.FindRecord(t.Context(), key)
-	requireNoError(t, err)
+	require.NoError(t, err)
 	return stored
 }
 
@@ -45,7 +47,7 @@ func (c *testClient) storeRideWithPhoto() (record.Envelope[api.RideData], record
 func (s *testServer) listMediaFiles() []string {
 	s.t.Helper()
 	var names []string
-	requireNoError(s.t, filepath.WalkDir(s.mediaDirectory, func(_ string, entry fs.DirEntry, err error) error {
+	require.NoError(s.t, filepath.WalkDir(s.mediaDirectory, func(_ string, entry fs.DirEntry, err error) error {
 		if err == nil && !entry.IsDir() {
 			names = append(names, entry.Name())
 		}

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 
 	"gravelnote/server/internal/store"
 	"gravelnote/server/internal/testdb"
@@ -20,23 +21,16 @@ func TestMain(m *testing.M) {
 	os.Exit(testdb.Run(m, &database))
 }
 
-func requireNoError(t *testing.T, err error) {
-	t.Helper()
-	if err != nil {
-		t.Fatal(err)
-	}
-}
-
 func openTestFiles(t *testing.T) *Files {
 	files, err := OpenFiles(t.TempDir(), slog.Default())
-	requireNoError(t, err)
+	require.NoError(t, err)
 	return files
 }
 
 func createFile(t *testing.T, path string, age time.Duration) string {
-	requireNoError(t, os.MkdirAll(filepath.Dir(path), directoryMode))
-	requireNoError(t, os.WriteFile(path, nil, 0o600))
-	requireNoError(t, os.Chtimes(path, time.Time{}, time.Now().Add(-age)))
+	require.NoError(t, os.MkdirAll(filepath.Dir(path), directoryMode))
+	require.NoError(t, os.WriteFile(path, nil, 0o600))
+	require.NoError(t, os.Chtimes(path, time.Time{}, time.Now().Add(-age)))
 	return path
 }
 
@@ -52,7 +46,7 @@ func TestCleanUpDeletesOnlyAbandonedUploads(t *testing.T) {
 	abandonedPath := createFile(t, filepath.Join(files.uploadDirectory, "abandoned"), 2*abandonedUploadAge)
 	activePath := createFile(t, filepath.Join(files.uploadDirectory, "active"), 0)
 
-	requireNoError(t, files.CleanUp(t.Context(), database))
+	require.NoError(t, files.CleanUp(t.Context(), database))
 
 	requireExistence(t, abandonedPath, false)
 	requireExistence(t, activePath, true)
@@ -62,13 +56,13 @@ func TestCleanUpDeletesOnlyAbandonedUploads(t *testing.T) {
 
 func TestCleanUpDeletesOnlyThePhotoWhoseDeletionCommitted(t *testing.T) {
 	files, userID, mediaID := openTestFiles(t), testdb.CreateUser(t, database), uuid.New()
-	requireNoError(t, database.WithUserTx(t.Context(), userID, func(tx *store.Tx) error {
+	require.NoError(t, database.WithUserTx(t.Context(), userID, func(tx *store.Tx) error {
 		return NewRules(files).AfterDelete(t.Context(), tx, mediaID)
 	}))
 	deletedPath := createFile(t, files.getPhotoPath(userID, mediaID), 0)
 	keptPath := createFile(t, files.getPhotoPath(userID, uuid.New()), 0)
 
-	requireNoError(t, files.CleanUp(t.Context(), database))
+	require.NoError(t, files.CleanUp(t.Context(), database))
 
 	requireExistence(t, deletedPath, false)
 	requireExistence(t, keptPath, true)
@@ -76,13 +70,13 @@ func TestCleanUpDeletesOnlyThePhotoWhoseDeletionCommitted(t *testing.T) {
 
 func TestCleanUpDeletesThePhotosOfADeletedAccount(t *testing.T) {
 	files, userID := openTestFiles(t), testdb.CreateUser(t, database)
-	requireNoError(t, database.WithUserTx(t.Context(), userID, func(tx *store.Tx) error {
+	require.NoError(t, database.WithUserTx(t.Context(), userID, func(tx *store.Tx) error {
 		files.DeleteOwnerFiles(tx)
 		return tx.DeleteUser(t.Context())
 	}))
 	path := createFile(t, files.getPhotoPath(userID, uuid.New()), 0)
 
-	requireNoError(t, files.CleanUp(t.Context(), database))
+	require.NoError(t, files.CleanUp(t.Context(), database))
 
 	requireExistence(t, path, false)
 }
@@ -95,19 +89,19 @@ func TestCleanUpKeepsPhotosWhoseDeletionRolledBack(t *testing.T) {
 		return errors.Join(tx.DeleteUser(t.Context()), errors.New("roll back"))
 	})
 
-	requireNoError(t, files.CleanUp(t.Context(), database))
+	require.NoError(t, files.CleanUp(t.Context(), database))
 
 	requireExistence(t, path, true)
 }
 
 func TestCleanUpLeavesNoDeletionPending(t *testing.T) {
 	files := openTestFiles(t)
-	requireNoError(t, database.WithUserTx(t.Context(), testdb.CreateUser(t, database), func(tx *store.Tx) error {
+	require.NoError(t, database.WithUserTx(t.Context(), testdb.CreateUser(t, database), func(tx *store.Tx) error {
 		files.DeleteOwnerFiles(tx)
 		return nil
 	}))
 
-	requireNoError(t, files.CleanUp(t.Context(), database))
+	require.NoError(t, files.CleanUp(t.Context(), database))
 
 	if deletion, err := database.FindNextFileDeletion(t.Context(), 0); deletion != nil || err != nil {
 		t.Errorf("expected no pending deletion, got %v and error %v", deletion, err)

@@ -6,6 +6,8 @@ import (
 	"math/big"
 	"testing"
 
+	"github.com/stretchr/testify/require"
+
 	"gravelnote/server/internal/api"
 	"gravelnote/server/internal/apperror"
 )
@@ -23,9 +25,7 @@ func newValidChunk() api.TrackChunkData {
 }
 
 func TestChunkAtThePoleAndAcrossTheAntimeridianIsValid(t *testing.T) {
-	if err := validateChunk(newValidChunk()); err != nil {
-		t.Error(err)
-	}
+	require.NoError(t, validateChunk(newValidChunk()))
 }
 
 func TestInvalidChunkNamesItsField(t *testing.T) {

@@ -3,13 +3,13 @@ package store
 import (
 	"strings"
 	"testing"
+
+	"github.com/stretchr/testify/require"
 )
 
 func TestDatabaseURLKeepsItsEscapedPasswordAndOptions(t *testing.T) {
 	config, err := parseDatabaseURL("mysql://app:p%40ss%2F@db.example.com/rides?tls=true")
-	if err != nil {
-		t.Fatal(err)
-	}
+	require.NoError(t, err)
 
 	actual := strings.Join([]string{config.User, config.Passwd, config.Addr, config.DBName, config.TLS.ServerName}, " ")
 	if expected := "app p@ss/ db.example.com:3306 rides db.example.com"; actual != expected {

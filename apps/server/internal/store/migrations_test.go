@@ -3,6 +3,7 @@ package store_test
 import (
 	"testing"
 
+	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
 
 	"gravelnote/server/internal/store"
@@ -14,9 +15,7 @@ func TestMigrationsAreSafeToRunTwice(t *testing.T) {
 	first := testdb.Open(t, databaseURL)
 	userID := testdb.CreateUser(t, first)
 	// As after a kill between a migration's statements and its version row.
-	if err := first.ClearMigrationVersions(t.Context()); err != nil {
-		t.Fatal(err)
-	}
+	require.NoError(t, first.ClearMigrationVersions(t.Context()))
 
 	user, err := testdb.Open(t, databaseURL).FindUser(t.Context(), userID)
 
@@ -39,7 +38,5 @@ func TestProcessesThatStartTogetherMigrateOneDatabase(t *testing.T) {
 		})
 	}
 
-	if err := processes.Wait(); err != nil {
-		t.Error(err)
-	}
+	require.NoError(t, processes.Wait())
 }

@@ -7,9 +7,9 @@ import (
 	"testing"
 
 	"github.com/go-sql-driver/mysql"
+	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
 
-	"gravelnote/server/internal/api"
 	"gravelnote/server/internal/apperror"
 	"gravelnote/server/internal/store"
 	"gravelnote/server/internal/testdb"
@@ -60,7 +60,6 @@ func TestWriteThatWaitsForAnAccountDeletionFailsWithAccountDeleted(t *testing.T)
 		return tx.DeleteUser(t.Context())
 	})
 
-	if writeErr := waitingWrite.Wait(); err != nil || !apperror.HasCode(writeErr, api.ErrorCodeAccountDeleted) {
-		t.Errorf("expected account_deleted, got %v (deletion: %v)", writeErr, err)
-	}
+	require.NoError(t, err)
+	require.Equal(t, apperror.NewAccountDeleted(), waitingWrite.Wait())
 }

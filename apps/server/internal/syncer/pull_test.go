@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
 
 	"gravelnote/server/internal/api"
@@ -25,9 +26,7 @@ func TestMain(m *testing.M) {
 func newTestService(t *testing.T) *Service {
 	t.Helper()
 	files, err := media.OpenFiles(t.TempDir(), slog.Default())
-	if err != nil {
-		t.Fatal(err)
-	}
+	require.NoError(t, err)
 	return NewService(database, files, time.Now)
 }
 
@@ -55,9 +54,7 @@ func (p *phoneState) applyPage(t *testing.T, page api.PullResponse) {
 	t.Helper()
 	for _, pulled := range page.Records {
 		ride, err := pulled.AsRideRecord()
-		if err != nil {
-			t.Fatal(err)
-		}
+		require.NoError(t, err)
 		p.updatedAtByID[ride.ID] = ride.UpdatedAt
 	}
 	p.cursor = page.Cursor
@@ -67,9 +64,7 @@ func (p *phoneState) pullAllPages(t *testing.T, service *Service, userID uuid.UU
 	t.Helper()
 	for hasMore := true; hasMore; {
 		page, err := service.Pull(t.Context(), userID, p.cursor)
-		if err != nil {
-			t.Fatal(err)
-		}
+		require.NoError(t, err)
 		p.applyPage(t, page)
 		hasMore = page.HasMore
 	}
@@ -93,9 +88,7 @@ func TestWriteCommittedDuringAPullArrivesInTheNextPull(t *testing.T) {
 		phone.applyPage(t, page)
 		return err
 	})
-	if err != nil {
-		t.Fatal(err)
-	}
+	require.NoError(t, err)
 	updatedAtDuringWrite := phone.updatedAtByID[rideID]
 	phone.pullAllPages(t, service, userID)
 
@@ -130,9 +123,7 @@ func TestPullsInterleavedWithEightWritersMissNoVersion(t *testing.T) {
 	}
 	phone.pullAllPages(t, service, userID)
 
-	if err := <-writeErrors; err != nil {
-		t.Fatal(err)
-	}
+	require.NoError(t, <-writeErrors)
 	currentCount := 0
 	for _, updatedAt := range phone.updatedAtByID {
 		if updatedAt == finalUpdatedAt {

@@ -14,6 +14,7 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 
 	"gravelnote/server/internal/store"
 )
@@ -46,9 +47,7 @@ func NewURL(t testing.TB) string {
 	t.Helper()
 	databaseURL := createURL()
 	t.Cleanup(func() {
-		if err := store.DropDatabase(context.Background(), databaseURL); err != nil {
-			t.Error(err)
-		}
+		require.NoError(t, store.DropDatabase(context.Background(), databaseURL))
 	})
 	return databaseURL
 }
@@ -57,13 +56,9 @@ func NewURL(t testing.TB) string {
 func Open(t testing.TB, databaseURL string) *store.Store {
 	t.Helper()
 	database, err := store.Open(t.Context(), databaseURL)
-	if err != nil {
-		t.Fatal(err)
-	}
+	require.NoError(t, err)
 	t.Cleanup(func() {
-		if err := database.Close(); err != nil {
-			t.Error(err)
-		}
+		require.NoError(t, database.Close())
 	})
 	return database
 }
@@ -73,9 +68,7 @@ func CreateUser(t testing.TB, database *store.Store) uuid.UUID {
 	t.Helper()
 	id := uuid.New()
 	user := store.User{ID: id, Email: id.String() + "@example.com", PasswordHash: []byte{}}
-	if err := database.CreateUser(t.Context(), user, func(*store.Tx) error { return nil }); err != nil {
-		t.Fatal(err)
-	}
+	require.NoError(t, database.CreateUser(t.Context(), user, func(*store.Tx) error { return nil }))
 	return id
 }
 

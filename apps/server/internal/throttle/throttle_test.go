@@ -4,6 +4,8 @@ import (
 	"testing"
 	"testing/synctest"
 
+	"github.com/stretchr/testify/require"
+
 	"gravelnote/server/internal/api"
 	"gravelnote/server/internal/apperror"
 )
@@ -11,17 +13,16 @@ import (
 func acquireSlot(t *testing.T, slots *Throttle) (release func()) {
 	t.Helper()
 	release, err := slots.Acquire(t.Context())
-	if err != nil {
-		t.Fatal(err)
-	}
+	require.NoError(t, err)
 	return release
 }
 
 func requireBusy(t *testing.T, slots *Throttle) {
 	t.Helper()
-	if _, err := slots.Acquire(t.Context()); !apperror.HasCode(err, api.ErrorCodeServerBusy) {
-		t.Errorf("expected server_busy, got %v", err)
-	}
+	_, err := slots.Acquire(t.Context())
+	var coded *apperror.Error
+	require.ErrorAs(t, err, &coded)
+	require.Equal(t, api.ErrorCodeServerBusy, coded.Code)
 }
 
 func TestAcquireFailsWithServerBusyAfterTheBacklogTimeout(t *testing.T) {
