@@ -7,7 +7,7 @@ import type { Schemas } from "../../apps/mobile/src/api/schemas";
 import { publishResults, reviewLogs } from "../../dev/seed/seedEntry";
 import { type SeededEvent, seedEvent } from "../../dev/seed/seedEvent";
 import type { GoServerProcess } from "../goServer";
-import { logIn } from "../httpSession";
+import { logIn, signUp } from "../httpSession";
 import { INITIAL_TIME } from "../memory/memoryServices";
 import { saveTestRide } from "../memory/testRides";
 import { takeSnapshot } from "../sync/phoneSnapshot";
@@ -116,4 +116,22 @@ it("scores the joins, logs, reviews and completions that a restored backup lacks
   expect(await publishResults(event)).toMatchObject([
     { riderId: rider.session.user.id, points: 30, checkpointCount: 2, tracksCompleted: 1 },
   ]);
+});
+
+it("gets back the rides of a lost account after a stranger has sent its id", async () => {
+  const restoreBackup = await takeBackup();
+  const credentials = createCredentials();
+  const phone = await launchAuthenticatedPhone("signUp", credentials);
+  await saveTestRide(phone, { photoCount: 1 });
+  await syncPhones(phone);
+  const savedSnapshot = await takeSnapshot(phone);
+  await restoreBackup();
+  await signUp(server.url, { previousUserId: phone.account.id });
+
+  await phone.sync();
+  await phone.waitUntilIdle();
+  await phone.session.actions.signUp({ ...credentials, displayName: "" });
+  await syncPhones(phone);
+
+  expect(await takeSnapshot(await launchAuthenticatedPhone("signIn", credentials))).toEqual(savedSnapshot);
 });

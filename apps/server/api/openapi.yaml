@@ -554,7 +554,7 @@ components:
           description: |
             The id of the account that the phone holds for this email. An account created after a restored
             backup is missing from the server; it gets this id back, and with it the data on its phones.
-            Ignored if the id belongs to an existing or a deleted account.
+            Ignored if the id was issued for another email, or belongs to an existing or a deleted account.
           type: string
           format: uuid
     LogInRequest:

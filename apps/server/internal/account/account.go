@@ -43,7 +43,7 @@ func (s *Service) SignUp(ctx context.Context, request api.SignUpRequest) (api.Se
 	if err != nil {
 		return api.Session{}, err
 	}
-	userID, err := s.chooseUserID(ctx, request.PreviousUserID)
+	userID, err := s.chooseUserID(ctx, email, request.PreviousUserID)
 	if err != nil {
 		return api.Session{}, err
 	}
@@ -63,18 +63,6 @@ func (s *Service) SignUp(ctx context.Context, request api.SignUpRequest) (api.Se
 		return err
 	})
 	return session, err
-}
-
-// chooseUserID gives an account that a restored backup lost its previous id, under which its phones hold its data.
-func (s *Service) chooseUserID(ctx context.Context, previousID *uuid.UUID) (uuid.UUID, error) {
-	if previousID == nil || *previousID == uuid.Nil {
-		return uuid.New(), nil
-	}
-	isTaken, err := s.database.IsUserIDTaken(ctx, *previousID)
-	if err != nil || isTaken {
-		return uuid.New(), err
-	}
-	return *previousID, nil
 }
 
 // Delete erases the user's account after checking the password.

@@ -36,6 +36,11 @@ func (q *Queries) IsUserIDTaken(ctx context.Context, id uuid.UUID) (bool, error)
 		`SELECT EXISTS (SELECT 1 FROM users WHERE id = ?) OR EXISTS (SELECT 1 FROM deleted_account_tokens WHERE user_id = ?)`, id, id)
 }
 
+// GetUserIDKey returns the secret that signs user ids.
+func (q *Queries) GetUserIDKey(ctx context.Context) ([]byte, error) {
+	return getRow[[]byte](ctx, q, `SELECT secret FROM user_id_key WHERE id = 1`)
+}
+
 // IsDeletedAccountID reports whether the id belonged to an account that has been deleted.
 func (q *Queries) IsDeletedAccountID(ctx context.Context, id uuid.UUID) (bool, error) {
 	return getRow[bool](ctx, q, `SELECT EXISTS (SELECT 1 FROM deleted_account_tokens WHERE user_id = ?)`, id)
