@@ -34,15 +34,16 @@ func TestEventIsUpcomingUntilTheInstantItEnds(t *testing.T) {
 	}
 }
 
-func TestDraftAndCancelledEventsAreNotUpcoming(t *testing.T) {
-	server := newIsolatedTestServer(t)
+func TestOnlyAPublishedEventIsUpcoming(t *testing.T) {
 	for _, publication := range []api.Publication{api.PublicationDraft, api.PublicationCancelled} {
-		r := newUnsentRally(t, server)
-		r.event.Data.Publication = publication
-		r.storeAllRecords()
-	}
+		t.Run(string(publication), func(t *testing.T) {
+			r := newUnsentRally(t, newIsolatedTestServer(t))
+			r.event.Data.Publication = publication
+			r.storeAllRecords()
 
-	requireEqual(t, []uuid.UUID{}, listEventIDs(server.signUp(), ""))
+			requireEqual(t, []uuid.UUID{}, listEventIDs(r.server.signUp(), ""))
+		})
+	}
 }
 
 func TestJoinedEventStaysListedAfterItEnds(t *testing.T) {

@@ -31,12 +31,28 @@ func TestResultsSumAcceptedPointsAndRankByThem(t *testing.T) {
 	}, r.publishResults())
 }
 
-func TestPendingAndRejectedLogsScoreNothing(t *testing.T) {
+func TestPendingLogScoresNothing(t *testing.T) {
 	r := publishRally(t)
-	rider := r.addRider()
-	r.storeLog(rider, 0)
 
-	r.organiser.storeRecords(r.newReview(api.ReviewRejected, testStartTimeMs, r.storeLog(rider, 1)))
+	r.storeLog(r.addRider(), 0)
+
+	requireEqual(t, []int{0}, listPoints(r.publishResults()))
+}
+
+func TestReversedAcceptanceScoresNothing(t *testing.T) {
+	r := publishRally(t)
+	log := r.storeLog(r.addRider(), 0)
+	r.acceptLogs(log)
+
+	r.organiser.storeRecords(r.newReview(api.ReviewRejected, testStartTimeMs+1, log))
+
+	requireEqual(t, []int{0}, listPoints(r.publishResults()))
+}
+
+func TestRejectedLogScoresNothing(t *testing.T) {
+	r := publishRally(t)
+
+	r.organiser.storeRecords(r.newReview(api.ReviewRejected, testStartTimeMs, r.storeLog(r.addRider(), 1)))
 
 	requireEqual(t, []int{0}, listPoints(r.publishResults()))
 }
