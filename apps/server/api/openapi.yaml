@@ -413,7 +413,10 @@ paths:
     get:
       operationId: previewResults
       tags: [events]
-      summary: Computes results without storing them, 5,000 a page. For the organiser.
+      summary: Computes results without publishing them, 5,000 a page. For the organiser.
+      description: |
+        Every page belongs to the ranking that the first page computed. A cursor answers 409 `conflict`
+        once a newer preview of several pages has started.
       parameters:
         - $ref: "#/components/parameters/PathId"
         - $ref: "#/components/parameters/PageCursor"

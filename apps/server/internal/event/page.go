@@ -11,8 +11,8 @@ import (
 	"gravelnote/server/internal/store"
 )
 
-// Page sizes. Events and updates each carry up to 20,000 characters of text. Every page of a preview computes
-// all results, so one page holds nearly any event.
+// Page sizes. Events and updates each carry up to 20,000 characters of text. A preview of several pages is
+// stored, so one page holds nearly any event.
 const (
 	textPageSize    = 20
 	resultPageSize  = 500

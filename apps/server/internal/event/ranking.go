@@ -12,24 +12,30 @@ import (
 	"gravelnote/server/internal/store"
 )
 
-// selectScoringLogs returns the accepted logs of checkpoints that are not archived, with their points.
-func selectScoringLogs(outcomes []store.LogOutcome, checkpoints map[uuid.UUID]store.Checkpoint) (logs []store.ScoringLog, pendingLogCount int) {
-	for _, outcome := range outcomes {
-		checkpoint := checkpoints[outcome.CheckpointID]
-		if outcome.Review == api.ReviewPending {
-			pendingLogCount++
-		}
-		if outcome.Review == api.ReviewAccepted && !checkpoint.Archived {
-			outcome.Points = checkpoint.Points
-			logs = append(logs, outcome.ScoringLog)
-		}
+// logTally collects the accepted logs of checkpoints that are not archived, with their points.
+type logTally struct {
+	checkpoints        map[uuid.UUID]store.Checkpoint
+	scoringLogsByRider map[uuid.UUID][]store.ScoringLog
+	pendingLogCount    int
+}
+
+func newLogTally(checkpoints []store.Checkpoint) *logTally {
+	return &logTally{checkpoints: indexCheckpoints(checkpoints), scoringLogsByRider: map[uuid.UUID][]store.ScoringLog{}}
+}
+
+func (t *logTally) addOutcome(outcome store.LogOutcome) {
+	checkpoint := t.checkpoints[outcome.CheckpointID]
+	if outcome.Review == api.ReviewPending {
+		t.pendingLogCount++
 	}
-	return logs, pendingLogCount
+	if outcome.Review == api.ReviewAccepted && !checkpoint.Archived {
+		outcome.Points = checkpoint.Points
+		t.scoringLogsByRider[outcome.RiderID] = append(t.scoringLogsByRider[outcome.RiderID], outcome.ScoringLog)
+	}
 }
 
 // computeResults scores each entrant's result in place, and sorts the results by category and rank.
-func computeResults(results []store.Result, logs []store.ScoringLog) {
-	logsByRider := groupRows(logs, func(log store.ScoringLog) uuid.UUID { return log.RiderID })
+func computeResults(results []store.Result, logsByRider map[uuid.UUID][]store.ScoringLog) {
 	for index := range results {
 		scoreResult(&results[index], logsByRider[results[index].RiderID])
 	}
@@ -48,15 +54,15 @@ func scoreResult(result *store.Result, logs []store.ScoringLog) {
 		return cmp.Or(cmp.Compare(a.LoggedAt, b.LoggedAt), compareIDs(a.CheckpointID, b.CheckpointID))
 	})
 	isScored := make(map[uuid.UUID]bool, len(logs))
-	for _, log := range logs {
-		if isScored[log.CheckpointID] {
-			continue
-		}
+	logs = slices.DeleteFunc(logs, func(log store.ScoringLog) bool {
+		isRepeated := isScored[log.CheckpointID]
 		isScored[log.CheckpointID] = true
+		return isRepeated
+	})
+	result.ScoringLogs.Data, result.CheckpointCount = logs, len(logs)
+	for index, log := range logs {
 		result.Points += log.Points
-		result.CheckpointCount++
-		result.LastLoggedAt = &log.LoggedAt
-		result.ScoringLogs.Data = append(result.ScoringLogs.Data, log)
+		result.LastLoggedAt = &logs[index].LoggedAt
 	}
 }
 

@@ -19,15 +19,15 @@ type testEntrant struct {
 // computeRanks returns the rank of each entrant, in the order given.
 func computeRanks(entrants []testEntrant) []int {
 	var results []store.Result
-	var logs []store.ScoringLog
+	logsByRider := map[uuid.UUID][]store.ScoringLog{}
 	for index, entrant := range entrants {
 		riderID := uuid.UUID{byte(index)}
 		results = append(results, store.Result{RiderID: riderID, CategoryID: uuid.UUID{entrant.category}})
 		for _, loggedAt := range entrant.loggedAt {
-			logs = append(logs, store.ScoringLog{RiderID: riderID, CheckpointID: uuid.New(), Points: 10, LoggedAt: loggedAt})
+			logsByRider[riderID] = append(logsByRider[riderID], store.ScoringLog{CheckpointID: uuid.New(), Points: 10, LoggedAt: loggedAt})
 		}
 	}
-	computeResults(results, logs)
+	computeResults(results, logsByRider)
 	ranks := make([]int, len(results))
 	for _, result := range results {
 		ranks[result.RiderID[0]] = result.Rank

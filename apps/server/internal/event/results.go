@@ -10,22 +10,6 @@ import (
 	"gravelnote/server/internal/store"
 )
 
-// PreviewResults returns a page of the results that PublishResults would store now.
-func (s *Service) PreviewResults(ctx context.Context, userID, eventID uuid.UUID, cursor *string) (page api.ResultPreviewPage, err error) {
-	err = s.readEvent(ctx, userID, eventID, roleOrganiser, func(queries *store.Queries, event store.Event) error {
-		allResults, pendingLogCount, err := computeEventResults(ctx, queries, event)
-		if err != nil {
-			return err
-		}
-		results, nextCursor, err := loadPage(cursor, previewPageSize, getResultKey, func(page store.Page) ([]store.Result, error) {
-			return allResults[min(page.After.Position, int64(len(allResults))):], nil
-		})
-		page = api.ResultPreviewPage{PendingLogCount: pendingLogCount, Items: mapRows(results, toResultPreview), NextCursor: nextCursor}
-		return err
-	})
-	return page, err
-}
-
 // PublishResults computes the event's results and replaces the published ones.
 func (s *Service) PublishResults(ctx context.Context, userID, eventID uuid.UUID) (publication api.ResultPublication, err error) {
 	err = s.database.WithUserTx(ctx, userID, func(tx *store.Tx) error {
@@ -53,8 +37,9 @@ func (s *Service) PublishResults(ctx context.Context, userID, eventID uuid.UUID)
 
 // ListResults returns a page of the published results.
 func (s *Service) ListResults(ctx context.Context, userID, eventID uuid.UUID, cursor *string) (page api.ResultPage, err error) {
+	getKey := func(result store.Result) store.PageKey { return store.PageKey{Position: result.Position} }
 	err = s.readEvent(ctx, userID, eventID, roleVisitor, func(queries *store.Queries, event store.Event) error {
-		results, nextCursor, err := loadPage(cursor, resultPageSize, getResultKey, func(page store.Page) ([]store.Result, error) {
+		results, nextCursor, err := loadPage(cursor, resultPageSize, getKey, func(page store.Page) ([]store.Result, error) {
 			return queries.ListResults(ctx, eventID, page)
 		})
 		page = api.ResultPage{PublishedAt: (*int64)(event.ResultsPublishedAt), Items: mapRows(results, toResult), NextCursor: nextCursor}
@@ -71,7 +56,8 @@ func (s *Service) GetRiderResult(ctx context.Context, userID, eventID uuid.UUID)
 		if err != nil || result == nil {
 			return err
 		}
-		checkpoints, err := loadCheckpointsByID(ctx, queries, eventID)
+		checkpointIDs := mapRows(result.ScoringLogs.Data, func(log store.ScoringLog) uuid.UUID { return log.CheckpointID })
+		checkpoints, err := loadCheckpointsByID(ctx, queries, checkpointIDs)
 		riderResult.Result = new(toResult(*result))
 		riderResult.Checkpoints = mapRows(result.ScoringLogs.Data, func(log store.ScoringLog) api.ScoredCheckpoint {
 			return toScoredCheckpoint(log, checkpoints[log.CheckpointID])
@@ -92,21 +78,16 @@ func computeEventResults(ctx context.Context, queries *store.Queries, event stor
 	if err != nil {
 		return nil, 0, err
 	}
-	checkpoints, err := loadCheckpointsByID(ctx, queries, event.ID)
+	checkpoints, err := queries.ListCheckpoints(ctx, event.ID)
 	if err != nil {
 		return nil, 0, err
 	}
-	outcomes, err := queries.ListLogOutcomes(ctx, event.ID)
-	if err != nil {
+	tally := newLogTally(checkpoints)
+	if err := queries.VisitLogOutcomes(ctx, event.ID, tally.addOutcome); err != nil {
 		return nil, 0, err
 	}
-	scoringLogs, pendingLogCount := selectScoringLogs(outcomes, checkpoints)
-	computeResults(results, scoringLogs)
-	return results, pendingLogCount, nil
-}
-
-func getResultKey(result store.Result) store.PageKey {
-	return store.PageKey{Position: result.Position}
+	computeResults(results, tally.scoringLogsByRider)
+	return results, tally.pendingLogCount, nil
 }
 
 func toResult(result store.Result) api.Result {
@@ -120,15 +101,6 @@ func toResult(result store.Result) api.Result {
 		TracksCompleted: result.TracksCompleted,
 		LastLoggedAt:    (*int64)(result.LastLoggedAt),
 		Prize:           result.Prize,
-	}
-}
-
-func toResultPreview(result store.Result) api.ResultPreview {
-	isRankChanged := result.PublishedRank != nil && *result.PublishedRank != result.Rank
-	return api.ResultPreview{
-		Result:             toResult(result),
-		PublishedRank:      result.PublishedRank,
-		IsPrizeRankChanged: result.Prize != nil && isRankChanged,
 	}
 }
 

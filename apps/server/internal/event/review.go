@@ -2,6 +2,7 @@ package event
 
 import (
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -27,13 +28,14 @@ func (s *Service) ListEntrants(ctx context.Context, userID, eventID uuid.UUID, c
 func (s *Service) ListEventLogs(ctx context.Context, userID, eventID uuid.UUID, cursor *string) (page api.EventLogPage, err error) {
 	getKey := func(log store.CheckpointLog) store.PageKey { return store.PageKey{Position: log.Sequence} }
 	err = s.readEvent(ctx, userID, eventID, roleOrganiser, func(queries *store.Queries, event store.Event) error {
-		checkpoints, err := loadCheckpointsByID(ctx, queries, eventID)
-		if err != nil {
-			return err
-		}
 		logs, nextCursor, err := loadPage(cursor, rowPageSize, getKey, func(page store.Page) ([]store.CheckpointLog, error) {
 			return queries.ListEventLogs(ctx, eventID, page)
 		})
+		if err != nil {
+			return err
+		}
+		checkpointIDs := mapRows(logs, func(log store.CheckpointLog) uuid.UUID { return log.CheckpointID })
+		checkpoints, err := loadCheckpointsByID(ctx, queries, checkpointIDs)
 		page.NextCursor = nextCursor
 		page.Items = mapRows(logs, func(log store.CheckpointLog) api.EventLog {
 			return toEventLog(log, checkpoints[log.CheckpointID], event)
@@ -56,13 +58,19 @@ func (s *Service) ListRiderLogs(ctx context.Context, userID, eventID uuid.UUID, 
 	return page, err
 }
 
-func loadCheckpointsByID(ctx context.Context, queries *store.Queries, eventID uuid.UUID) (map[uuid.UUID]store.Checkpoint, error) {
-	checkpoints, err := queries.ListCheckpoints(ctx, eventID)
+// loadCheckpointsByID reads only the given checkpoints, because an event can have 25,000. An id may repeat.
+func loadCheckpointsByID(ctx context.Context, queries *store.Queries, ids []uuid.UUID) (map[uuid.UUID]store.Checkpoint, error) {
+	distinctIDs := slices.Compact(slices.SortedFunc(slices.Values(ids), compareIDs))
+	checkpoints, err := queries.ListCheckpointsByIDs(ctx, distinctIDs)
+	return indexCheckpoints(checkpoints), err
+}
+
+func indexCheckpoints(checkpoints []store.Checkpoint) map[uuid.UUID]store.Checkpoint {
 	checkpointsByID := make(map[uuid.UUID]store.Checkpoint, len(checkpoints))
 	for _, checkpoint := range checkpoints {
 		checkpointsByID[checkpoint.ID] = checkpoint
 	}
-	return checkpointsByID, err
+	return checkpointsByID
 }
 
 func toEntrant(entrant store.Entrant, event store.Event) api.Entrant {

@@ -7,7 +7,6 @@ import (
 
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/go-chi/chi/v5"
-	"github.com/go-chi/chi/v5/middleware"
 	nethttpmiddleware "github.com/oapi-codegen/nethttp-middleware"
 
 	"gravelnote/server/internal/api"
@@ -19,7 +18,6 @@ import (
 const (
 	requestSlotCount     = 32
 	photoUploadSlotCount = 128
-	gzipLevel            = 5
 )
 
 // newRouteMiddleware returns the middleware that applies each route's authentication, limits and validation.
@@ -34,7 +32,7 @@ func (s *Server) newRouteMiddleware() (api.MiddlewareFunc, error) {
 	readCredentials := s.readJSONBody(maxCredentialsBytes, largeBodies)
 	limitRequests := s.limitConcurrency(throttle.New(requestSlotCount, throttle.DefaultBacklogTimeout))
 	limitUploads := s.limitConcurrency(throttle.New(photoUploadSlotCount, throttle.DefaultBacklogTimeout))
-	compress := middleware.Compress(gzipLevel, "application/json")
+	compress := newCompressor().Handler
 
 	// The body is read before a slot is taken, so that slow uploads cannot block other requests.
 	defaultChain := chi.Chain(s.requireSession, readBody, limitRequests, compress, validate)

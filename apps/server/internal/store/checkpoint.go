@@ -22,14 +22,22 @@ type Checkpoint struct {
 	Archived bool `db:"archived"`
 }
 
-const checkpointTables = `checkpoints c JOIN event_tracks t ON t.id = c.track_id`
+const (
+	checkpointTables  = `checkpoints c JOIN event_tracks t ON t.id = c.track_id`
+	selectCheckpoints = `
+		SELECT c.id, c.track_id, t.name AS track_name, c.code, c.lat, c.lon, c.radius_m, c.points,
+		       c.archived OR t.archived AS archived
+		FROM ` + checkpointTables
+)
 
 // ListCheckpoints returns the event's checkpoints in order, archived ones included.
 func (q *Queries) ListCheckpoints(ctx context.Context, eventID uuid.UUID) ([]Checkpoint, error) {
-	return listRows[Checkpoint](ctx, q, `
-		SELECT c.id, c.track_id, t.name AS track_name, c.code, c.lat, c.lon, c.radius_m, c.points,
-		       c.archived OR t.archived AS archived
-		FROM `+checkpointTables+` WHERE t.event_id = ? ORDER BY c.sort_order, c.id`, eventID)
+	return listRows[Checkpoint](ctx, q, selectCheckpoints+` WHERE t.event_id = ? ORDER BY c.sort_order, c.id`, eventID)
+}
+
+// ListCheckpointsByIDs returns the checkpoints, archived ones included, in any order.
+func (q *Queries) ListCheckpointsByIDs(ctx context.Context, ids []uuid.UUID) ([]Checkpoint, error) {
+	return listRowsByIDs[Checkpoint](ctx, q, selectCheckpoints+` WHERE c.id IN (?)`, ids)
 }
 
 // CountOtherCheckpoints counts the track's checkpoints that are not archived, except the one with exceptID.

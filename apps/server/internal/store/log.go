@@ -11,20 +11,20 @@ import (
 
 // CheckpointLog is a rider's log with the organiser's latest decision on it.
 type CheckpointLog struct {
-	Sequence     int64      `db:"sequence"`
-	ID           uuid.UUID  `db:"id"`
-	CheckpointID uuid.UUID  `db:"checkpoint_id"`
-	RiderID      uuid.UUID  `db:"rider_id"`
-	DisplayName  *string    `db:"display_name"`
-	LoggedAt     Instant    `db:"logged_at"`
-	ReceivedAt   Instant    `db:"received_at"`
-	Lat          float64    `db:"lat"`
-	Lon          float64    `db:"lon"`
-	AccuracyM    float64    `db:"accuracy_m"`
-	Mocked       bool       `db:"mocked"`
-	Review       api.Review `db:"review"`
-	Reason       *string    `db:"reason"`
-	DecidedAt    *Instant   `db:"decided_at"`
+	Sequence     int64
+	ID           uuid.UUID
+	CheckpointID uuid.UUID
+	RiderID      uuid.UUID
+	DisplayName  *string
+	LoggedAt     Instant
+	ReceivedAt   Instant
+	Lat          float64
+	Lon          float64
+	AccuracyM    float64
+	Mocked       bool
+	Review       api.Review
+	Reason       *string
+	DecidedAt    *Instant
 }
 
 // RiderLog is the state of one checkpoint for one rider: the manual log if there is one, or else the rider's own.
@@ -46,15 +46,21 @@ const (
 )
 
 // ListEventLogs returns a page of the event's logs in order of arrival.
-// Without the index hint, MySQL can sort all of the event's rows for each page.
+// With an inner join, or without the index hint, MySQL can sort all of the event's rows for each page.
 func (q *Queries) ListEventLogs(ctx context.Context, eventID uuid.UUID, page Page) ([]CheckpointLog, error) {
-	return listRows[CheckpointLog](ctx, q, `
+	logs := make([]CheckpointLog, 0, page.Limit)
+	var log CheckpointLog
+	columns := []any{
+		&log.Sequence, &log.ID, &log.CheckpointID, &log.RiderID, &log.LoggedAt, &log.ReceivedAt, &log.Lat, &log.Lon,
+		&log.AccuracyM, &log.Mocked, &log.DisplayName, &log.Review, &log.Reason, &log.DecidedAt,
+	}
+	err := visitRows(ctx, q, columns, func() { logs = append(logs, log) }, `
 		SELECT /*+ INDEX(l PRIMARY) */
 		       l.sequence, l.id, l.checkpoint_id, l.rider_id, l.logged_at, l.received_at, l.lat, l.lon, l.accuracy_m, l.mocked,
-		       (SELECT display_name FROM users WHERE id = l.rider_id) AS display_name,
-		       `+currentReview+` AS review, r.reason, d.decided_at
-		FROM `+reviewedLogs+`
+		       u.display_name, `+currentReview+`, r.reason, d.decided_at
+		FROM `+reviewedLogs+` LEFT JOIN users u ON u.id = l.rider_id
 		WHERE l.event_id = ? AND l.sequence > ? ORDER BY l.sequence LIMIT ?`, eventID, page.After.Position, page.Limit)
+	return logs, err
 }
 
 // ListRiderLogs returns a page of the rider's logs in the event, by checkpoint id.

@@ -24,38 +24,36 @@ type Result struct {
 	DisplayName *string `db:"display_name"`
 	Prize       *string `db:"prize"`
 
-	// These are set only by ListUnscoredResults.
-	CategoryOrder int  `db:"category_order"`
+	// CategoryOrder is set only by ListUnscoredResults.
+	CategoryOrder int `db:"category_order"`
+	// PublishedRank is set only by ListUnscoredResults and ListPreviewedResults.
 	PublishedRank *int `db:"published_rank"`
 }
 
 // ScoringLog is an accepted or manual log of a checkpoint that is not archived.
 type ScoringLog struct {
-	RiderID      uuid.UUID `db:"rider_id" json:"-"`
-	CheckpointID uuid.UUID `db:"checkpoint_id" json:"checkpointId"`
-	Points       int       `db:"-" json:"points"`
-	LoggedAt     Instant   `db:"logged_at" json:"loggedAt"`
-	IsManual     bool      `db:"is_manual" json:"isManual"`
-}
-
-// LogOutcome is a log, without Points, and its review.
-type LogOutcome struct {
-	ScoringLog
-	Review api.Review `db:"review"`
+	RiderID      uuid.UUID `json:"-"`
+	CheckpointID uuid.UUID `json:"checkpointId"`
+	Points       int       `json:"points"`
+	LoggedAt     Instant   `json:"loggedAt"`
+	IsManual     bool      `json:"isManual"`
 }
 
 const (
 	resultColumns = `r.position, r.rider_id, r.category_id, r.category_rank, r.points, r.checkpoint_count,
 		r.tracks_completed, r.last_logged_at, u.display_name, z.name AS prize`
-	resultTables = `results r JOIN users u ON u.id = r.rider_id
-		LEFT JOIN prizes z ON z.event_id = r.event_id AND z.rider_id = r.rider_id`
+	resultJoins = ` JOIN users u ON u.id = r.rider_id LEFT JOIN prizes z ON z.event_id = r.event_id AND z.rider_id = r.rider_id`
 )
 
 // ListResults returns a page of the published results, without ScoringLogs.
-// Without the hints, MySQL can sort all of the event's rows for each page.
 func (q *Queries) ListResults(ctx context.Context, eventID uuid.UUID, page Page) ([]Result, error) {
+	return q.listResultPage(ctx, "results", resultColumns, eventID, page)
+}
+
+// listResultPage needs its hints: without them, MySQL can sort all of the event's rows for each page.
+func (q *Queries) listResultPage(ctx context.Context, table, columns string, eventID uuid.UUID, page Page) ([]Result, error) {
 	return listRows[Result](ctx, q,
-		`SELECT /*+ JOIN_PREFIX(r) INDEX(r PRIMARY) */ `+resultColumns+` FROM `+resultTables+`
+		`SELECT /*+ JOIN_PREFIX(r) INDEX(r PRIMARY) */ `+columns+` FROM `+table+` r`+resultJoins+`
 		WHERE r.event_id = ? AND r.position > ? ORDER BY r.position LIMIT ?`,
 		eventID, page.After.Position, page.Limit)
 }
@@ -63,7 +61,7 @@ func (q *Queries) ListResults(ctx context.Context, eventID uuid.UUID, page Page)
 // FindResult returns the rider's published result.
 func (q *Queries) FindResult(ctx context.Context, eventID, riderID uuid.UUID) (*Result, error) {
 	return findRow[Result](ctx, q,
-		`SELECT `+resultColumns+`, r.scoring_logs FROM `+resultTables+` WHERE r.event_id = ? AND r.rider_id = ?`, eventID, riderID)
+		`SELECT `+resultColumns+`, r.scoring_logs FROM results r`+resultJoins+` WHERE r.event_id = ? AND r.rider_id = ?`, eventID, riderID)
 }
 
 // ListUnscoredResults returns a Result for each entrant, without the fields that follow from logs.
@@ -76,17 +74,6 @@ func (q *Queries) ListUnscoredResults(ctx context.Context, eventID uuid.UUID) ([
 		LEFT JOIN prizes z ON z.event_id = p.event_id AND z.rider_id = p.rider_id
 		LEFT JOIN results r ON r.event_id = p.event_id AND r.rider_id = p.rider_id
 		WHERE p.event_id = ?`, eventID)
-}
-
-// ListLogOutcomes returns the event's logs and its manual logs, which count as accepted.
-// It leaves checkpoints to the caller: given that join, MySQL reads all the logs once for each checkpoint.
-func (q *Queries) ListLogOutcomes(ctx context.Context, eventID uuid.UUID) ([]LogOutcome, error) {
-	return listRows[LogOutcome](ctx, q, `
-		SELECT l.rider_id, l.checkpoint_id, l.logged_at, `+currentReview+` AS review, FALSE AS is_manual
-		FROM `+reviewedLogs+` WHERE l.event_id = ?
-		UNION ALL
-		SELECT rider_id, checkpoint_id, logged_at, 'accepted', TRUE FROM manual_logs WHERE event_id = ? AND NOT withdrawn`,
-		eventID, eventID)
 }
 
 // ReplaceResults publishes the event's results.

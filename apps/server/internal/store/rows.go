@@ -52,6 +52,26 @@ func listRows[T any](ctx context.Context, q *Queries, query string, args ...any)
 	return rows, err
 }
 
+// visitRows scans each of the query's rows into columns and calls visit. It is for queries of many rows,
+// where the reflection and allocation of listRows dominate.
+func visitRows(ctx context.Context, q *Queries, columns []any, visit func(), query string, args ...any) error {
+	if err := q.flushInserts(ctx); err != nil {
+		return err
+	}
+	rows, err := q.db.QueryContext(ctx, query, args...)
+	if err != nil {
+		return err
+	}
+	defer rows.Close() //nolint:errcheck // After the last row, rows.Err reports the same failure.
+	for rows.Next() {
+		if err := rows.Scan(columns...); err != nil {
+			return err
+		}
+		visit()
+	}
+	return rows.Err()
+}
+
 // listRowsByIDs is listRows for a query whose only parameter is an IN (?) list.
 func listRowsByIDs[T any](ctx context.Context, q *Queries, query string, ids []uuid.UUID) ([]T, error) {
 	if len(ids) == 0 {
