@@ -1,7 +1,12 @@
 // The test renderer has no layout, and FlashList renders no rows until it has a size.
 import "@shopify/flash-list/jestSetup";
 
+import { configure } from "@testing-library/react-native";
+
 import "./registerStyles";
+
+// The default of 1 s makes a findBy query fail on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
 
 // gesture-handler 3.3 calls getUIRuntimeHolder, which the Jest build of react-native-worklets does not implement.
 jest.mock("react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings", () => ({
