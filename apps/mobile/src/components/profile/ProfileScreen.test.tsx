@@ -49,6 +49,16 @@ it("saves an edited name", async () => {
   expect(await screen.findByRole("heading", { name: "Dana Reyes" })).toBeOnTheScreen();
 });
 
+it("reports community updates that cannot be read", async () => {
+  const { services, account } = await createSignedInPhone();
+  await account.database.runStatement("INSERT INTO cached_pages (url, page_index, body) VALUES ('/updates', 0, '{')");
+  await renderApp(services);
+
+  await selectTab("Profile");
+
+  expect(await screen.findByText("Couldn't load updates.")).toBeOnTheScreen();
+});
+
 describe("Sync now", () => {
   it("sends what an earlier cycle could not", async () => {
     const server = createStubServer();
@@ -116,6 +126,16 @@ describe("Delete account", () => {
     await pressButton("Sync now");
 
     expect(await screen.findByText("This account was deleted")).toBeOnTheScreen();
+  });
+
+  it("says that it needs a connection", async () => {
+    const { services } = await createSignedInPhone();
+    await renderApp(services);
+    await selectTab("Profile");
+
+    await confirmAccountDeletion();
+
+    expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
   });
 
   it("reports a wrong password in the dialog", async () => {
