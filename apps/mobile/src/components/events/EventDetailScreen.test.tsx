@@ -88,6 +88,20 @@ it("offers no update of the download during a run", async () => {
   expect(screen.queryByRole("button", { name: "Update" })).not.toBeOnTheScreen();
 });
 
+it("removes the download after a confirmation", async () => {
+  const phone = await createRallyPhone();
+  phone.services.network.setOnline(false);
+  await phone.launchApp();
+  await selectTab("Events");
+  await pressButton(/^High Country Rally/);
+  await pressButton("Event options");
+  await pressButton("Remove download");
+
+  await pressButton("Remove");
+
+  expect(await screen.findByText("Download needed — connect to get this roadbook")).toBeOnTheScreen();
+});
+
 it("says that a download is needed when offline without one", async () => {
   const { services } = await openEvent({ joinedCategoryId: "Enduro" });
 
