@@ -32,7 +32,7 @@ export function BottomSheet({ title, header, footer, isScrollable = true, onClos
         <View className="shrink rounded-t-3xl bg-surface" style={{ paddingBottom: Math.max(insets.bottom, 16) }}>
           <GestureDetector gesture={dragGesture}>
             <View>
-              <View className="mt-2 h-1 w-9 self-center rounded-full bg-border" />
+              <View className="mt-2 h-1 w-9 self-center rounded-full bg-text-muted/40" />
               {header ?? <TitleRow title={title} onClose={onClose} />}
             </View>
           </GestureDetector>

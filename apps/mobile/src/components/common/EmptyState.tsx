@@ -27,7 +27,7 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
       <Text color="text-muted" className="mt-1.5 max-w-[310px] text-center">
         {message}
       </Text>
-      {action && <Button className="mt-5 min-w-40" {...action} />}
+      {action && <Button className="mt-5 min-w-48" {...action} />}
       {children}
     </ScrollView>
   );

@@ -1,6 +1,6 @@
 import { Image, StyleSheet } from "react-native";
 import { GestureDetector, usePanGesture, usePinchGesture, useSimultaneousGestures } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
 const MAX_SCALE = 5;
 const MIN_SWIPE_DISTANCE = 60;
@@ -17,7 +17,7 @@ export function ZoomablePhoto({ uri, accessibilityLabel, onSwipe }: ZoomablePhot
   const scale = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
   const pinch = usePinchGesture({
-    onUpdate: (event) => scale.set(Math.min(MAX_SCALE, Math.max(1, event.scale))),
+    onUpdate: (event) => scale.set(clamp(event.scale, 1, MAX_SCALE)),
     onFinalize: () => scale.set(withTiming(1)),
   });
   const pan = usePanGesture({

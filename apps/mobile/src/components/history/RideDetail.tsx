@@ -66,7 +66,7 @@ export function RideDetail({ ride, media }: { ride: Ride; media: Media[] }) {
               <SyncBadge state={ride.syncState} />
             </View>
           </View>
-          {ride.syncState === "error" && <SyncErrorBanner />}
+          {ride.syncState === "error" && <SyncErrorBanner subject="This ride" />}
           <TrackStatusBanner status={track.status} onRetry={track.retry} />
           <RideFigures ride={ride} points={track.points} />
           <MediaStrip media={locatedMedia} onPress={setOpenMediaId} />

@@ -40,7 +40,7 @@ export function RideList() {
           <RideCard ride={item.ride} />
         )
       }
-      ListHeaderComponent={hasSyncError ? <SyncErrorBanner className="mt-3" /> : null}
+      ListHeaderComponent={hasSyncError ? <SyncErrorBanner subject="A ride" className="mt-3" /> : null}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
       // Anchoring would leave a newly saved ride above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}

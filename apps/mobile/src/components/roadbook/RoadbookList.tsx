@@ -47,7 +47,9 @@ export function RoadbookList({ onShowRides }: { onShowRides(): void }) {
   const menuRoadbook = saved.find(({ id }) => id === menuRoadbookId);
   const header = (
     <View>
-      {saved.some(({ syncState }) => syncState === "error") && <SyncErrorBanner subject="roadbook" className="mt-3" />}
+      {saved.some(({ syncState }) => syncState === "error") && (
+        <SyncErrorBanner subject="A roadbook" className="mt-3" />
+      )}
       {newDrafts.map(({ rideId, title }) => (
         <Banner
           key={rideId}

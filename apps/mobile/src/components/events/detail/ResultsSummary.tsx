@@ -4,6 +4,7 @@ import { View } from "react-native";
 import type { Schemas } from "../../../api/schemas";
 import { formatTimeAgo } from "../../../formatting/dates";
 import { formatNumber } from "../../../formatting/quantities";
+import { useIsCompactLayout } from "../../../hooks/useIsCompactLayout";
 import { Banner } from "../../common/Banner";
 import { Card } from "../../common/Card";
 import { Figure } from "../../common/Figure";
@@ -14,17 +15,18 @@ import type { EventDetails } from "./useEventDetail";
 import type { EventRefresh } from "./useEventRefresh";
 
 function OwnResultCard({ result, riderCount }: { result: Schemas["Result"]; riderCount: number }) {
+  const size = useIsCompactLayout() ? "medium" : "large";
   return (
     <Card className="gap-3">
       <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
         <Figure
           label="Your rank"
-          size="large"
+          size={size}
           value={formatNumber(result.rank)}
           unit={`of ${formatNumber(riderCount)}`}
         />
-        <Figure label="Points" size="large" value={formatNumber(result.points)} />
-        <Figure label="Tracks" size="large" value={formatNumber(result.tracksCompleted)} />
+        <Figure label="Points" size={size} value={formatNumber(result.points)} />
+        <Figure label="Tracks" size={size} value={formatNumber(result.tracksCompleted)} />
       </View>
       {result.prize !== null && <Banner tone="accent" icon={Trophy} title="You won a prize" message={result.prize} />}
     </Card>
