@@ -132,3 +132,20 @@ func TestCommunityUpdatesAreOfJoinedEventsAndTheOperator(t *testing.T) {
 
 	requireEqual(t, []string{"Joined event", "Operator"}, listUpdateTitles(joined.addRider(), "/updates"))
 }
+
+func TestCommunityUpdatePagesCoverUpdatesPostedTogetherOnce(t *testing.T) {
+	r := newUnsentRally(t, newIsolatedTestServer(t)).storeAllRecords()
+	rider := r.addRider()
+	var expectedIDs []uuid.UUID
+	for range 21 {
+		update := r.newUpdate("Fuel", testStartTimeMs)
+		r.organiser.storeRecords(update)
+		expectedIDs = append(expectedIDs, update.ID)
+	}
+
+	firstPage := getJSON[api.UpdatePage](rider, "/updates")
+	lastPage := getJSON[api.UpdatePage](rider, "/updates?cursor="+*firstPage.NextCursor)
+
+	updates := slices.Concat(firstPage.Items, lastPage.Items)
+	require.ElementsMatch(t, expectedIDs, mapItems(updates, func(update api.Update) uuid.UUID { return update.ID }))
+}

@@ -51,16 +51,22 @@ func (q *Queries) FindEvent(ctx context.Context, userID, eventID uuid.UUID) (*Ev
 	return findRow[Event](ctx, q, selectEvents+` WHERE e.id = ?`, userID, userID, eventID)
 }
 
-// ListEvents returns a page of events by startsAt and id.
+// ListEvents returns a page of events by startsAt and id. It chooses the page's ids first, so that no sort carries text.
 func (q *Queries) ListEvents(ctx context.Context, userID uuid.UUID, filter EventFilter, page Page) ([]Event, error) {
+	afterStartsAt := Instant(page.After.Position)
 	return listRows[Event](ctx, q, selectEvents+`
-		JOIN (SELECT event_id AS id FROM participations WHERE ? AND rider_id = ?
+		JOIN ((SELECT id, starts_at FROM participations JOIN events ON id = event_id
+		       WHERE ? AND rider_id = ? AND (starts_at, id) > (?, ?))
 		      UNION
-		      SELECT id FROM events WHERE ? AND is_listed AND publication = 'published' AND ends_at >= ?) selected
-		  ON selected.id = e.id
-		WHERE (e.starts_at, e.id) > (?, ?) ORDER BY e.starts_at, e.id LIMIT ?`,
-		userID, userID, filter.IncludesJoined, userID, filter.IncludesUpcoming, filter.Now,
-		Instant(page.After.Position), page.After.ID, page.Limit)
+		      (SELECT id, starts_at FROM events FORCE INDEX (upcoming_events)
+		       WHERE ? AND publication = 'published' AND is_listed = TRUE AND ends_at >= ? AND (starts_at, id) > (?, ?)
+		       ORDER BY starts_at, id LIMIT ?)
+		      ORDER BY starts_at, id LIMIT ?) page ON page.id = e.id
+		ORDER BY page.starts_at, page.id`,
+		userID, userID,
+		filter.IncludesJoined, userID, afterStartsAt, page.After.ID,
+		filter.IncludesUpcoming, filter.Now, afterStartsAt, page.After.ID, page.Limit,
+		page.Limit)
 }
 
 // LockEvent makes joins to the event wait for this transaction, and this transaction wait for those under way.

@@ -18,24 +18,29 @@ type Update struct {
 
 // ListEventUpdates returns a page of the event's updates, newest first.
 func (q *Queries) ListEventUpdates(ctx context.Context, eventID uuid.UUID, page Page) ([]Update, error) {
-	return q.listUpdates(ctx, `SELECT id AS event_id FROM events WHERE id = ?`, eventID, page)
+	return q.listUpdates(ctx, `updates WHERE event_id = ?`, eventID, page)
 }
 
 // ListCommunityUpdates returns a page of the operator's posts and the updates of the rider's events, newest first.
 func (q *Queries) ListCommunityUpdates(ctx context.Context, riderID uuid.UUID, page Page) ([]Update, error) {
-	return q.listUpdates(ctx, `SELECT event_id FROM participations WHERE rider_id = ? UNION ALL SELECT NULL`, riderID, page)
+	return q.listUpdates(ctx, `
+		(SELECT event_id FROM participations WHERE rider_id = ? UNION ALL SELECT NULL) joined
+		STRAIGHT_JOIN updates WHERE updates.event_id <=> joined.event_id`, riderID, page)
 }
 
-// listUpdates lists the updates of the event ids that selectEventIDs returns for its one parameter.
-func (q *Queries) listUpdates(ctx context.Context, selectEventIDs string, parameter uuid.UUID, page Page) ([]Update, error) {
-	isFirstPage := page.After == PageKey{}
+// listUpdates chooses the page's ids from the index alone, and then reads their text.
+// fromWhere is the tables and the condition that select updates, with one parameter.
+func (q *Queries) listUpdates(ctx context.Context, fromWhere string, parameter uuid.UUID, page Page) ([]Update, error) {
+	isFirstPage, afterPostedAt := page.After == PageKey{}, Instant(page.After.Position)
+	// MySQL cannot use a row comparison as an index range.
 	return listRows[Update](ctx, q, `
 		SELECT u.id, u.event_id, e.name AS event_name, u.title, u.body, u.posted_at
-		FROM (`+selectEventIDs+`) selected
-		JOIN updates u ON u.event_id <=> selected.event_id
+		FROM (SELECT id, posted_at FROM `+fromWhere+` AND (? OR posted_at < ? OR (posted_at = ? AND id < ?))
+		      ORDER BY posted_at DESC, id DESC LIMIT ?) page
+		JOIN updates u ON u.id = page.id
 		LEFT JOIN events e ON e.id = u.event_id
-		WHERE ? OR (u.posted_at, u.id) < (?, ?) ORDER BY u.posted_at DESC, u.id DESC LIMIT ?`,
-		parameter, isFirstPage, Instant(page.After.Position), page.After.ID, page.Limit)
+		ORDER BY page.posted_at DESC, page.id DESC`,
+		parameter, isFirstPage, afterPostedAt, afterPostedAt, page.After.ID, page.Limit)
 }
 
 // SaveUpdate stores an update. It ignores EventName.
