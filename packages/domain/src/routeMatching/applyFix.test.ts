@@ -11,7 +11,7 @@ import {
   STRAIGHT_ROUTE,
 } from "../../../../test/navigationFixtures";
 import type { Fix } from "../recording";
-import { indexRoute, navigationStateSchema } from ".";
+import { INITIAL_NAVIGATION_STATE, indexRoute, navigationStateSchema } from ".";
 
 describe("before the start", () => {
   it("gives the distance and bearing to the first waypoint", () => {
@@ -155,6 +155,11 @@ describe("on the route", () => {
       navigationStateSchema.parse(JSON.parse(savedJson)),
     );
     expect(resumed.state).toEqual(replayNavigation(OUT_AND_BACK_ROUTE, fixes).state);
+  });
+
+  it("parses a state saved without provisionalProgressM", () => {
+    const savedState = { ...INITIAL_NAVIGATION_STATE, provisionalProgressM: undefined };
+    expect(navigationStateSchema.parse(savedState)).toEqual(INITIAL_NAVIGATION_STATE);
   });
 });
 

@@ -2,7 +2,7 @@ import { computeDistanceM } from "../geometry";
 import { type Fix, isValidFix } from "../recording";
 import { computeCandidates } from "./candidates";
 import { findGapAt, hasArrived, type IndexedRoute, OFF_ROUTE_DISTANCE_M } from "./indexedRoute";
-import type { NavigationState } from "./navigationState";
+import type { Candidate, NavigationState } from "./navigationState";
 import { findPasses, type RoutePass } from "./routeSearch";
 import { advanceWaypoints, type NavigationUpdate } from "./waypointProgress";
 
@@ -26,7 +26,7 @@ export function applyFix(route: IndexedRoute, state: NavigationState, fix: Fix):
   const passes = findPasses(route, position, OFF_ROUTE_DISTANCE_M);
   const candidates = computeCandidates(route, state, passes, { displacementM, elapsedS });
 
-  // Within a step of the anchor the match is provisional, so the noise of a parked bike never accumulates.
+  // Within a step of the anchor the candidates are not stored, so the noise of a parked bike never accumulates.
   const isStep = !state.anchor || displacementM >= Math.max(MIN_STEP_M, STEP_ACCURACY_FACTOR * fix.accuracyM);
   const departedAt = passes.length > 0 ? null : Math.min(state.departedAt ?? fix.t, fix.t);
   const nextState = { ...state, lastFix, departedAt, ...(isStep && { anchor: position, candidates }) };
@@ -34,13 +34,15 @@ export function applyFix(route: IndexedRoute, state: NavigationState, fix: Fix):
   const isOnRoute = passes.length > 0 && (state.phase === "onRoute" || isWithinJoinDistance(passes));
   const match = isOnRoute ? candidates.find(({ isConfirmed }) => isConfirmed) : undefined;
   if (!match) {
+    const provisionalMatch = isOnRoute ? candidates[0] : undefined;
     return {
-      state: applyUnmatchedFix(route, nextState, fix.t, isOnRoute, isStep ? displacementM : 0),
+      state: applyUnmatchedFix(route, nextState, fix.t, provisionalMatch, isStep ? displacementM : 0),
       passedWaypointIndexes: [],
     };
   }
 
-  const progressM = isStep || state.phase !== "onRoute" ? match.progressM : Math.max(state.progressM, match.progressM);
+  const isContinuing = state.phase === "onRoute" && state.provisionalProgressM === null;
+  const progressM = isContinuing && !isStep ? Math.max(state.progressM, match.progressM) : match.progressM;
   const retreatM = state.progressM - progressM;
   const stepReversedDistanceM = retreatM > 0 ? state.reversedDistanceM + retreatM : 0;
   const matchedState: NavigationState = {
@@ -65,13 +67,13 @@ function applyUnmatchedFix(
   route: IndexedRoute,
   state: NavigationState,
   t: number,
-  isOnRoute: boolean,
+  provisionalMatch: Candidate | undefined,
   stepM: number,
 ): NavigationState {
   if (state.phase === "beforeStart") return state;
   const movedState = { ...state, unmatchedDistanceM: state.unmatchedDistanceM + stepM };
-  if (isOnRoute) return { ...movedState, phase: "onRoute" };
+  if (provisionalMatch) return { ...movedState, phase: "onRoute", provisionalProgressM: provisionalMatch.progressM };
   const isOverdue = state.departedAt !== null && t - state.departedAt >= OFF_ROUTE_DELAY_MS;
   if (state.phase !== "onRoute" || !isOverdue) return movedState;
-  return { ...movedState, phase: findGapAt(route, state.progressM) ? "inGap" : "offRoute" };
+  return { ...movedState, phase: findGapAt(route, state.progressM) ? "inGap" : "offRoute", provisionalProgressM: null };
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { createRoute, joinFixes, simulateRide } from "../../../../test/navigationCourses";
+import { type Corner, createRoute, joinFixes, simulateRide } from "../../../../test/navigationCourses";
 import {
   LOOP_ROUTE,
   navigateFixes,
@@ -120,6 +120,59 @@ describe("off the route", () => {
       [0, 500, 1300, 2100, 3100],
     );
     expect(navigatePath(route, [0, 0], [0, 1500])).toMatchObject({ offRouteCount: 0, passedIndexes: [0, 1, 3, 4] });
+  });
+});
+
+describe("on rejoining far from the last match", () => {
+  const DETOUR_FROM_1200_M: Corner[] = [
+    [0, 0],
+    [0, 1200],
+    [300, 1200],
+  ];
+
+  it.each([
+    [0, 1, 180],
+    [50, 1, 130],
+    [130, 1, 50],
+    [200, 2, 480],
+  ])("%i m after rejoining 880 m behind, shows waypoint index %i in %i m", (riddenM, expectedIndex, expectedM) => {
+    const result = navigatePath(STRAIGHT_ROUTE, ...DETOUR_FROM_1200_M, [300, 320], [0, 320], [0, 321 + riddenM]);
+    expect(result).toMatchObject({
+      phase: "onRoute",
+      displayedWaypointIndex: expectedIndex,
+      remainingM: expect.closeTo(expectedM, -1),
+      tripM: expect.closeTo(320 + riddenM, -1),
+    });
+  });
+
+  it("shows the waypoint just ahead, although it was the last one passed", () => {
+    const result = navigatePath(STRAIGHT_ROUTE, [0, 0], [0, 900], [300, 900], [300, 340], [0, 340], [0, 470]);
+    expect(result.displayedWaypointIndex).toBe(1);
+  });
+
+  it("follows a rider who continues against the route", () => {
+    const result = navigatePath(STRAIGHT_ROUTE, ...DETOUR_FROM_1200_M, [300, 800], [0, 800], [0, 400]);
+    expect(result).toMatchObject({ displayedWaypointIndex: 1, remainingM: expect.closeTo(100, -1) });
+  });
+
+  it("shows the new position at once after a shortcut", () => {
+    const result = navigatePath(LOOP_ROUTE, [0, 0], [0, 300], [300, 300], [300, 0]);
+    expect(result).toMatchObject({ displayedWaypointIndex: 4, remainingM: expect.closeTo(300, -1) });
+  });
+
+  it("returns to the last match when the rider only crosses an earlier part", () => {
+    const result = navigatePath(STRAIGHT_ROUTE, ...DETOUR_FROM_1200_M, [300, 320], [-300, 320]);
+    expect(result).toMatchObject({ phase: "offRoute", displayedWaypointIndex: 3 });
+  });
+
+  it("shows the first leg of a loop, not its finish, when the rider returns to the start", () => {
+    const result = navigatePath(LOOP_ROUTE, [0, 0], [0, 400], [-300, 400], [-300, 0], [0, 0]);
+    expect(result).toMatchObject({ phase: "onRoute", displayedWaypointIndex: 1 });
+  });
+
+  it("shows the outward leg of an out-and-back road when the return leg is out of reach", () => {
+    const result = navigatePath(OUT_AND_BACK_ROUTE, ...DETOUR_FROM_1200_M, [300, 700], [0, 700], [0, 720]);
+    expect(result).toMatchObject({ displayedWaypointIndex: 1, remainingM: expect.closeTo(280, -1) });
   });
 });
 

@@ -81,14 +81,15 @@ function continueCandidates(
   });
 }
 
-/** Among passes of the same road, the nearest ahead of the last match costs least, and one behind it costs most. */
+/** Among passes of the same road, the nearest to the last match costs least, and an unexpected one costs extra. */
 function seedCandidate(route: IndexedRoute, state: NavigationState, pass: RoutePass, baseCost: number): Candidate {
   const jumpM = pass.progressM - state.progressM;
   const jumpCost = computeSaturatingCost(Math.abs(jumpM), JUMP_COST, HALF_COST_JUMP_M);
-  const hasBypassed = state.phase === "offRoute" || !isExpectedProgress(route, state, pass.progressM);
+  const isExpected = isExpectedProgress(route, state, pass.progressM);
+  const hasBypassed = state.phase === "offRoute" || !isExpected;
   return {
     progressM: pass.progressM,
-    cost: baseCost + computeLateralCost(pass) + jumpCost + (jumpM < -REJOIN_MARGIN_M ? JUMP_COST : 0),
+    cost: baseCost + computeLateralCost(pass) + jumpCost + (isExpected ? 0 : JUMP_COST),
     entryM: hasBypassed ? pass.progressM : Math.min(state.progressM, pass.progressM),
     isConfirmed: false,
   };

@@ -2,17 +2,20 @@ import { computeBearingDeg, computeDistanceM, getPositionAtDistance, type LatLon
 import { findGapAt, getLegStartM, getWaypointDistanceM, type IndexedRoute } from "./indexedRoute";
 import type { NavigationState } from "./navigationState";
 import { findNearestProjection } from "./routeSearch";
+import { advanceWaypoints } from "./waypointProgress";
 
 /** The straight line from the rider to the start, to the nearest point of the route, or to the end of a gap. */
 export type Guidance = { target: LatLon; distanceM: number; bearingDeg: number };
 
 export type NavigationReadout = {
+  /** The current waypoint, or the next one from a provisional position. */
+  displayedWaypointIndex: number;
   tripM: number;
-  /** Along the route, to the current waypoint. */
+  /** Along the route, to the displayed waypoint. */
   remainingM: number;
   /** The part of the current leg that is done, in [0, 1]. */
   legFraction: number;
-  /** True when the rider is close enough to the current waypoint for it to be announced. */
+  /** True when the rider is close enough to the displayed waypoint for it to be announced. */
   isApproaching: boolean;
   /** Null on the route, when finished, and before the first fix. */
   guidance: Guidance | null;
@@ -21,10 +24,12 @@ export type NavigationReadout = {
 const APPROACH_DISTANCE_M = 200;
 
 export function computeReadout(route: IndexedRoute, state: NavigationState): NavigationReadout {
-  const waypointM = getWaypointDistanceM(route, state.currentWaypointIndex);
-  const legM = waypointM - getLegStartM(route, state.currentWaypointIndex);
-  const remainingM = Math.abs(waypointM - state.progressM);
+  const displayedWaypointIndex = findDisplayedWaypointIndex(route, state);
+  const waypointM = getWaypointDistanceM(route, displayedWaypointIndex);
+  const legM = waypointM - getLegStartM(route, displayedWaypointIndex);
+  const remainingM = Math.abs(waypointM - getDisplayedProgressM(state));
   return {
+    displayedWaypointIndex,
     tripM: computeTripM(state),
     remainingM,
     legFraction: legM > 0 ? Math.max(0, 1 - remainingM / legM) : 0,
@@ -38,8 +43,19 @@ export function computeTripM(state: NavigationState): number {
 }
 
 /** Returns the trip distance without the rider's offset. */
-export function computeRiddenM({ phase, progressM, unmatchedDistanceM }: NavigationState): number {
-  return phase === "offRoute" || phase === "inGap" ? progressM + unmatchedDistanceM : progressM;
+export function computeRiddenM(state: NavigationState): number {
+  const { phase, progressM, unmatchedDistanceM } = state;
+  return phase === "offRoute" || phase === "inGap" ? progressM + unmatchedDistanceM : getDisplayedProgressM(state);
+}
+
+function getDisplayedProgressM({ provisionalProgressM, progressM }: NavigationState): number {
+  return provisionalProgressM ?? progressM;
+}
+
+function findDisplayedWaypointIndex(route: IndexedRoute, state: NavigationState): number {
+  const { provisionalProgressM } = state;
+  if (provisionalProgressM === null) return state.currentWaypointIndex;
+  return advanceWaypoints(route, state, provisionalProgressM, provisionalProgressM).state.currentWaypointIndex;
 }
 
 function computeGuidance(route: IndexedRoute, state: NavigationState): Guidance | null {

@@ -17,6 +17,11 @@ export const navigationStateSchema = z.object({
   /** "inGap" is away from the line where the route itself was bridged straight, which is not an error. */
   phase: z.enum(["beforeStart", "onRoute", "offRoute", "inGap", "finished"]),
   progressM: z.number(),
+  /**
+   * Where the rider has rejoined the route, until a candidate there is confirmed. It is displayed in place of
+   * `progressM`, but passes no waypoint. Progress saved by release 1.0.0 lacks this field.
+   */
+  provisionalProgressM: z.number().nullable().default(null),
   /** The waypoint that the rider is heading for, or the last one once finished. */
   currentWaypointIndex: z.int().nonnegative(),
   /** True while the rider's choice of current waypoint disagrees with `progressM`. */
@@ -42,6 +47,7 @@ export type NavigationPhase = NavigationState["phase"];
 export const INITIAL_NAVIGATION_STATE: NavigationState = {
   phase: "beforeStart",
   progressM: 0,
+  provisionalProgressM: null,
   currentWaypointIndex: 0,
   isWaypointPinned: false,
   tripOffsetM: 0,

@@ -21,7 +21,7 @@ export function advanceWaypoints(
 ): NavigationUpdate {
   const reachedCount = countReachedWaypoints(route, progressM);
   const { currentWaypointIndex } = state;
-  const movedState = { ...state, progressM };
+  const movedState = { ...state, progressM, provisionalProgressM: null };
 
   if (state.isWaypointPinned) {
     // The pin holds until the rider is on the pinned waypoint's leg, or crosses that waypoint or a later one.
@@ -43,7 +43,8 @@ export function advanceWaypoints(
   }
 
   if (reachedCount <= currentWaypointIndex) {
-    const hasRewound = progressM < getLegStartM(route, currentWaypointIndex) - REWIND_DISTANCE_M;
+    const isRejoining = state.provisionalProgressM !== null;
+    const hasRewound = isRejoining || progressM < getLegStartM(route, currentWaypointIndex) - REWIND_DISTANCE_M;
     return {
       state: hasRewound ? { ...movedState, currentWaypointIndex: reachedCount } : movedState,
       passedWaypointIndexes: [],

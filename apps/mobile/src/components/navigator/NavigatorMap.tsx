@@ -20,7 +20,7 @@ export type MapOverlay = { markers: readonly MapMarker[]; circles: readonly MapC
 export function NavigatorMap({ store, overlay }: { store: NavigatorStore; overlay?: MapOverlay }) {
   const { MapView } = useServices();
   const { route, rows } = store.getState();
-  const currentIndex = useStore(store, (state) => state.navigation.currentWaypointIndex);
+  const currentIndex = useStore(store, (state) => state.readout.displayedWaypointIndex);
   const position = useStore(store, ({ latestFix }) => (latestFix && isValidFix(latestFix) ? latestFix : null));
   const guidanceTarget = useStore(store, (state) => state.readout.guidance?.target);
   const [camera, setCamera] = useState(FOLLOW_CAMERA);

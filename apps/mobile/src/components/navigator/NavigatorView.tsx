@@ -46,7 +46,7 @@ export function NavigatorView({
 }: NavigatorViewProps) {
   const insets = useSafeAreaInsets();
   const { rows, selectWaypoint, setTouchLocked } = store.getState();
-  const currentRow = useStore(store, ({ navigation }) => rows[navigation.currentWaypointIndex]);
+  const currentRow = useStore(store, ({ readout }) => rows[readout.displayedWaypointIndex]);
   const isFinished = useStore(store, ({ navigation }) => navigation.phase === "finished");
   const isTouchLocked = useStore(store, (state) => state.isTouchLocked);
   const [isMapShown, setIsMapShown] = useState(false);

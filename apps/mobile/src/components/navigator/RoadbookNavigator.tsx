@@ -11,7 +11,7 @@ import { useRoadbookNavigator } from "./useRoadbookNavigator";
 export function RoadbookNavigator({ title, session }: { title: string; session: NavigatorSession }) {
   const { store } = session;
   const { rows, restartNavigation } = store.getState();
-  const waypointNumber = useStore(store, ({ navigation }) => navigation.currentWaypointIndex + 1);
+  const waypointNumber = useStore(store, ({ readout }) => readout.displayedWaypointIndex + 1);
   const { requestLeave, leavePrompt } = useRoadbookNavigator(session);
 
   return (

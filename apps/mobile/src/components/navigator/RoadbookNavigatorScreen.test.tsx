@@ -72,6 +72,13 @@ describe("following a roadbook", () => {
     expect(screen.getByText("Head west · 270°")).toBeOnTheScreen();
   });
 
+  it("shows the waypoint ahead as soon as the rider rejoins far behind", async () => {
+    const phone = await startRiding(900);
+    await phone.ridePath([0, 900], [300, 900], [300, 200], [0, 200]);
+    expect(getCurrentTile(2)).toBeOnTheScreen();
+    expect(screen.getByLabelText("Next in 300 m")).toBeOnTheScreen();
+  });
+
   it("starts again from the finish", async () => {
     await startRiding(2000);
     await pressButton("Start again");

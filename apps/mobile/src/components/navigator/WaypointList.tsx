@@ -18,7 +18,7 @@ type WaypointListProps = { store: NavigatorStore; onOpen(row: RoadbookRow): void
 /** The roadbook's rows. The current one stays at the top until the rider scrolls by hand. */
 export function WaypointList({ store, onOpen }: WaypointListProps) {
   const rows = useStore(store, (state) => state.rows);
-  const currentIndex = useStore(store, (state) => state.navigation.currentWaypointIndex);
+  const currentIndex = useStore(store, (state) => state.readout.displayedWaypointIndex);
   const isTouchLocked = useStore(store, (state) => state.isTouchLocked);
   const [initialIndex] = useState(currentIndex);
   const [isScrolledByHand, setIsScrolledByHand] = useState(false);

@@ -12,8 +12,8 @@ export function announceChanges(store: NavigatorStore, haptics: HapticsService):
     const phaseFeedback = navigation.phase !== previous.navigation.phase && PHASE_FEEDBACK[navigation.phase];
     if (phaseFeedback) haptics.playFeedback(phaseFeedback);
 
-    if (!readout.isApproaching || navigation.currentWaypointIndex === announcedIndex) return;
-    announcedIndex = navigation.currentWaypointIndex;
+    if (!readout.isApproaching || readout.displayedWaypointIndex === announcedIndex) return;
+    announcedIndex = readout.displayedWaypointIndex;
     haptics.playFeedback(rows[announcedIndex]?.waypoint.hazardLevel ? "warning" : "impact");
   });
 }
