@@ -34,7 +34,10 @@ export async function startRide(options?: LaunchOptions): Promise<TestRecorder> 
 }
 
 /** Sends the app to the background and back, running `whileAway` in between. */
-export async function leaveAndReturn({ services }: TestRecorder, whileAway: () => unknown): Promise<void> {
+export async function leaveAndReturn(
+  { services }: Pick<TestRecorder, "services">,
+  whileAway: () => unknown,
+): Promise<void> {
   await act(async () => services.appState.setActive(false));
   await whileAway();
   await act(async () => services.appState.setActive(true));

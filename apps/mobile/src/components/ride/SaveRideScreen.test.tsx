@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createFailingDriver } from "../../../../../test/memory/testRecorder";
+import { describeOnAndroid, pressHardwareBack } from "../../../../../test/mobile/hardwareBack";
 import { fillField, pressButton } from "../../../../../test/mobile/renderApp";
 import { openRideTab, startRide } from "../../../../../test/mobile/rideJourneys";
 import { formatDefaultRideTitle } from "./rideTitle";
@@ -81,4 +82,45 @@ it("returns with the typed title after a kill", async () => {
   await openRideTab({ driver, elapsedS: 200 });
 
   expect(await screen.findByDisplayValue("Half typed")).toBeOnTheScreen();
+});
+
+describeOnAndroid("the back button", () => {
+  it("returns to the paused ride", async () => {
+    const { findRecording } = await stopRide();
+    await pressHardwareBack();
+
+    expect(await screen.findByRole("button", { name: "Resume" })).toBeOnTheScreen();
+    await waitFor(async () => expect(await findRecording()).toMatchObject({ status: "paused" }));
+  });
+
+  it("keeps the typed title for the next Stop", async () => {
+    const { findRecording } = await stopRide();
+    await fillField("Title", "Half typed");
+    await pressHardwareBack();
+    await waitFor(async () => expect(await findRecording()).toMatchObject({ status: "paused" }));
+    await pressButton("Stop");
+
+    expect(await screen.findByDisplayValue("Half typed")).toBeOnTheScreen();
+  });
+
+  it("closes only the Discard dialog", async () => {
+    await stopRide();
+    await pressButton("Discard");
+    await pressHardwareBack();
+
+    expect(screen.queryByText("Discard this ride?")).toBeNull();
+    expect(screen.getByLabelText("Title")).toBeOnTheScreen();
+  });
+
+  it("leaves the rider on the Ride tab when a save ends after it", async () => {
+    const { services, account } = await stopRide();
+    const { promise, resolve: releaseDatabase } = Promise.withResolvers<void>();
+    void account.database.runTransaction(() => promise);
+    await pressButton("Save ride");
+    await pressHardwareBack();
+    releaseDatabase();
+
+    await waitFor(() => expect(services.haptics.playedKinds.at(-1)).toBe("success"));
+    expect(await screen.findByRole("button", { name: "Start" })).toBeOnTheScreen();
+  });
 });

@@ -15,12 +15,11 @@ export function SaveRideScreen({ navigation }: RootScreenProps<"SaveRide">) {
   // Going back returns to the paused ride. After Save or Discard there is none, and pausing does nothing.
   useEffect(() => navigation.addListener("beforeRemove", () => pause()), [navigation, pause]);
 
+  // A save can end after Back, when `replace` would replace the tabs.
+  function openSavedRide(rideId: string): void {
+    if (navigation.isFocused()) navigation.replace("RideDetail", { rideId });
+  }
+
   if (!recording) return <LoadingState label="Finishing your ride" />;
-  return (
-    <SaveRideForm
-      recording={recording}
-      onSaved={(rideId) => navigation.replace("RideDetail", { rideId })}
-      onDiscarded={navigation.goBack}
-    />
-  );
+  return <SaveRideForm recording={recording} onSaved={openSavedRide} onDiscarded={navigation.goBack} />;
 }
