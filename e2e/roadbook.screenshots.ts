@@ -8,7 +8,7 @@ import { createTrackPoints, removePointsBetween } from "../test/roadbookTracks";
 import { captureScreen } from "./support/captureScreen";
 import { injectDatabaseFault } from "./support/databaseFaults";
 import { expect, test } from "./support/fixtures";
-import { buildSampleRoadbook, uploadRoadbook } from "./support/navigator";
+import { buildSampleRoadbook, LONGEST_HAZARD_TEXT, uploadRoadbook } from "./support/navigator";
 import {
   acceptAllSuggestions,
   dragRow,
@@ -90,7 +90,7 @@ test("passes, gaps and too few waypoints", async ({ account, openPhone }) => {
   await tapBetweenMarkers(phone, 1, 2, 1.4);
   await captureScreen(page, "roadbook-editor-which-pass");
   await phone.pressButton(/^Pass 2/);
-  await enterConditions(phone, 3, "Deep crossing with a steep, slippery exit on the far bank", "Water crossing");
+  await enterConditions(phone, 3, LONGEST_HAZARD_TEXT, "Water crossing");
   await page.getByRole("textbox", { name: "Note" }).fill("Walk it first. ".repeat(20));
   await phone.pressButton("Move down");
   await phone.pressButton("Done");
@@ -101,6 +101,21 @@ test("passes, gaps and too few waypoints", async ({ account, openPhone }) => {
     await phone.pressButton("Delete waypoint");
   }
   await captureScreen(page, "roadbook-editor-one-waypoint");
+});
+
+test("rows with the longest hazard", async ({ account, openPhone }) => {
+  const details = {
+    hazardLevel: 3,
+    hazardText: LONGEST_HAZARD_TEXT,
+    surface: "water_crossing",
+    note: "Walk it first",
+  } as const;
+  await uploadRoadbook(account, buildSampleRoadbook("Zeka Spur", 18_000, { 0: details, 2: details }));
+  const phone = await openPhone({ account });
+  await openRoadbookList(phone);
+  await phone.pressButton(/^Zeka Spur, /);
+  await expect(getWaypointRow(phone, 1)).toContainText(LONGEST_HAZARD_TEXT);
+  await captureScreen(phone.page, "roadbook-editor-long-hazard");
 });
 
 const UNOPENED_STATES = [

@@ -1,7 +1,7 @@
 import { createTrackPoints, type StraightRoad } from "../test/roadbookTracks";
 import { expect, test } from "./support/fixtures";
 import { chooseRideOption, openRide } from "./support/history";
-import { getCurrentTile, openNavigator } from "./support/navigator";
+import { getCurrentTile, LONGEST_HAZARD_TEXT, openNavigator } from "./support/navigator";
 import { addNote, addPhoto, rideAlong, saveRide, startRide } from "./support/ride";
 import {
   acceptAllSuggestions,
@@ -110,6 +110,17 @@ test.describe("editing 40 waypoints", () => {
     await dragRow(phone, 2, (await getCenter(getWaypointRow(phone, 3))).y);
     await phone.page.mouse.up();
     await expect(getWaypointRow(phone, 3)).toHaveAccessibleName(/total 1\.50 km, leg 0\.50 km.*doubles back/);
+  });
+
+  editorTest("dragging a row past one with a long hazard moves it by one position", async ({ phone }) => {
+    await getWaypointRow(phone, 2).click();
+    await enterConditions(phone, 3, LONGEST_HAZARD_TEXT, "Water crossing");
+    await phone.pressButton("Done");
+    await expect(getWaypointRow(phone, 2)).toContainText(LONGEST_HAZARD_TEXT);
+    await dragRow(phone, 1, (await getCenter(getWaypointRow(phone, 2))).y);
+    await phone.page.mouse.up();
+    await expect(getWaypointRow(phone, 1)).toContainText(LONGEST_HAZARD_TEXT);
+    await expect(getWaypointRow(phone, 2)).toHaveAccessibleName(/Start$/);
   });
 
   editorTest("holding a dragged row at the list's edge scrolls it to the end", async ({ phone }) => {

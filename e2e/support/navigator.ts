@@ -18,6 +18,10 @@ import type { Phone } from "./phone";
 const HOLD_DURATION_MS = 1500;
 const SPEED_MS = 15;
 
+/** 120 characters, which is the limit. */
+export const LONGEST_HAZARD_TEXT =
+  "Bridge deck missing on the left side. Walk the bike across one at a time, and keep well clear of the soft downhill edge.";
+
 /** Builds a roadbook of every turn on a generated road. `detailsByIndex` overrides fields of single waypoints. */
 export function buildSampleRoadbook(
   title: string,

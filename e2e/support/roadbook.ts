@@ -76,7 +76,7 @@ export async function tapBetweenMarkers(
 /** Drags a row by its handle to the height `toY`, and keeps the pointer down. */
 export async function dragRow(phone: Phone, waypointNumber: number, toY: number): Promise<void> {
   const row = await getCenter(getWaypointRow(phone, waypointNumber));
-  const handleX = row.x + row.width / 2 + 18;
+  const handleX = row.x + row.width / 2 - 24;
   await phone.page.mouse.move(handleX, row.y);
   await phone.page.mouse.down();
   await phone.page.mouse.move(handleX, toY, { steps: 10 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { getMapProps } from "../../../../../test/mobile/FakeMap";
+import { describeOnAndroid, pressHardwareBack } from "../../../../../test/mobile/hardwareBack";
 import { fillField, pressButton, renderApp, selectTab } from "../../../../../test/mobile/renderApp";
 import {
   EDITOR_MAP,
@@ -178,5 +179,61 @@ describe("saving", () => {
     await selectTab("Roadbooks");
     await pressButton("Continue");
     await waitFor(() => expect(listRowTotals()).toEqual(["0.00", "0.40", "3.00"]));
+  });
+});
+
+describe("a hazard of 120 characters", () => {
+  it("is shown in full in its row", async () => {
+    const hazardText = "Soft edge. ".repeat(11).trim();
+    await openEditorOnRide();
+    await pressButton(/^Waypoint 2,/);
+    await selectTab("Hazard level 2");
+    await fillField("Hazard text", hazardText);
+    await pressButton("Done");
+    expect(await screen.findByText(`!! ${hazardText}`)).not.toHaveProp("numberOfLines");
+  });
+});
+
+describeOnAndroid("the back button", () => {
+  async function pressBackWithChanges() {
+    const phone = await openEditorOnRide();
+    await addWaypointAt(400);
+    await pressHardwareBack();
+    await screen.findByText("Save your changes?");
+    return phone;
+  }
+
+  it("leaves at once without changes", async () => {
+    await openEditorOnRide();
+    await pressHardwareBack();
+    expect(await screen.findByRole("button", { name: "Make a roadbook" })).toBeOnTheScreen();
+  });
+
+  it("keeps editing when it is pressed again at the question", async () => {
+    await pressBackWithChanges();
+    await pressHardwareBack();
+    expect(screen.queryByText("Save your changes?")).toBeNull();
+    expect(listRowTotals()).toEqual(["0.00", "0.40", "3.00"]);
+  });
+
+  it("saves and leaves after Save and leave", async () => {
+    const { account } = await pressBackWithChanges();
+    await pressButton("Save and leave");
+    await waitFor(() => expect(listRowTotals()).toEqual([]));
+    expect(await account.roadbooks.listRoadbooks()).toMatchObject([{ waypointCount: 3, hasUnsavedChanges: false }]);
+  });
+
+  it("drops the draft and leaves after Discard changes", async () => {
+    const { account, ride } = await pressBackWithChanges();
+    await pressButton("Discard changes");
+    await waitFor(() => expect(listRowTotals()).toEqual([]));
+    expect(await account.roadbookDrafts.getDraft(ride.id)).toBeNull();
+  });
+
+  it.each(["Add waypoint", "Review"])("returns to the waypoint list after %s", async (buttonName) => {
+    await openEditorOnRide();
+    await pressButton(buttonName);
+    await pressHardwareBack();
+    expect(listRowTotals()).toEqual(["0.00", "3.00"]);
   });
 });

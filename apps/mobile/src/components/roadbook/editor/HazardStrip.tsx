@@ -4,11 +4,11 @@ import { View } from "react-native";
 import { Text } from "../../common/Text";
 import { formatHazardMarks } from "../waypointLabels";
 
-/** A row's hazard has a line of its own, which extends under the drag handle's column. */
+/** A row's hazard, in full: it is safety information. */
 export function HazardStrip({ waypoint }: { waypoint: Waypoint }) {
   return (
-    <View className="-mr-12 bg-danger-muted px-3 pt-0.5 pb-1">
-      <Text variant="badge" color="danger" numberOfLines={1}>
+    <View className="bg-danger-muted px-3 py-1.5">
+      <Text variant="badge" color="danger">
         {`${formatHazardMarks(waypoint.hazardLevel)} ${waypoint.hazardText ?? ""}`.trim()}
       </Text>
     </View>

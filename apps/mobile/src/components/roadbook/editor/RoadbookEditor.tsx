@@ -19,6 +19,7 @@ import { SuggestionReview } from "./SuggestionReview";
 import { type DraftEditing, useDraftEditing } from "./useDraftEditing";
 import { type EditorExits, useEditorExits } from "./useEditorExits";
 import { type EditorView, useEditorView } from "./useEditorView";
+import { useHardwareBack } from "./useHardwareBack";
 import { WaypointList } from "./WaypointList";
 
 const MAP_HEIGHT_RATIO = 0.27;
@@ -29,6 +30,7 @@ export function RoadbookEditor({ session }: { session: EditorSession }) {
   const editing = useDraftEditing(session);
   const view = useEditorView(editing);
   const exits = useEditorExits(editing);
+  useHardwareBack(view.mode !== "list", () => view.showMode("list"));
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
   useLayoutEffect(() => {

@@ -27,23 +27,22 @@ function listBadges({ waypoint, isDoublingBack, hasGap }: RoadbookRow): RowBadge
   return badges.filter((badge) => badge !== false);
 }
 
-/** One line of badges, because every row has the same height. */
 export function WaypointBadges({ row }: { row: RoadbookRow }) {
   const badges = listBadges(row);
   if (badges.length === 0) return null;
   return (
-    <View className="max-w-full flex-row gap-1 overflow-hidden">
+    <View className="flex-row flex-wrap gap-1">
       {badges.map(({ key, tone, label, icon }) => (
         <View
           key={key}
           className={clsx(
-            "min-h-6 min-w-7 shrink flex-row items-center gap-1 rounded-lg px-1.5",
+            "min-h-6 min-w-7 max-w-full flex-row items-center gap-1 rounded-lg px-1.5",
             TONES[tone].background,
           )}
         >
           {icon && <Icon icon={icon} size={14} color={TONES[tone].color} />}
           {label !== undefined && (
-            <Text variant="badge" color={TONES[tone].color} numberOfLines={1} className="shrink">
+            <Text variant="badge" color={TONES[tone].color} className="shrink">
               {label}
             </Text>
           )}

@@ -1,8 +1,7 @@
-import { clampNumber } from "@gravelnote/domain/geometry";
 import type { RoadbookRow, Waypoint } from "@gravelnote/domain/roadbook";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
@@ -13,8 +12,6 @@ import { WaypointRow } from "./WaypointRow";
 
 const GUTTER = 16;
 const ROW_GAP = 8;
-const CARD_HEIGHT = 96;
-const MAX_FONT_SCALE = 2;
 
 type WaypointListProps = {
   rows: readonly RoadbookRow[];
@@ -25,10 +22,8 @@ type WaypointListProps = {
 };
 
 export function WaypointList({ rows, selectedId, header, onOpen, onReorder }: WaypointListProps) {
-  const { fontScale } = useWindowDimensions();
-  const cardHeight = Math.round(CARD_HEIGHT * clampNumber(fontScale, 1, MAX_FONT_SCALE));
   const list = useScrollToSelection<RoadbookRow>(rows.findIndex((row) => row.waypoint.id === selectedId));
-  const drag = useRowDrag({ listRef: list.ref, rows, rowHeight: cardHeight + ROW_GAP, onReorder });
+  const drag = useRowDrag({ listRef: list.ref, rows, onReorder });
 
   function renderRow(row: RoadbookRow, isSelected: boolean) {
     const isLast = row.number === rows.length;
@@ -44,7 +39,7 @@ export function WaypointList({ rows, selectedId, header, onOpen, onReorder }: Wa
           data={drag.displayedRows}
           keyExtractor={(row) => row.waypoint.id}
           renderItem={({ item }) => (
-            <View style={{ height: cardHeight, marginBottom: ROW_GAP, opacity: item === drag.draggedRow ? 0.3 : 1 }}>
+            <View style={{ paddingBottom: ROW_GAP, opacity: item === drag.draggedRow ? 0.3 : 1 }}>
               {renderRow(item, item.waypoint.id === selectedId)}
             </View>
           )}
@@ -56,7 +51,7 @@ export function WaypointList({ rows, selectedId, header, onOpen, onReorder }: Wa
           <Animated.View
             aria-hidden
             style={[
-              { position: "absolute", top: 0, left: GUTTER / 2, right: GUTTER / 2, height: cardHeight },
+              { position: "absolute", top: 0, left: GUTTER / 2, right: GUTTER / 2 },
               { borderRadius: 16, pointerEvents: "none" },
               FLOATING_SHADOW,
               drag.draggedRowStyle,

@@ -43,7 +43,6 @@ function describeRow({ waypoint, number, totalM, legM, exitHeadingDeg, isDoublin
 
 function WaypointRowContent({ row, isSelected, isLast, onOpen, onReorder }: WaypointRowProps) {
   const { waypoint, number } = row;
-  const hasHazard = waypoint.hazardLevel > 0;
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     const index = number - 1;
@@ -51,7 +50,7 @@ function WaypointRowContent({ row, isSelected, isLast, onOpen, onReorder }: Wayp
   }
 
   return (
-    <View className="flex-1 flex-row overflow-hidden rounded-2xl bg-surface">
+    <View className="overflow-hidden rounded-2xl bg-surface">
       <Pressable
         role="button"
         aria-label={describeRow(row)}
@@ -59,12 +58,12 @@ function WaypointRowContent({ row, isSelected, isLast, onOpen, onReorder }: Wayp
         accessibilityActions={[...(number > 1 ? [MOVE_UP] : []), ...(isLast ? [] : [MOVE_DOWN])]}
         onAccessibilityAction={handleAccessibilityAction}
         onPress={() => onOpen(waypoint)}
-        className="flex-1 active:opacity-70"
+        className="active:opacity-70"
       >
-        <View className="flex-1 flex-row items-center">
+        <View className="min-h-[88px] flex-row items-center pr-12">
           <View
             className={clsx(
-              "mr-1.5 min-w-[78px] items-start justify-center gap-0.5 self-stretch pr-1 pl-3",
+              "mr-1.5 min-w-[78px] items-start justify-center gap-0.5 self-stretch py-2 pr-1 pl-3",
               row.isShortLeg ? "bg-navigator-short-leg" : "bg-transparent",
             )}
           >
@@ -76,30 +75,27 @@ function WaypointRowContent({ row, isSelected, isLast, onOpen, onReorder }: Wayp
             </View>
           </View>
           <TulipTile shape={row.tulip} />
-          <View className="ml-2 flex-1 gap-0.5">
-            <Text variant="subheading" numberOfLines={1}>
+          <View className="ml-2 flex-1 gap-0.5 py-2">
+            <Text variant="subheading">
               <Text variant="subheading" color="text-muted">{`${number} `}</Text>
               {INSTRUCTION_LABELS[waypoint.instruction]}
             </Text>
-            {/* The hazard strip takes a line, so the note then follows the badges. */}
-            <View className={hasHazard ? "flex-row items-center gap-1.5 overflow-hidden" : "gap-0.5"}>
-              <WaypointBadges row={row} />
-              {waypoint.note !== null && (
-                <Text variant="caption" color="text-muted" numberOfLines={1} className="shrink">
-                  {waypoint.note}
-                </Text>
-              )}
-            </View>
+            <WaypointBadges row={row} />
+            {waypoint.note !== null && (
+              <Text variant="caption" color="text-muted" numberOfLines={1}>
+                {waypoint.note}
+              </Text>
+            )}
           </View>
         </View>
-        {hasHazard && <HazardStrip waypoint={waypoint} />}
+        {waypoint.hazardLevel > 0 && <HazardStrip waypoint={waypoint} />}
       </Pressable>
-      <View aria-hidden className="w-12 items-center justify-center">
+      <View aria-hidden className="absolute top-0 right-0 h-[88px] w-12 items-center justify-center">
         <Text
           variant="display"
           color="text-muted"
           maxFontSizeMultiplier={1.2}
-          className="absolute top-3 text-[13px] leading-[17px]"
+          className="absolute top-2.5 text-[13px] leading-[17px]"
         >
           {formatHeading(row.exitHeadingDeg)}
         </Text>

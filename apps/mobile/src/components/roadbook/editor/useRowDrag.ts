@@ -1,4 +1,3 @@
-import { clampNumber } from "@gravelnote/domain/geometry";
 import type { RoadbookRow } from "@gravelnote/domain/roadbook";
 import type { FlashListRef } from "@shopify/flash-list";
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from "react";
@@ -6,6 +5,7 @@ import { GestureStateManager, usePanGesture } from "react-native-gesture-handler
 import { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
 import { useServices } from "../../../contexts/ServicesContext";
+import { findDropIndex, type RowLayout } from "./dropIndex";
 
 /** The strip along the list's right edge that holds the rows' handles, in layout points. */
 const HANDLE_STRIP_WIDTH = 60;
@@ -18,29 +18,36 @@ const AUTO_SCROLL_SPEED_RATIO = 0.3;
 type RowDragOptions = {
   listRef: RefObject<FlashListRef<RoadbookRow> | null>;
   rows: readonly RoadbookRow[];
-  rowHeight: number;
   onReorder(waypointId: string, toIndex: number): void;
 };
 
 /**
- * Reorders rows of equal height by dragging. The gesture belongs to the list's container, not to a row, because the
+ * Reorders rows by dragging. The gesture belongs to the list's container, not to a row, because the
  * list recycles a row that scrolls out of view during a long drag.
  */
-export function useRowDrag({ listRef, rows, rowHeight, onReorder }: RowDragOptions) {
+export function useRowDrag({ listRef, rows, onReorder }: RowDragOptions) {
   const { haptics } = useServices();
   const [draggedRow, setDraggedRow] = useState<RoadbookRow | null>(null);
   const [targetIndex, setTargetIndex] = useState(0);
   const touchedRow = useRef<RoadbookRow | undefined>(undefined);
   const pointerY = useSharedValue(0);
+  /** The distance from the touched row's top edge to the pointer. */
+  const grabOffset = useSharedValue(0);
 
-  /** `y` is measured from the top of the list's container. The result can lie outside `rows`. */
-  function getIndexAt(y: number): number {
+  /** Returns the displayed rows' layouts. Like the pointer, they are measured from the top of the list's container. */
+  function listRowLayouts(): RowLayout[] {
     const list = listRef.current;
-    return list ? Math.floor((y + list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset()) / rowHeight) : -1;
+    if (!list) return [];
+    const firstRowY = list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
+    return rows.map((_, index) => {
+      const { y = 0, height = 0 } = list.getLayout(index) ?? {};
+      return { y: firstRowY + y, height };
+    });
   }
 
   function getTargetIndex(y: number): number {
-    return clampNumber(getIndexAt(y), 0, rows.length - 1);
+    const displayedIndex = draggedRow ? targetIndex : (touchedRow.current?.number ?? 1) - 1;
+    return findDropIndex(listRowLayouts(), displayedIndex, y - grabOffset.get());
   }
 
   function moveDrag(y: number): void {
@@ -53,7 +60,10 @@ export function useRowDrag({ listRef, rows, rowHeight, onReorder }: RowDragOptio
     hitSlop: { right: 0, width: HANDLE_STRIP_WIDTH },
     minDistance: ACTIVATION_DISTANCE,
     onBegin: ({ y, handlerTag }) => {
-      touchedRow.current = rows[getIndexAt(y)];
+      const layouts = listRowLayouts();
+      const touchedIndex = layouts.findIndex((layout) => y >= layout.y && y < layout.y + layout.height);
+      touchedRow.current = rows[touchedIndex];
+      grabOffset.set(y - (layouts[touchedIndex]?.y ?? y));
       // The strip also covers the header's buttons, and an active gesture would cancel a press on them.
       if (!touchedRow.current) GestureStateManager.fail(handlerTag);
     },
@@ -98,7 +108,7 @@ export function useRowDrag({ listRef, rows, rowHeight, onReorder }: RowDragOptio
     draggedRow,
     /** The rows in the order that dropping now would give. */
     displayedRows: draggedRow ? moveRow(rows, draggedRow, targetIndex) : rows,
-    draggedRowStyle: useAnimatedStyle(() => ({ transform: [{ translateY: pointerY.get() - rowHeight / 2 }] })),
+    draggedRowStyle: useAnimatedStyle(() => ({ transform: [{ translateY: pointerY.get() - grabOffset.get() }] })),
   };
 }
 
