@@ -3,7 +3,7 @@ import { generateSampleRoute, type RoutePoint, simulateFixes } from "../dev/samp
 import { captureScreen } from "./support/captureScreen";
 import { expect, test } from "./support/fixtures";
 import type { Phone } from "./support/phone";
-import { addNote, addPhoto, rideAlong, startRide } from "./support/ride";
+import { addNote, addPhoto, reachPointLimit, rideAlong, startRide } from "./support/ride";
 
 const route = generateSampleRoute({ seed: 14, lengthM: 9000, roadKind: "mountain" });
 
@@ -71,6 +71,14 @@ test("ride: recording and saving", async ({ phone }) => {
   await captureState(phone, "save", "syncs when you're back in range");
   await phone.pressButton("Discard");
   await captureState(phone, "discard", "Discard this ride?");
+});
+
+test("ride: the point limit", async ({ phone }) => {
+  await startRide(phone, route);
+  await rideAlong(phone, route.slice(0, 400));
+  await phone.expectText("2.0");
+  await reachPointLimit(phone);
+  await captureState(phone, "point-limit", "Ride stopped and saved");
 });
 
 test("ride: warnings", async ({ phone }) => {

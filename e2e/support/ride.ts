@@ -1,4 +1,5 @@
 import type { LatLon } from "@gravelnote/domain/geometry";
+import { MAX_RIDE_POINT_COUNT } from "@gravelnote/domain/limits";
 import { expect } from "@playwright/test";
 
 import { simulateFixes } from "../../dev/sample-rides";
@@ -38,4 +39,18 @@ export async function addNote(phone: Phone, text: string): Promise<void> {
   await phone.page.getByRole("textbox", { name: "Note text" }).fill(text);
   await phone.pressButton("Save");
   await expect(phone.page.getByRole("dialog")).toHaveCount(0);
+}
+
+/** Makes the active recording report the maximum point count, until the next launch. */
+export function reachPointLimit(phone: Phone): Promise<void> {
+  const fullTrackState = `json_set(track_state, '$.pointCount', ${MAX_RIDE_POINT_COUNT})`;
+  return phone.page.evaluate((column) => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message) {
+      if (message.data?.source === "SELECT * FROM active_recording") {
+        message.data.source = `SELECT *, ${column} AS track_state FROM active_recording`;
+      }
+      postMessage.call(this, message);
+    };
+  }, fullTrackState);
 }

@@ -1,4 +1,4 @@
-import { computeDurationS, finishTrack } from "@gravelnote/domain/recording";
+import { computeDurationS } from "@gravelnote/domain/recording";
 import { View } from "react-native";
 
 import { useServices } from "../../contexts/ServicesContext";
@@ -7,6 +7,7 @@ import type { MapCamera } from "../../platform/viewTypes";
 import type { Recording } from "../../recording/recordingRepository";
 import { Card } from "../common/Card";
 import { Figure } from "../common/Figure";
+import { computeSavedDistanceM } from "./recordingDistance";
 import { useLiveTrack } from "./useLiveTrack";
 import { useRecordingMedia } from "./useRecordingMedia";
 
@@ -28,7 +29,7 @@ export function RecordingSummaryCard({ recording }: { recording: Recording }) {
         />
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2 px-4 pt-3.5 pb-3">
-        <Figure label="Distance" {...getDistanceQuantity(finishTrack(recording.trackState).state.distanceM)} />
+        <Figure label="Distance" {...getDistanceQuantity(computeSavedDistanceM(recording))} />
         <Figure label="Time" {...getDurationQuantity(computeDurationS(recording.intervals, clock.now()))} />
         <Figure label="Photos, notes" value={formatNumber(markers.length)} />
       </View>

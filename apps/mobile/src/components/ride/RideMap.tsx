@@ -11,11 +11,8 @@ import { useLiveTrack } from "./useLiveTrack";
 
 /** The height of the panel's rounded corners, under which the map continues. */
 const PANEL_OVERLAP = 24;
-const PILL_ROW_HEIGHT = 48;
 /** Keeps a fitted track clear of the camera button. */
 const SIDE_PADDING = 36;
-/** Leaves the camera some area on a small phone with several notices. */
-const MAX_NOTICE_PADDING = 140;
 const FOLLOW_CAMERA: MapCamera = { mode: "follow" };
 
 type RideMapProps = {
@@ -33,9 +30,9 @@ export function RideMap({ position, markers, hasTrack, onMarkerPress, pills, not
   const lines = useLiveTrack();
   const [selectedCamera, setCamera] = useState(FOLLOW_CAMERA);
   const camera = selectedCamera.mode === "fit" && !hasTrack ? FOLLOW_CAMERA : selectedCamera;
-  const [noticesHeight, setNoticesHeight] = useState(0);
-  const noticePadding = camera.mode === "follow" ? Math.min(noticesHeight, MAX_NOTICE_PADDING) : 0;
-  const topPadding = topInset + PILL_ROW_HEIGHT + noticePadding;
+  const [mapHeight, setMapHeight] = useState(0);
+  const [clearHeight, setClearHeight] = useState(0);
+  const topPadding = Math.max(0, mapHeight - clearHeight - PANEL_OVERLAP);
   const padding = useMemo(
     () => ({ top: topPadding, right: SIDE_PADDING, bottom: PANEL_OVERLAP, left: SIDE_PADDING }),
     [topPadding],
@@ -55,36 +52,38 @@ export function RideMap({ position, markers, hasTrack, onMarkerPress, pills, not
           onUserMove={() => setCamera({ mode: "free" })}
         />
       </View>
-      <View className="absolute right-4" style={{ bottom: PANEL_OVERLAP + 16 }}>
-        {camera.mode === "follow" && hasTrack ? (
-          <IconButton
-            icon={Maximize}
-            label="Show whole ride"
-            variant="floating"
-            onPress={() => setCamera({ mode: "fit" })}
-          />
-        ) : (
-          <IconButton
-            icon={LocateFixed}
-            label="Follow my position"
-            variant="floating"
-            onPress={() => setCamera(FOLLOW_CAMERA)}
-          />
-        )}
-      </View>
       <View
         pointerEvents="box-none"
-        className="flex-1 gap-2"
+        className="flex-1"
+        onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}
         style={{ paddingTop: topInset + 12, paddingBottom: PANEL_OVERLAP }}
       >
         {pills}
-        <ScrollView
-          className="grow-0"
-          contentContainerClassName="gap-2 px-4"
-          onLayout={({ nativeEvent }) => setNoticesHeight(nativeEvent.layout.height)}
-        >
+        <ScrollView className="mt-2 shrink grow-0" contentContainerClassName="gap-2 px-4">
           {notices}
         </ScrollView>
+        {/* The part of the map that nothing covers. Notices scroll rather than take its minimum height. */}
+        <View
+          pointerEvents="box-none"
+          className="min-h-[72px] grow items-end justify-end px-4 pb-3"
+          onLayout={({ nativeEvent }) => setClearHeight(nativeEvent.layout.height)}
+        >
+          {camera.mode === "follow" && hasTrack ? (
+            <IconButton
+              icon={Maximize}
+              label="Show whole ride"
+              variant="floating"
+              onPress={() => setCamera({ mode: "fit" })}
+            />
+          ) : (
+            <IconButton
+              icon={LocateFixed}
+              label="Follow my position"
+              variant="floating"
+              onPress={() => setCamera(FOLLOW_CAMERA)}
+            />
+          )}
+        </View>
       </View>
     </View>
   );

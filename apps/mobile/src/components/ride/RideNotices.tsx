@@ -43,7 +43,7 @@ export function RideNotices({ blocker, isSignalLost, isCameraDenied, isRecovered
           tone="danger"
           icon={blocker.icon}
           title={blocker.title}
-          message="Your ride so far is safe, but nothing new is recorded."
+          message="Not recording. Your ride so far is safe."
           action={
             blocker.remedy === "prompt"
               ? { label: "Allow", onPress: () => requestPermission("foreground") }
@@ -81,7 +81,7 @@ export function RideNotices({ blocker, isSignalLost, isCameraDenied, isRecovered
         <Banner
           tone="surface"
           icon={LockKeyhole}
-          title="Record with the screen locked"
+          title="Record when locked"
           message="Allow location all the time. It's only used during a ride."
           action={{ label: "Allow", onPress: () => requestPermission("background") }}
         />
@@ -113,7 +113,7 @@ export function RideNotices({ blocker, isSignalLost, isCameraDenied, isRecovered
         <Banner
           icon={CircleCheck}
           title="Ride stopped and saved"
-          message={`It reached the limit of ${formatNumber(MAX_RIDE_POINT_COUNT)} points and is in History. Start a new ride to keep going.`}
+          message={`It reached the ${formatNumber(MAX_RIDE_POINT_COUNT)}-point limit and is in History. Start a new one to ride on.`}
           action={createDismissAction("pointLimit")}
         />
       )}

@@ -19,6 +19,7 @@ import { useShowToast } from "../common/ToastProvider";
 import { useAsyncAction } from "../common/useAsyncAction";
 import { LocationBlockedView } from "../ride/LocationBlockedView";
 import { findLocationBlocker } from "../ride/locationBlockers";
+import { computeSavedDistanceM } from "../ride/recordingDistance";
 import { formatDefaultRideTitle } from "../ride/rideTitle";
 import { FinishDialog } from "./FinishDialog";
 import { FINISH_OUTCOME_TITLES } from "./finishText";
@@ -74,7 +75,7 @@ function RecordingObstacle({ recording, onResolved }: { recording: Recording } &
   const recorder = useRecorder();
   const canSave = canSaveRecording(recording);
   const title = formatDefaultRideTitle(recording.startedAt);
-  const distanceText = formatQuantity(getDistanceQuantity(recording.trackState.distanceM));
+  const distanceText = formatQuantity(getDistanceQuantity(computeSavedDistanceM(recording)));
   const ending = useAsyncAction(async () => {
     await (canSave ? recorder.save({ title }) : recorder.discard());
     onResolved();
