@@ -1,12 +1,14 @@
 import { randomUUID } from "node:crypto";
 
 import { captureScreen } from "./support/captureScreen";
+import { injectDatabaseFault } from "./support/databaseFaults";
 import { expect, test } from "./support/fixtures";
 import {
   buildSampleRoadbook,
   createRider,
   getCurrentTile,
   holdButton,
+  LONGEST_HAZARD_TEXT,
   openNavigator,
   uploadRoadbook,
 } from "./support/navigator";
@@ -74,12 +76,17 @@ test("navigator", async ({ account, openPhone }) => {
   await phone.expectText("Finish reached");
   await expect(getCurrentTile(phone, roadbook.waypoints.length)).toBeInViewport({ ratio: 0.99 });
   await captureScreen(page, "navigator-finished");
+
+  await injectDatabaseFault(page, "is_open = 1", "fail");
+  await phone.pressButton("Start again");
+  await phone.expectText("Couldn't save your place");
+  await captureScreen(page, "navigator-save-error");
 });
 
 test("navigator with long content and no permission", async ({ account, openPhone }) => {
   const longDetails = {
     hazardLevel: 3,
-    hazardText: "Bridge deck missing on the left side, walk the bike across one at a time",
+    hazardText: LONGEST_HAZARD_TEXT,
     surface: "water_crossing",
     note: "Past the second cattle grid the track splits three ways. Take the middle one, close the gate behind you, and watch for logging trucks on weekdays.",
   } as const;
@@ -98,6 +105,9 @@ test("navigator with long content and no permission", async ({ account, openPhon
   await createRider(phone, roadbook).rideRoute(120_000, 120_500);
   await expect(phone.page.getByRole("button", { name: /^Current: .*, 12\d\.\d\d km/ })).toBeInViewport({ ratio: 0.9 });
   await captureScreen(phone.page, "navigator-long-content");
+  await phone.pressButton("Show map");
+  await captureScreen(phone.page, "navigator-long-content-map");
+  await phone.pressButton("Show roadbook");
 
   await phone.setDeviceState({ foreground: "denied" });
   await phone.expectText("Until it's on");

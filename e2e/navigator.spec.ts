@@ -1,3 +1,4 @@
+import { injectDatabaseFault } from "./support/databaseFaults";
 import { test as base, expect } from "./support/fixtures";
 import {
   buildSampleRoadbook,
@@ -7,6 +8,7 @@ import {
   openNavigator,
   uploadRoadbook,
 } from "./support/navigator";
+import { getCenter } from "./support/roadbook";
 
 const roadbook = buildSampleRoadbook("Pine Ridge", 20_000);
 const waypointCount = roadbook.waypoints.length;
@@ -66,6 +68,14 @@ test("a recording continues while the Navigator is open", async ({ phone }) => {
   await phone.pressButton(/End navigation/);
   await phone.openTab("Ride");
   await expect(phone.page.getByLabel("Distance 2.0 km")).toBeVisible();
+});
+
+test("an error message leaves the header and the instruments uncovered", async ({ phone }) => {
+  await openNavigator(phone, "Pine Ridge");
+  await injectDatabaseFault(phone.page, "is_open = 1", "fail");
+  await phone.pressButton("Add 0.1 km to trip");
+  const message = await getCenter(phone.page.getByText("Couldn't save your place"));
+  expect(message.y).toBeGreaterThan((await getCenter(getCurrentTile(phone, 1))).y);
 });
 
 test("the touch lock blocks the tiles until a long press releases it", async ({ phone }) => {

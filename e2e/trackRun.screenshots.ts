@@ -1,11 +1,13 @@
 import { HOUR_MS } from "@gravelnote/domain/durations";
 
 import type { TrackOptions } from "../dev/seed/seedEvent";
+import { editRecord } from "../test/apiRecords";
 import { captureScreen } from "./support/captureScreen";
 import { injectDatabaseFault } from "./support/databaseFaults";
 import { openEvent, startTrack } from "./support/events";
 import { expect, test } from "./support/fixtures";
-import { createRider } from "./support/navigator";
+import { createRider, LONGEST_HAZARD_TEXT } from "./support/navigator";
+import { reachPointLimit } from "./support/ride";
 import { chooseRunAction, enterEvent, getTrack, logCheckpoint, startRun } from "./support/trackRun";
 
 const TRACKS: TrackOptions[] = [
@@ -120,6 +122,62 @@ test("Track Run's obstacles and warnings", async ({ phone }) => {
   await captureScreen(page, "track-run-not-completed");
 });
 
+test("Track Run when the recording stops", async ({ phone }) => {
+  const rider = await startRun(phone, getTrack(await enterEvent(phone, { name: "Rally with a pause" })));
+  await rider.rideRoute(0, 300);
+  await chooseRunAction(phone, "Leave");
+  await phone.pressButton("Back");
+  await phone.openTab("Ride");
+  await phone.pressButton("Pause");
+  await phone.expectText("Paused");
+  // Opening the run resumes the recording, unless it cannot start.
+  await phone.setDeviceState({ foreground: "denied" });
+  await phone.pressButton("Back to track");
+  await phone.expectText("Recording paused");
+  await phone.setDeviceState({ foreground: "granted" });
+  await expect(phone.page.getByText(/Until it's on|Finding GPS/)).toBeHidden();
+  await captureScreen(phone.page, "track-run-paused");
+
+  await phone.pressButton("Resume");
+  await expect(phone.page.getByText("Recording paused")).toBeHidden();
+  await reachPointLimit(phone);
+  await phone.expectText("Ride full and saved");
+  await captureScreen(phone.page, "track-run-point-limit");
+});
+
+test("Track Run with an update and the longest hazards", async ({ phone }) => {
+  const { page } = phone;
+  const name = "Rally with an update";
+  const event = await enterEvent(phone, { name });
+  const track = getTrack(event);
+  await startRun(phone, track);
+  const hazard = { hazardLevel: 3, hazardText: LONGEST_HAZARD_TEXT } as const;
+  const waypoints = track.roadbook.data.waypoints.map((waypoint) => ({ ...waypoint, ...hazard }));
+  await event.organiser.storeRecords([editRecord(track.roadbook, { waypoints })]);
+  await chooseRunAction(phone, "Leave");
+  await phone.pressButton("Back");
+  await openEvent(phone, name);
+  await phone.expectText("Update once you finish this one");
+  await captureScreen(page, "track-run-update-available");
+
+  await phone.pressButton("Resume, Creek Road");
+  await chooseRunAction(phone, "Finish");
+  await phone.pressButton("Finish track");
+  await phone.pressButton("Done");
+  await phone.pressButton("Update");
+  await phone.expectText("Ready to ride offline");
+  await phone.setDeviceState({ background: "denied" });
+  const rider = await startRun(phone, track);
+  await rider.rideRoute(0, rider.getCheckpointM(1));
+  await captureScreen(page, "track-run-long-hazard");
+  await phone.pressButton("Show map");
+  await captureScreen(page, "track-run-long-hazard-map");
+  await phone.pressButton("Show roadbook");
+  await rider.leaveRoute(rider.getCheckpointM(1), 400);
+  await phone.expectText("Off route");
+  await captureScreen(page, "track-run-long-hazard-off-route");
+});
+
 for (const { fault, name, text } of [
   { fault: "stall", name: "loading", text: "Opening the track" },
   { fault: "fail", name: "error", text: "Couldn't start this track" },
@@ -135,11 +193,15 @@ for (const { fault, name, text } of [
 
 for (const { name, text, device } of [
   { name: "battery-low", text: "Battery low", device: { batteryLevel: 0.09 } },
+  { name: "storage-full", text: "Storage is full", device: { availableBytes: 0 } },
   { name: "background-not-asked", text: "Record when locked", device: { background: "undetermined" } },
 ] as const) {
   test(`Track Run's notice: ${name}`, async ({ openPhone, account }) => {
-    const phone = await openPhone({ account, device });
-    const run = await startRun(phone, getTrack(await enterEvent(phone, { name: `Rally with ${name}` })));
+    const phone = await openPhone({ account });
+    const event = await enterEvent(phone, { name: `Rally with ${name}` });
+    await phone.setDeviceState({ isAppActive: false, ...device });
+    await phone.setDeviceState({ isAppActive: true });
+    const run = await startRun(phone, getTrack(event));
     await run.rideRoute(0, 300);
     await phone.expectText(text);
     await captureScreen(phone.page, `track-run-${name}`);

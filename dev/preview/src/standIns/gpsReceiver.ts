@@ -71,7 +71,11 @@ export function createGpsReceiver({ device, clock, onRecordingFixes }: Dependenc
         watchers.add(onFix);
         return () => watchers.delete(onFix);
       },
-      startRecordingUpdates: async () => device.setState({ isRecordingTaskStarted: true }),
+      async startRecordingUpdates() {
+        const { foreground } = device.getState();
+        if (foreground !== "granted") throw new Error(`foreground must be "granted", got "${foreground}"`);
+        device.setState({ isRecordingTaskStarted: true });
+      },
       stopRecordingUpdates: async () => device.setState({ isRecordingTaskStarted: false }),
     },
   };

@@ -7,7 +7,7 @@ import { useStore } from "zustand";
 
 import { FLOATING_SHADOW } from "../../theme/shadows";
 import { Banner } from "./Banner";
-import { useToastStore } from "./ToastProvider";
+import { type Toast, useToastStore } from "./ToastProvider";
 
 const CONFIRMATION_DURATION_MS = 3_000;
 const LONG_DURATION_MS = 7_000;
@@ -15,12 +15,12 @@ const LONG_DURATION_MS = 7_000;
 type ToastOutletProps = {
   /** A nested outlet replaces the app's own while it is mounted. Each native modal needs one, because it covers the app's. */
   isNested?: boolean;
-  /** Replaces the banner for a toast that is neither an error nor has an action. */
-  renderConfirmation?(message: string): ReactNode;
+  /** Replaces the banner at the top of the screen. */
+  renderToast?(toast: Toast): ReactNode;
 };
 
 /** Draws the toast. */
-export function ToastOutlet({ isNested = false, renderConfirmation }: ToastOutletProps) {
+export function ToastOutlet({ isNested = false, renderToast }: ToastOutletProps) {
   const outletId = useId();
   const insets = useSafeAreaInsets();
   const { toast, outletIds, dismissToast, registerOutlet } = useStore(useToastStore());
@@ -39,7 +39,6 @@ export function ToastOutlet({ isNested = false, renderConfirmation }: ToastOutle
 
   if (!visibleToast) return null;
   const { message, tone, action } = visibleToast;
-  if (renderConfirmation && tone !== "danger" && !action) return renderConfirmation(message);
   const dismissingAction = action && {
     label: action.label,
     onPress() {
@@ -47,6 +46,7 @@ export function ToastOutlet({ isNested = false, renderConfirmation }: ToastOutle
       action.onPress();
     },
   };
+  if (renderToast) return renderToast({ message, tone, action: dismissingAction });
   return (
     <View
       pointerEvents={action ? "auto" : "none"}

@@ -3,7 +3,7 @@ import { createStore } from "zustand";
 
 import type { BannerAction } from "./Banner";
 
-type Toast = { message: string; tone?: "success" | "danger"; action?: BannerAction };
+export type Toast = { message: string; tone?: "success" | "danger"; action?: BannerAction };
 
 type ToastState = {
   toast: Toast | null;

@@ -5,53 +5,58 @@ import { View } from "react-native";
 import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
+import { formatHazardMarks } from "../roadbook/waypointLabels";
 import { DistanceCell } from "./DistanceCell";
+import { HazardBand } from "./HazardBand";
 import { HeadingTag } from "./HeadingTag";
 import { NavigatorTulip } from "./NavigatorTulip";
 import { formatDirections, formatHazard } from "./waypointText";
 
+/** A longer hazard would wrap in the notes cell, so only its marks go there, and its text goes below. */
+const MAX_INLINE_HAZARD_LENGTH = 16;
+
 export function CompactTile({ row, isLast }: { row: RoadbookRow; isLast: boolean }) {
   const { waypoint } = row;
   const hazard = formatHazard(waypoint);
-  // In a compact layout the hazard has priority, and a taller tile would leave no room for the map.
-  const directionsLineCount = useIsCompactLayout() && hazard !== null ? 1 : 2;
+  const isHazardInline = hazard !== null && hazard.length <= MAX_INLINE_HAZARD_LENGTH;
+  const isCompactLayout = useIsCompactLayout();
+  const tulipSize = isCompactLayout ? 76 : 92;
   return (
-    <View className="min-h-[104px] flex-row border-navigator-text border-b-2">
-      <DistanceCell row={row} size="compact" />
-      <View className="w-[28%] items-center justify-center border-navigator-text border-r-2">
-        <NavigatorTulip shape={row.tulip} size={92} />
-      </View>
-      <View className="flex-1 justify-between gap-0.5 py-1.5 pr-1.5 pl-2">
-        <View>
-          {hazard !== null && (
+    <View className="border-navigator-text border-b-2">
+      <View className="flex-row">
+        <DistanceCell row={row} size="compact" />
+        <View className="items-center justify-center border-navigator-text border-r-2 p-1">
+          <NavigatorTulip shape={row.tulip} size={tulipSize} />
+        </View>
+        <View className="flex-1 justify-between gap-0.5 py-1.5 pr-1.5 pl-2">
+          <View>
+            {hazard !== null && (
+              <Text variant="display" color="navigator-hazard-text" className="text-[20px] uppercase leading-[23px]">
+                {isHazardInline ? hazard : formatHazardMarks(waypoint.hazardLevel)}
+              </Text>
+            )}
             <Text
               variant="display"
-              color="navigator-hazard-text"
-              numberOfLines={3}
-              className="text-[20px] uppercase leading-[23px]"
+              color="navigator-text"
+              className={
+                isCompactLayout ? "text-[16px] uppercase leading-[18px]" : "text-[19px] uppercase leading-[22px]"
+              }
             >
-              {hazard}
+              {formatDirections(row)}
             </Text>
-          )}
-          <Text
-            variant="display"
-            color="navigator-text"
-            numberOfLines={directionsLineCount}
-            className="text-[19px] uppercase leading-[22px]"
-          >
-            {formatDirections(row)}
-          </Text>
-          {waypoint.note !== null && (
-            <Text variant="captionStrong" color="navigator-text" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-              {waypoint.note}
-            </Text>
-          )}
-        </View>
-        <View className="flex-row items-center">
-          {waypoint.photoId !== null && <Icon icon={Camera} color="navigator-text" />}
-          {!isLast && <HeadingTag headingDeg={row.exitHeadingDeg} className="ml-auto" />}
+            {waypoint.note !== null && (
+              <Text variant="captionStrong" color="navigator-text" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                {waypoint.note}
+              </Text>
+            )}
+          </View>
+          <View className="flex-row items-center">
+            {waypoint.photoId !== null && <Icon icon={Camera} color="navigator-text" />}
+            {!isLast && <HeadingTag headingDeg={row.exitHeadingDeg} className="ml-auto" />}
+          </View>
         </View>
       </View>
+      {hazard !== null && !isHazardInline && <HazardBand hazard={hazard} />}
     </View>
   );
 }

@@ -7,8 +7,13 @@ import { Text } from "../common/Text";
 import { formatLegKm, formatRoadbookKm } from "../roadbook/waypointLabels";
 
 const SIZES = {
-  large: { cell: "w-[36%] p-2", leg: "text-[22px] leading-[28px]", totalFontSize: 50, compactTotalFontSize: 36 },
-  compact: { cell: "w-[29%] p-1.5", leg: "text-[18px] leading-[22px]", totalFontSize: 37, compactTotalFontSize: 30 },
+  large: {
+    cell: "w-[36%] px-2 pt-1 pb-2",
+    leg: "text-[22px] leading-[28px]",
+    totalFontSize: 50,
+    compactTotalFontSize: 36,
+  },
+  compact: { cell: "w-[31%] p-1.5", leg: "text-[18px] leading-[22px]", totalFontSize: 37, compactTotalFontSize: 30 },
 };
 /** The font sizes fit "99.99", and a longer total shrinks in proportion. */
 const FITTED_DIGIT_COUNT = 4;
@@ -25,7 +30,7 @@ export function DistanceCell({ row, size }: DistanceCellProps) {
   return (
     <View
       className={clsx(
-        "justify-between gap-1 border-navigator-text border-r-2",
+        "justify-between border-navigator-text border-r-2",
         cell,
         row.isShortLeg && "bg-navigator-short-leg",
       )}

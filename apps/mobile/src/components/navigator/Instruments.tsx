@@ -1,14 +1,15 @@
 import type { NavigationPhase } from "@gravelnote/domain/routeMatching";
 import { clsx } from "clsx";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import { getDistanceQuantity, getProximityQuantity } from "../../formatting/quantities";
-import { useIsCompactLayout } from "../../hooks/useIsCompactLayout";
+import { useIsShortScreen } from "../../hooks/useIsShortScreen";
 import { Figure } from "../common/Figure";
 import { ProgressBar } from "../common/ProgressBar";
 import { formatRoadbookKm } from "../roadbook/waypointLabels";
+import { selectFigureSize } from "./figureSize";
 import type { NavigatorState, NavigatorStore } from "./navigatorStore";
 
 const TARGET_LABELS: Record<NavigationPhase, string> = {
@@ -20,8 +21,6 @@ const TARGET_LABELS: Record<NavigationPhase, string> = {
 };
 /** A finer figure would only flicker. */
 const TARGET_RESOLUTION_M = 10;
-const MAX_FITTED_CHARACTER_COUNT = 9;
-const FIGURE_SIZES = { regular: { short: "hero", long: "huge" }, compact: { short: "huge", long: "large" } } as const;
 
 function selectInstruments({ navigation: { phase }, readout, signalStatus }: NavigatorState) {
   const guidanceM = signalStatus === "good" ? readout.guidance?.distanceM : undefined;
@@ -42,18 +41,13 @@ function getTargetQuantity(targetM: number | undefined) {
 
 export function Instruments({ store }: { store: NavigatorStore }) {
   const { trip, targetLabel, value, unit, legPercent } = useStore(store, useShallow(selectInstruments));
-  const isCompactLayout = useIsCompactLayout();
-  const sizes = FIGURE_SIZES[isCompactLayout ? "compact" : "regular"];
-  const size = trip.length + value.length + unit.length > MAX_FITTED_CHARACTER_COUNT ? sizes.long : sizes.short;
+  const { width, fontScale } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
+  const size = isShortScreen ? "large" : selectFigureSize({ digits: trip + value, unit, width, fontScale });
   const figureProps = { size, color: "navigator-text", detailColor: "navigator-text", className: "shrink" } as const;
   return (
     <View>
-      <View
-        className={clsx(
-          "flex-row justify-between gap-2",
-          isCompactLayout ? "min-h-[84px] px-2" : "min-h-[102px] px-3.5",
-        )}
-      >
+      <View className={clsx("flex-row justify-between gap-6 px-3.5", !isShortScreen && "min-h-[102px]")}>
         <Figure label="Trip km" value={trip} {...figureProps} />
         <Figure label={targetLabel} value={value} unit={unit} align="end" {...figureProps} />
       </View>

@@ -5,13 +5,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { Instruments } from "./Instruments";
+import { NavigatorControls } from "./NavigatorControls";
 import { NavigatorHeader } from "./NavigatorHeader";
 import { type MapOverlay, NavigatorMap } from "./NavigatorMap";
 import { NavigatorStatus } from "./NavigatorStatus";
 import { NavigatorToast } from "./NavigatorToast";
 import type { NavigatorStore } from "./navigatorStore";
-import { TripControls } from "./TripControls";
-import { UnlockButton } from "./UnlockButton";
 import { WaypointDetailsSheet } from "./WaypointDetailsSheet";
 import { WaypointList } from "./WaypointList";
 import { WaypointTile } from "./WaypointTile";
@@ -21,7 +20,7 @@ type NavigatorViewProps = {
   title: string;
   titleDetail?: string;
   onClose(): void;
-  /** Shown above the trip controls. It stays usable under the touch lock. */
+  /** Shown in the bottom bar. It stays usable under the touch lock. */
   primaryAction?: ReactNode;
   /** Buttons in a row that replace the trip controls after the last waypoint. */
   finishActions: ReactNode;
@@ -47,7 +46,6 @@ export function NavigatorView({
   const insets = useSafeAreaInsets();
   const { rows, selectWaypoint, setTouchLocked } = store.getState();
   const currentRow = useStore(store, ({ readout }) => rows[readout.displayedWaypointIndex]);
-  const isFinished = useStore(store, ({ navigation }) => navigation.phase === "finished");
   const isTouchLocked = useStore(store, (state) => state.isTouchLocked);
   const [isMapShown, setIsMapShown] = useState(false);
   const [openRow, setOpenRow] = useState<RoadbookRow | null>(null);
@@ -58,50 +56,46 @@ export function NavigatorView({
     if (note || photoId || hazardText) setOpenRow(row);
   }, []);
 
-  function renderControls() {
-    if (isTouchLocked) return <UnlockButton onUnlock={() => setTouchLocked(false)} />;
-    return isFinished ? <View className="flex-row gap-2">{finishActions}</View> : <TripControls store={store} />;
-  }
-
   return (
     <View className="flex-1 bg-navigator-background" style={{ paddingTop: insets.top }}>
-      <NavigatorHeader
-        title={title}
-        titleDetail={titleDetail}
+      <View className="flex-1">
+        <NavigatorHeader
+          title={title}
+          titleDetail={titleDetail}
+          isMapShown={isMapShown}
+          isTouchLocked={isTouchLocked}
+          onClose={onClose}
+          onLock={() => setTouchLocked(true)}
+          onToggleMap={() => setIsMapShown(!isMapShown)}
+        />
+        <Instruments store={store} />
+        <View className="flex-1 overflow-hidden" pointerEvents={isTouchLocked ? "none" : "auto"}>
+          <NavigatorStatus store={store} finishMessage={finishMessage} />
+          {notice}
+          {isMapShown && currentRow ? (
+            <View className="flex-1 border-navigator-text border-t-2">
+              <WaypointTile
+                row={currentRow}
+                isCurrent
+                isCompact
+                isLast={currentRow === rows.at(-1)}
+                onOpen={openDetails}
+                onSelect={(row) => selectWaypoint(row.number - 1)}
+              />
+              <NavigatorMap store={store} overlay={mapOverlay} />
+            </View>
+          ) : (
+            <WaypointList store={store} onOpen={openDetails} />
+          )}
+        </View>
+        <NavigatorToast />
+      </View>
+      <NavigatorControls
+        store={store}
         isMapShown={isMapShown}
-        isTouchLocked={isTouchLocked}
-        onClose={onClose}
-        onLock={() => setTouchLocked(true)}
-        onToggleMap={() => setIsMapShown(!isMapShown)}
+        primaryAction={primaryAction}
+        finishActions={finishActions}
       />
-      <Instruments store={store} />
-      <View className="flex-1 overflow-hidden" pointerEvents={isTouchLocked ? "none" : "auto"}>
-        <NavigatorStatus store={store} finishMessage={finishMessage} />
-        {notice}
-        {isMapShown && currentRow ? (
-          <View className="flex-1 border-navigator-text border-t-2">
-            <WaypointTile
-              row={currentRow}
-              isCurrent
-              isCompact
-              isLast={currentRow === rows.at(-1)}
-              onOpen={openDetails}
-              onSelect={(row) => selectWaypoint(row.number - 1)}
-            />
-            <NavigatorMap store={store} overlay={mapOverlay} />
-          </View>
-        ) : (
-          <WaypointList store={store} onOpen={openDetails} />
-        )}
-      </View>
-      <View
-        className="gap-2 border-navigator-text border-t-2 px-2.5 pt-2.5"
-        style={{ paddingBottom: Math.max(insets.bottom, 10) }}
-      >
-        {primaryAction}
-        {renderControls()}
-      </View>
-      <NavigatorToast />
       {openRow && <WaypointDetailsSheet row={openRow} onClose={() => setOpenRow(null)} />}
     </View>
   );

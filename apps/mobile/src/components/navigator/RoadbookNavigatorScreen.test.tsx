@@ -1,6 +1,8 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import { getMapProps } from "../../../../../test/mobile/FakeMap";
+import { describeOnAndroid, pressHardwareBack } from "../../../../../test/mobile/hardwareBack";
 import {
   createNavigatorPhone,
   createStraightRoadbook,
@@ -171,6 +173,26 @@ describe("controls", () => {
   });
 });
 
+describe("on a short screen", () => {
+  const regularWindow = Dimensions.get("window");
+  beforeEach(() => Dimensions.set({ window: { ...regularWindow, width: 360, height: 640, fontScale: 1.3 } }));
+  afterEach(() => act(() => Dimensions.set({ window: regularWindow })));
+
+  it("gives the map the trip controls' space", async () => {
+    await startRiding(300);
+    await pressButton("Show map");
+    expect(screen.queryByLabelText("Reset trip")).toBeNull();
+  });
+
+  it("can be unlocked while the map is shown", async () => {
+    await startRiding(300);
+    await pressButton("Show map");
+    await pressButton("Lock touch");
+    await holdButton("Hold to unlock");
+    expect(screen.getByRole("button", { name: "Close" })).toBeEnabled();
+  });
+});
+
 describe("leaving", () => {
   it("keeps the screen on only while it is open", async () => {
     const { services } = await openNavigator();
@@ -216,5 +238,34 @@ describe("leaving", () => {
     await phone.ridePath([0, 100], [0, 600]);
     expect(await screen.findByText(/Couldn't save your place/)).toBeOnTheScreen();
     expect(getCurrentTile(3)).toBeOnTheScreen();
+  });
+});
+
+describeOnAndroid("the back button", () => {
+  it("asks before leaving a roadbook under way", async () => {
+    await startRiding(300);
+    await pressHardwareBack();
+    expect(screen.getByText("Leave the Navigator?")).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["before the start", -400],
+    ["under way", 300],
+  ])("does nothing under the touch lock, %s", async (_phase, northM) => {
+    const phone = await openNavigator();
+    await phone.ridePath([0, Math.min(0, northM)], [0, northM]);
+    await pressButton("Lock touch");
+    await pressHardwareBack();
+    expect(screen.queryByText("Leave the Navigator?")).toBeNull();
+    expect(screen.getByRole("button", { name: "Hold to unlock" })).toBeOnTheScreen();
+  });
+
+  it("works again once the touch lock is released", async () => {
+    await startRiding(300);
+    await pressButton("Lock touch");
+    await pressHardwareBack();
+    await holdButton("Hold to unlock");
+    await pressHardwareBack();
+    expect(screen.getByText("Leave the Navigator?")).toBeOnTheScreen();
   });
 });

@@ -1,3 +1,4 @@
+import { isTrackFull } from "@gravelnote/domain/recording";
 import { useState } from "react";
 
 import { useLocationAccess } from "../../hooks/useLocationAccess";
@@ -18,9 +19,14 @@ function useRecordingNotices(): Notice[] {
   const resuming = useAsyncAction(recorder.resume, "Couldn't resume recording. Check that location is on.");
   // Without location access, the Navigator's own status has the remedy.
   const background = access && !findLocationBlocker(access) ? access.background : null;
+  // The Ride tab saves a full recording, which then no longer exists.
+  const [hasReachedLimit, setHasReachedLimit] = useState(false);
+  if (!hasReachedLimit && recording && isTrackFull(recording.trackState)) setHasReachedLimit(true);
 
   const notices: (Notice | false)[] = [
     isStorageFull && { title: "Storage is full", message: "Free up space without closing Gravelnote." },
+    hasReachedLimit &&
+      recording === null && { title: "Ride full and saved", message: "Recording stopped. Checkpoints still count." },
     recording?.status === "paused" && {
       title: "Recording paused",
       message: "Your ride so far is safe.",

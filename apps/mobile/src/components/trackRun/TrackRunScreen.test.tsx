@@ -1,8 +1,11 @@
+import { MAX_RIDE_POINT_COUNT } from "@gravelnote/domain/limits";
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { cacheRally, RALLY } from "../../../../../test/memory/rallyFixture";
 import { getMapProps } from "../../../../../test/mobile/FakeMap";
+import { describeOnAndroid, pressHardwareBack } from "../../../../../test/mobile/hardwareBack";
 import { pressButton } from "../../../../../test/mobile/renderApp";
+import { leaveAndReturn } from "../../../../../test/mobile/rideJourneys";
 import { createStubServer } from "../../../../../test/mobile/stubServer";
 import {
   chooseRunAction,
@@ -165,5 +168,56 @@ describe("leaving", () => {
 
     await pressButton("Back to track");
     expect(await findCurrentTile(3)).toBeOnTheScreen();
+  });
+});
+
+describe("notices", () => {
+  it("warns below 15% battery", async () => {
+    const phone = await startRiding(200);
+    await leaveAndReturn(phone, () => phone.services.battery.setLevel(0.14));
+    expect(await screen.findByText("Battery low")).toBeOnTheScreen();
+  });
+
+  it("says that the point limit has stopped the recording", async () => {
+    const phone = await startRiding(200);
+    await phone.account.database.runStatement(
+      "UPDATE active_recording SET track_state = json_set(track_state, '$.pointCount', ?)",
+      [MAX_RIDE_POINT_COUNT - 1],
+    );
+    await phone.rideNorth(200, 300);
+    expect(await screen.findByText("Ride full and saved")).toBeOnTheScreen();
+  });
+});
+
+describeOnAndroid("the back button", () => {
+  it("opens the run's menu", async () => {
+    await startRiding(200);
+    await pressHardwareBack();
+    expect(screen.getByRole("button", { name: /^Leave./ })).toBeOnTheScreen();
+  });
+
+  it("closes the menu and stays in the run", async () => {
+    await startRiding(200);
+    await pressHardwareBack();
+    await pressHardwareBack();
+    expect(screen.queryByRole("button", { name: /^Leave./ })).toBeNull();
+    expect(await findCurrentTile(2)).toBeOnTheScreen();
+  });
+
+  it("does nothing under the touch lock", async () => {
+    await startRiding(200);
+    await pressButton("Lock touch");
+    await pressHardwareBack();
+    expect(screen.queryByRole("button", { name: /^Leave./ })).toBeNull();
+    expect(await findCurrentTile(2)).toBeOnTheScreen();
+  });
+
+  it("goes from the summary to the event, not back into the run", async () => {
+    await startRiding(200);
+    await chooseRunAction("Finish");
+    await pressButton("Finish track");
+    await screen.findByText("Track not completed");
+    await pressHardwareBack();
+    expect(await screen.findByRole("button", { name: "Start track, Creek Road" })).toBeOnTheScreen();
   });
 });
