@@ -53,7 +53,7 @@ export function ResultRow({ result, isOwn, onPress, children }: ResultRowProps) 
           {name}
         </Text>
         <Text variant="caption" color="text-muted">
-          {`${formatCount(checkpointCount, "checkpoint")} · ${trackCountLabel}`}
+          {`${formatCount(checkpointCount, "checkpoint")}, ${trackCountLabel}`}
         </Text>
         {(prize || children) && (
           <View className="mt-1.5 flex-row flex-wrap gap-1.5">

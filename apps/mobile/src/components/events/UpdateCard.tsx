@@ -15,7 +15,7 @@ export function UpdateCard({ update, source, now }: UpdateCardProps) {
   return (
     <Card className="gap-0.5">
       <Text variant="caption" color="text-muted">
-        {source ? `${source} · ${age}` : age}
+        {source ? `${source} · ${age}` : `Posted ${age}`}
       </Text>
       <Text role="heading" variant="subheading">
         {update.title}
