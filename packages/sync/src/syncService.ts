@@ -52,6 +52,8 @@ export function createSyncService(options: SyncServiceOptions): SyncService {
   const pullSteps: SyncStep[] = [(signal) => pullChanges(store, fetchPage, signal), ...refreshSteps];
   /** Called after the push steps of the next cycle that starts. */
   const nextPushListeners: (() => void)[] = [];
+  /** The push steps of the running cycle, until they settle. */
+  let runningPush: Promise<void> | null = null;
 
   function updateStatus(changes: Partial<SyncStatus>): void {
     status = { ...status, ...changes };
@@ -64,6 +66,13 @@ export function createSyncService(options: SyncServiceOptions): SyncService {
     return null;
   }
 
+  function runPushSteps(signal: AbortSignal): Promise<void> {
+    runningPush = runAllSteps(pushSteps, signal).finally(() => {
+      runningPush = null;
+    });
+    return runningPush;
+  }
+
   async function runCycle(): Promise<void> {
     const pushListeners = nextPushListeners.splice(0);
     async function notifyPushListeners(): Promise<void> {
@@ -73,7 +82,7 @@ export function createSyncService(options: SyncServiceOptions): SyncService {
     const { signal } = controller;
     updateStatus({ isSyncing: true });
     try {
-      await runAllSteps([...pushSteps, notifyPushListeners, ...pullSteps], signal);
+      await runAllSteps([runPushSteps, notifyPushListeners, ...pullSteps], signal);
       updateStatus({ isSyncing: false, error: null });
     } catch (error) {
       updateStatus({ isSyncing: false, error: signal.aborted ? null : error });
@@ -101,6 +110,11 @@ export function createSyncService(options: SyncServiceOptions): SyncService {
     },
     syncNow: cycles.requestRun,
     async flushOutbox(types) {
+      // If the running cycle sends these records, there is no need to wait for its pull and for another cycle.
+      if (runningPush) {
+        await runningPush.catch(() => undefined);
+        if ((await listPendingEntries(store, types)).length === 0) return;
+      }
       const pushed = new Promise<void>((resolve) => nextPushListeners.push(resolve));
       const cycle = cycles.requestRun();
       await Promise.race([pushed, cycle]);

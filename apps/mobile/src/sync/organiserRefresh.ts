@@ -1,3 +1,5 @@
+import { Mutex } from "async-mutex";
+
 import type { Clock } from "../platform/deviceTypes";
 import type { OrganisedEventRepository } from "../repositories/organiser/organisedEventRepository";
 import { getEntryResources } from "../repositories/organiser/organiserResources";
@@ -7,11 +9,16 @@ import { isEventActive } from "./eventRefresh";
 type Dependencies = { events: OrganisedEventRepository; cache: ResponseCache; clock: Clock };
 
 export function createOrganiserRefresh({ events, cache, clock }: Dependencies) {
+  // A screen and the sync cycle can ask at once. The second then revalidates the logs instead of downloading them too.
+  const mutex = new Mutex();
+
   /** Fetches one event's entrants and logs. */
-  async function refreshEntries(eventId: string, signal?: AbortSignal): Promise<void> {
+  function refreshEntries(eventId: string, signal?: AbortSignal): Promise<void> {
     const { entrants, logs } = getEntryResources(eventId);
-    await cache.refreshResource(entrants, signal);
-    await cache.refreshResource(logs, signal);
+    return mutex.runExclusive(async () => {
+      await cache.refreshResource(entrants, signal);
+      await cache.refreshResource(logs, signal);
+    });
   }
 
   return {

@@ -97,6 +97,36 @@ describe("reviews and results", () => {
     });
   });
 
+  it("previews without waiting for the logs when a running cycle pushes the reviews", async () => {
+    const { phone, organiser, eventId, logs } = await setUpLoggedRally();
+    const pushResponse = phone.network.holdResponse("POST /sync/push");
+    const logsResponse = phone.network.holdResponse(`GET /events/${eventId}/logs`);
+    await organiser.entries.reviewLogs(eventId, logs, { review: "accepted", reason: null });
+    phone.account.sync.syncNow();
+    await pushResponse.waitUntilHeld();
+
+    const preview = organiser.previewResults(eventId);
+    pushResponse.release();
+
+    expect(await preview).toMatchObject({ pendingLogCount: 0 });
+    logsResponse.release();
+  });
+
+  it("downloads changed logs once when two refreshes overlap", async () => {
+    const { phone, organiser, eventId } = await setUpLoggedRally();
+    await phone.account.database.runStatement("DELETE FROM cached_pages");
+    const statuses: number[] = [];
+    phone.network.intercept(`GET /events/${eventId}/logs`, async (_request, forward) => {
+      const response = await forward();
+      statuses.push(response.status);
+      return response;
+    });
+
+    await Promise.all([organiser.refreshEntries(eventId), organiser.refreshEntries(eventId)]);
+
+    expect(statuses).toEqual([200, 304]);
+  });
+
   it("previews with one request when nothing is unsent", async () => {
     const { phone, organiser, eventId } = await setUpLoggedRally();
     phone.network.clearRequests();

@@ -15,7 +15,7 @@ type Dependencies = {
 
 /** Both operations need a connection, and first push the organiser's unsent changes. */
 export function createResultsPublisher({ api, sync, listUnsentChanges }: Dependencies) {
-  /** A flush waits for any running cycle, which can be fetching every page of logs, so it runs only when needed. */
+  /** A flush can wait for a running cycle to fetch every page of logs, so it runs only when needed. */
   async function pushPendingChanges(eventId: string): Promise<void> {
     const changes = await listUnsentChanges(eventId);
     if (changes.some(({ errorCode }) => errorCode === null)) await sync.flushOutbox(SCORING_TYPES);
