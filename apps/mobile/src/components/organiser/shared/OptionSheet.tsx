@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import Check from "lucide-react-native/icons/check";
-import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { BottomSheet } from "../../common/BottomSheet";
@@ -28,12 +28,10 @@ export function OptionSheet(props: OptionSheetProps) {
   const { title, searchLabel, options, selectedId, renderDetail, onSelect, onClose } = props;
   const { height } = useWindowDimensions();
   const [search, setSearch] = useState("");
-  // An event can have 25,000 checkpoints, so the field updates before the list does.
-  const deferredSearch = useDeferredValue(search);
   const matches = useMemo(() => {
-    const isMatch = createTextMatcher(deferredSearch);
+    const isMatch = createTextMatcher(search);
     return options.filter((option) => isMatch(`${option.title} ${option.subtitle ?? ""}`));
-  }, [options, deferredSearch]);
+  }, [options, search]);
 
   function renderOption({ item }: { item: Option }) {
     return (
