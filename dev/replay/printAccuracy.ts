@@ -1,3 +1,4 @@
+import { CLIMB_SCENARIOS, type ClimbScenario, measureMeanClimb } from "../sample-rides/climbScenarios";
 import {
   computePassRate,
   highwayWithTunnel,
@@ -11,6 +12,7 @@ import {
 } from "../sample-rides/noiseScenarios";
 
 const RUN_COUNT = 300;
+const CLIMB_RUN_COUNT = 40;
 /** The tests use seeds below this. */
 const FIRST_SEED = 1000;
 
@@ -43,10 +45,25 @@ function formatCell([, scenario, speedReport, tolerance]: AccuracyRow, noise: (t
   return `${passPercent.toFixed(1)}% (${((100 * meanErrorM) / scenario.lengthM).toFixed(1)}%)`;
 }
 
+function formatClimbCell(scenario: ClimbScenario, noise: (typeof NOISE_MODELS)[number]): string {
+  const { trueM, recordedM } = measureMeanClimb(scenario, { ...noise, seed: FIRST_SEED }, CLIMB_RUN_COUNT);
+  return trueM === 0 ? `${recordedM.toFixed(0)} m` : `${(100 * (recordedM / trueM - 1)).toFixed(0)}%`;
+}
+
 function printRow(cells: string[]): void {
   console.log(`| ${cells.join(" | ")} |`);
 }
 
-printRow(["Scenario", ...NOISE_MODELS.map((noise) => `σ ${noise.noiseSigmaM} m, τ ${noise.correlationTimeS} s`)]);
-printRow(["---", ...NOISE_MODELS.map(() => "---")]);
+function printHeader(title: string): void {
+  printRow([title, ...NOISE_MODELS.map((noise) => `σ ${noise.noiseSigmaM} m, τ ${noise.correlationTimeS} s`)]);
+  printRow(["---", ...NOISE_MODELS.map(() => "---")]);
+}
+
+printHeader("Scenario");
 for (const row of ROWS) printRow([row[0], ...NOISE_MODELS.map((noise) => formatCell(row, noise))]);
+
+console.log();
+printHeader("Climb over 20 km");
+for (const [name, scenario] of Object.entries(CLIMB_SCENARIOS)) {
+  printRow([name, ...NOISE_MODELS.map((noise) => formatClimbCell(scenario, noise))]);
+}

@@ -2,6 +2,7 @@ import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { convertToTrackPoints, generateSampleRoute, simulateFixes } from "../../../../dev/sample-rides";
+import { CLIMB_SCENARIOS, measureMeanClimb } from "../../../../dev/sample-rides/climbScenarios";
 import { createStraightFixes, getGridPosition } from "../../../../test/trackFixtures";
 import { computeClimbM, computeElevationProfile } from "./elevation";
 import { computeDrawableSegments, decodePreviewLines, summarizeTrack } from "./rideSummary";
@@ -52,6 +53,11 @@ describe("elevation", () => {
     const route = [0, 20_000].map((northM) => ({ ...getGridPosition(northM), altM: 100 }));
     const points = convertToTrackPoints(simulateFixes(route, { speedMs: 20, startedAt: 0, noiseSigmaM }));
     expect(computeClimbM(points)).toBeLessThan(30);
+  });
+
+  it.each(["rolling", "mountain"] as const)("measures the mean climb of %s roads within 16%", (name) => {
+    const { trueM, recordedM } = measureMeanClimb(CLIMB_SCENARIOS[name], { noiseSigmaM: 5, seed: 1 }, 8);
+    expect(Math.abs(recordedM / trueM - 1)).toBeLessThan(0.16);
   });
 
   it("does not count altitude gained while paused", () => {
