@@ -2,7 +2,7 @@ import { createSerialTask } from "./serialTask";
 import { runAllSteps } from "./steps";
 import type { Transfer, TransferQueue } from "./types";
 
-/** Drains each queue one transfer at a time. Queues run side by side, so a long download delays no upload. */
+/** Drains the queues. They run side by side, so a long download delays no upload. */
 export function createTransferRunner(queues: readonly TransferQueue[], getSignal: () => AbortSignal) {
   const activeRunsByKey = new Map<string, Promise<void>>();
 
@@ -12,11 +12,19 @@ export function createTransferRunner(queues: readonly TransferQueue[], getSignal
     return activeRun;
   }
 
-  async function runQueue(listTransfers: TransferQueue): Promise<void> {
+  async function runQueue({ listTransfers, concurrency = 1 }: TransferQueue): Promise<void> {
     const signal = getSignal();
     if (signal.aborted) return;
     const steps = (await listTransfers()).map((transfer) => () => runTransfer(transfer, signal));
-    await runAllSteps(steps, signal);
+    const workers = Array.from({ length: concurrency }, (_, workerIndex) =>
+      runAllSteps(
+        steps.filter((_step, index) => index % concurrency === workerIndex),
+        signal,
+      ),
+    );
+    // Every worker ends before the first failure is reported, so that nothing writes after the queue is idle.
+    await Promise.allSettled(workers);
+    await Promise.all(workers);
   }
 
   const tasks = queues.map((queue) => createSerialTask(() => runQueue(queue)));

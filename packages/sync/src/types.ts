@@ -37,8 +37,12 @@ export type SyncStep = (signal: AbortSignal) => Promise<void>;
 /** An idempotent upload or download. Transfers with the same `key` never overlap. */
 export type Transfer = { key: string; run: SyncStep };
 
-/** Lists outstanding transfers, the most urgent first. */
-export type TransferQueue = () => Promise<Transfer[]>;
+export type TransferQueue = {
+  /** Lists outstanding transfers, the most urgent first. */
+  listTransfers(): Promise<Transfer[]>;
+  /** How many transfers run at once. Defaults to 1. */
+  concurrency?: number;
+};
 
 /** The engine's view of local storage. Each method is atomic. */
 export type SyncStore = {

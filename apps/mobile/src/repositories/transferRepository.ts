@@ -11,6 +11,9 @@ const idRowSchema = z.object({ id: z.string() });
 const downloadRowSchema = z.object({ kind: z.enum(["track", "photo"]), id: z.string() });
 const chunkIndexRowSchema = z.object({ chunkIndex: z.int() });
 
+/** An absent field matches every download. */
+export type DownloadFilter = { kind?: "track" | "photo"; parentId?: string };
+
 /** Tracks which photo files and track chunks still have to move, in either direction. */
 export function createTransferRepository(database: Database) {
   async function selectIds(sql: string, parameters: SqlValue[] = []): Promise<string[]> {
@@ -26,18 +29,19 @@ export function createTransferRepository(database: Database) {
          ORDER BY created_at`,
       ),
 
-    /** Lists what this phone lacks, newest ride first and a track before its photos. A null `parentId` means all. */
-    listDownloads: (parentId: string | null) =>
+    /** Lists what this phone lacks, newest ride first and a track before its photos. */
+    listDownloads: ({ kind, parentId }: DownloadFilter) =>
       database.selectRows(
         downloadRowSchema,
         `SELECT 'track' AS kind, id, started_at FROM rides
-         WHERE ${parentId ? "id = ?1" : "?1 IS NULL"} AND chunk_count > (SELECT count(*) FROM track_chunks WHERE ride_id = rides.id)
+         WHERE ${parentId ? "id = ?1" : "?1 IS NULL"} AND ?2 IS NOT 'photo'
+           AND chunk_count > (SELECT count(*) FROM track_chunks WHERE ride_id = rides.id)
          UNION ALL
          SELECT 'photo', media.id, coalesce(started_at, created_at) FROM media LEFT JOIN rides ON rides.id = parent_id
-         WHERE ${parentId ? "parent_id = ?1" : "?1 IS NULL"} AND kind = 'photo'
+         WHERE ${parentId ? "parent_id = ?1" : "?1 IS NULL"} AND ?2 IS NOT 'track' AND kind = 'photo'
            AND media.id NOT IN (SELECT media_id FROM photo_files WHERE upload_state <> 'downloading')
          ORDER BY started_at DESC, kind DESC`,
-        [parentId],
+        [parentId ?? null, kind ?? null],
       ),
 
     async findFirstMissingChunkIndex(rideId: string): Promise<number> {

@@ -10,6 +10,9 @@ import { createTransferRepository } from "../repositories/transferRepository";
 import { recordDescriptors } from "./descriptors";
 import { createFileTransfers } from "./fileTransfers";
 
+/** A track's small pages are bound by latency. Photos go singly, so that each fits the timeout on a slow connection. */
+const TRACK_DOWNLOAD_CONCURRENCY = 4;
+
 type Dependencies = {
   services: Pick<Services, "clock" | "files" | "network" | "appState">;
   accountId: string;
@@ -40,7 +43,11 @@ export function createAccountSync({ services, accountId, database, api, priority
     pushRoutes: [...priorityRoutes, { types: otherTypes, sendRecords: syncApi.pushRecords }],
     fetchPage: syncApi.pullRecords,
     refreshSteps,
-    transferQueues: [fileTransfers.listUploads, () => fileTransfers.listDownloads(null)],
+    transferQueues: [
+      { listTransfers: fileTransfers.listUploads },
+      { listTransfers: () => fileTransfers.listDownloads({ kind: "track" }), concurrency: TRACK_DOWNLOAD_CONCURRENCY },
+      { listTransfers: () => fileTransfers.listDownloads({ kind: "photo" }) },
+    ],
   });
 
   // Needs no network or session. The first run finishes a cleanup that a kill interrupted.
@@ -59,7 +66,8 @@ export function createAccountSync({ services, accountId, database, api, priority
     ...service,
     waitUntilIdle,
     /** Downloads the track and photos of one ride, or the photos of one roadbook, without waiting for the queue. */
-    downloadNow: (parentId: string) => service.transferNow(() => fileTransfers.listDownloads(parentId)),
+    downloadNow: (parentId: string) =>
+      service.transferNow({ listTransfers: () => fileTransfers.listDownloads({ parentId }) }),
     async close(): Promise<void> {
       unsubscribe();
       await Promise.all([service.stop(), waitUntilIdle()]);

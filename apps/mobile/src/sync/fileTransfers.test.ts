@@ -85,9 +85,21 @@ describe("downloads", () => {
     expect(routes).toEqual([ids[1], ids[0], ids[2]].map((id) => `GET /rides/${id}/track`));
   });
 
+  it("downloads other tracks while one request is in flight", async () => {
+    const { second, ids } = await uploadRides([2_000, 1_000]);
+    const newestDownload = second.network.holdResponse(`GET /rides/${ids[0]}/track`);
+    const olderDownload = second.network.holdResponse(`GET /rides/${ids[1]}/track`);
+    await second.account.sync.syncNow();
+    await Promise.all([newestDownload.waitUntilHeld(), olderDownload.waitUntilHeld()]);
+    newestDownload.release();
+    olderDownload.release();
+    await second.waitUntilIdle();
+    expect(await Promise.all(ids.map((id) => getSyncState(second, id)))).toEqual(["synced", "synced"]);
+  });
+
   it("downloads an opened ride while the queue is busy with another", async () => {
     const { second, ids } = await uploadRides([1_000, 2_000], { photoCount: 1 });
-    const queuedDownload = second.network.holdResponse(TRACK_DOWNLOAD);
+    const queuedDownload = second.network.holdResponse("GET /media");
     await second.account.sync.syncNow();
     await queuedDownload.waitUntilHeld();
     await second.account.sync.downloadNow(ids[0]);

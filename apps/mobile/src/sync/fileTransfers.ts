@@ -3,7 +3,7 @@ import { hasErrorCode, isRefusal, type Transfer } from "@gravelnote/sync";
 import type { SyncApi } from "../api/syncApi";
 import type { FileService } from "../platform/deviceTypes";
 import { getPhotoPath } from "../repositories/photoPaths";
-import type { TransferRepository } from "../repositories/transferRepository";
+import type { DownloadFilter, TransferRepository } from "../repositories/transferRepository";
 
 type Dependencies = { accountId: string; syncApi: SyncApi; files: FileService; transfers: TransferRepository };
 
@@ -44,9 +44,9 @@ export function createFileTransfers({ accountId, syncApi, files, transfers }: De
       return mediaIds.map((id) => ({ key: `upload/${id}`, run: (signal) => uploadPhoto(id, signal) }));
     },
 
-    async listDownloads(parentId: string | null): Promise<Transfer[]> {
+    async listDownloads(filter: DownloadFilter): Promise<Transfer[]> {
       const downloaders = { track: downloadTrack, photo: downloadPhoto };
-      const downloads = await transfers.listDownloads(parentId);
+      const downloads = await transfers.listDownloads(filter);
       return downloads.map(({ kind, id }) => ({
         key: `${kind}/${id}`,
         run: (signal) => downloaders[kind](id, signal),
