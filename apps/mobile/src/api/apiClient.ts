@@ -1,12 +1,15 @@
-import { RequestError } from "@gravelnote/sync";
+import { type Rejection, RequestError } from "@gravelnote/sync";
 
 import type { Services } from "../platform/services";
 import { type ApiResponse, createForeignError, expectNoContent, parseJsonBody, throwIfFailed } from "./responses";
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-// A file download yields only a status, so this stands for the error body of a 404.
-const MISSING_PHOTO_BODY = JSON.stringify({ code: "not_found", message: "The server has no file for this photo" });
+// A file download yields only a status, so these stand for its error body.
+const PHOTO_ERRORS_BY_STATUS: Partial<Record<number, Rejection>> = {
+  404: { code: "not_found", message: "The server has no file for this photo" },
+  410: { code: "record_deleted", message: "The photo has been deleted" },
+};
 
 export type Credentials = {
   getToken(): Promise<string>;
@@ -84,7 +87,7 @@ export function createApiClient(
       const response = await sendAuthorized(async (headers, requestSignal) => {
         const fullUrl = httpClient.getUri({ url });
         const { status } = await files.downloadFile({ url: fullUrl, path, headers, signal: requestSignal });
-        return { status, body: status === 404 ? MISSING_PHOTO_BODY : "" };
+        return { status, body: JSON.stringify(PHOTO_ERRORS_BY_STATUS[status] ?? null) };
       }, signal);
       if (!(await files.hasFile(path))) throw createForeignError(response);
     },

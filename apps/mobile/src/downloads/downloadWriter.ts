@@ -5,6 +5,7 @@ import { UserFacingError } from "../api/describeError";
 import type { Schemas } from "../api/schemas";
 import type { Database, Reader } from "../db/database";
 import { findRecording } from "../recording/recordingRepository";
+import { findDownload } from "../repositories/events/downloadRepository";
 
 type Manifest = Schemas["EventDownload"];
 
@@ -66,6 +67,19 @@ export function createDownloadWriter(database: Database, eventId: string) {
 
     deletePhoto: (mediaId: string) =>
       database.runStatement("DELETE FROM event_photos WHERE event_id = ? AND media_id = ?", [eventId, mediaId]),
+
+    /** A waypoint can name a deleted photo, which must not count as missing. */
+    removeManifestPhoto: (mediaId: string) =>
+      database.runTransaction(async (transaction) => {
+        const manifest = (await findDownload(transaction, eventId))?.manifest;
+        if (!manifest) return;
+        const tracks = manifest.tracks.map((track) => ({
+          ...track,
+          photoIds: track.photoIds.filter((id) => id !== mediaId),
+        }));
+        const sql = "UPDATE event_downloads SET manifest = ? WHERE event_id = ?";
+        await transaction.runStatement(sql, [JSON.stringify({ ...manifest, tracks }), eventId]);
+      }),
 
     setMapByteCount: (byteCount: number) =>
       database.runStatement("UPDATE event_downloads SET map_byte_count = ? WHERE event_id = ?", [byteCount, eventId]),

@@ -1,7 +1,7 @@
 import { expect, it, vi } from "vitest";
 
 import type { TrackOptions } from "../../../../dev/seed/seedEvent";
-import { editRecord } from "../../../../test/apiRecords";
+import { buildTombstone, editRecord } from "../../../../test/apiRecords";
 import { setUpEventSuite } from "../../../../test/sync/eventSuite";
 import { buildErrorResponse } from "../../../../test/sync/testNetwork";
 import { createRecorder } from "../recording/recorder";
@@ -93,6 +93,24 @@ it("finishes without a photo that the organiser has not uploaded", async () => {
   context.phone.network.interceptOnce("GET /media", async () => buildErrorResponse(404, "not_found"));
 
   expect(await downloadEvent(context)).toMatchObject({ missingPhotoCount: 1, mapByteCount: 1_000_000 });
+});
+
+async function setUpDeletedPhoto(): Promise<Context> {
+  const context = await setUpJoinedEvent();
+  await context.organiser.storeRecords([buildTombstone(context.track.photo)]);
+  return context;
+}
+
+it("completes although a waypoint names a deleted photo", async () => {
+  expect(await downloadEvent(await setUpDeletedPhoto())).toMatchObject({ state: "complete" });
+});
+
+it("leaves a deleted photo out of the roadbook", async () => {
+  const context = await setUpDeletedPhoto();
+  await downloadEvent(context);
+
+  const download = await context.phone.account.downloads.getTrack(context.event.id, context.track.id);
+  expect(download?.roadbook.waypoints.filter(({ photoId }) => photoId !== null)).toEqual([]);
 });
 
 it("fetches a missing photo in the next download", async () => {

@@ -78,8 +78,9 @@ async function downloadPhotos(context: DownloadContext, photoIds: string[], stor
       await api.downloadPhoto({ url: `/media/${mediaId}`, path, signal });
       await writer.insertPhoto(mediaId);
     } catch (error) {
+      if (hasErrorCode(error, "record_deleted")) await writer.removeManifestPhoto(mediaId);
       // 404: the organiser has not uploaded the file yet. The next download requests it again.
-      if (!hasErrorCode(error, "not_found")) throw error;
+      else if (!hasErrorCode(error, "not_found")) throw error;
     }
   }
   for (const mediaId of unusedIds) {

@@ -41,6 +41,18 @@ export function buildRoadbook(
   };
 }
 
+/** Returns `roadbook` without the photos for which `isDeleted` is true. */
+export function omitDeletedPhotos(roadbook: Roadbook, isDeleted: (photoId: string) => boolean): Roadbook {
+  const waypoints = roadbook.waypoints.map((waypoint) =>
+    waypoint.photoId !== null && isDeleted(waypoint.photoId) ? { ...waypoint, photoId: null } : waypoint,
+  );
+  return { ...roadbook, waypoints };
+}
+
+export function listWaypointPhotoIds(waypoints: readonly Waypoint[]): string[] {
+  return waypoints.flatMap(({ photoId }) => photoId ?? []);
+}
+
 /** Puts `innerWaypoints` between a start and a finish. */
 export function addStartAndFinish(track: RoadbookTrack, innerWaypoints: readonly WaypointInput[]): WaypointInput[] {
   return [

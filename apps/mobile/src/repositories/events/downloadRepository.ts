@@ -1,8 +1,8 @@
-import { roadbookSchema } from "@gravelnote/domain/roadbook";
+import { omitDeletedPhotos, roadbookSchema } from "@gravelnote/domain/roadbook";
 import { z } from "zod";
 
 import type { Schemas } from "../../api/schemas";
-import type { Database } from "../../db/database";
+import type { Database, Reader } from "../../db/database";
 import { createJsonColumn } from "../../db/parseRows";
 import type { FileService } from "../../platform/deviceTypes";
 import { getEventPhotoPath } from "../photoPaths";
@@ -49,15 +49,17 @@ const DOWNLOADS_SQL = `
     (SELECT json_group_array(media_id) FROM event_photos WHERE event_id = event_downloads.event_id) AS photo_ids
   FROM event_downloads`;
 
+export function findDownload(reader: Reader, eventId: string): Promise<StoredDownload | null> {
+  return reader.selectFirstRow(downloadRowSchema, `${DOWNLOADS_SQL} WHERE event_id = ?`, [eventId]);
+}
+
 export type DownloadRepository = ReturnType<typeof createDownloadRepository>;
 
 type Dependencies = { accountId: string; database: Database; files: FileService };
 
 /** Reads what has been downloaded of each event. */
 export function createDownloadRepository({ accountId, database, files }: Dependencies) {
-  function getDownload(eventId: string): Promise<StoredDownload | null> {
-    return database.selectFirstRow(downloadRowSchema, `${DOWNLOADS_SQL} WHERE event_id = ?`, [eventId]);
-  }
+  const getDownload = (eventId: string) => findDownload(database, eventId);
 
   return {
     getDownload,
@@ -72,7 +74,9 @@ export function createDownloadRepository({ accountId, database, files }: Depende
         "SELECT data FROM event_roadbooks WHERE event_id = ? AND id = ? AND version = ?",
         [eventId, track.roadbookId, track.roadbookVersion],
       );
-      return row && { roadbook: row.data, checkpoints: track.checkpoints };
+      if (!row) return null;
+      const roadbook = omitDeletedPhotos(row.data, (photoId) => !track.photoIds.includes(photoId));
+      return { roadbook, checkpoints: track.checkpoints };
     },
 
     async getPhotoUri(mediaId: string): Promise<string | null> {

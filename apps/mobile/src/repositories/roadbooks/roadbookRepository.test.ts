@@ -7,11 +7,13 @@ import {
 } from "@gravelnote/domain/roadbook";
 import { describe, expect, it } from "vitest";
 
+import { buildPhotoRecord } from "../../../../../test/apiRecords";
 import { createMemoryServices } from "../../../../../test/memory/memoryServices";
 import { openTestAccount } from "../../../../../test/memory/testAccount";
 import { saveTestRide } from "../../../../../test/memory/testRides";
 import { createTrackPoints } from "../../../../../test/roadbookTracks";
 import { getPhotoPath } from "../photoPaths";
+import { mergeRemoteRecords } from "../records/remoteRecords";
 import { type EditorSession, type EditorTarget, openEditorSession } from "./openEditorSession";
 import { createRoadbookRepository } from "./roadbookRepository";
 import { PhotoNotDownloadedError } from "./saveRoadbook";
@@ -69,6 +71,24 @@ describe("saveRoadbook", () => {
     const reopened = await openSession({ roadbookId });
     await account.roadbooks.saveRoadbook({ ...reopened, draft: removeWaypoint(reopened, 1) });
     expect(await account.media.listMedia(roadbookId)).toEqual([]);
+  });
+
+  it("keeps a photo that has arrived without the other phone's edit that uses it", async () => {
+    const { account, session, openSession } = await createEditingPhone();
+    const { roadbookId } = await account.roadbooks.saveRoadbook(session);
+    const photo = buildPhotoRecord({ type: "roadbook", id: roadbookId });
+    await account.database.runTransaction((transaction) => mergeRemoteRecords(transaction, [photo]));
+    await account.roadbooks.saveRoadbook(await openSession({ roadbookId }));
+    expect(await account.media.getMedia(photo.id)).not.toBeNull();
+  });
+
+  it("leaves out a waypoint's photo that has been deleted", async () => {
+    const { account, session } = await createEditingPhone();
+    const { roadbookId } = await account.roadbooks.saveRoadbook(session);
+    const [photo] = await account.media.listMedia(roadbookId);
+    await account.media.deleteMedia(photo?.id ?? "");
+    const roadbook = await account.roadbooks.getRoadbook(roadbookId);
+    expect(roadbook?.waypoints.map(({ photoId }) => photoId)).toEqual([null, null, null]);
   });
 
   it("stores nothing while a photo of the ride is not on this phone", async () => {

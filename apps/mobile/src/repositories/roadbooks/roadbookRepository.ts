@@ -1,9 +1,16 @@
 import type { LatLon } from "@gravelnote/domain/geometry";
-import { decodeRoutePreview, type Roadbook } from "@gravelnote/domain/roadbook";
+import {
+  decodeRoutePreview,
+  listWaypointPhotoIds,
+  omitDeletedPhotos,
+  type Roadbook,
+} from "@gravelnote/domain/roadbook";
 import { z } from "zod";
 
 import { createJsonColumn } from "../../db/parseRows";
+import { mediaDescriptor } from "../../sync/descriptors/media";
 import { roadbookDescriptor } from "../../sync/descriptors/roadbook";
+import { loadVersions } from "../records/recordTables";
 import { SYNC_STATE_TABLES, type SyncStateRepository } from "../syncStateRepository";
 import { findAttachment, type ListAttachments, listNewDrafts, listRoadbooks } from "./listRoadbooks";
 import { type SaveRoadbookDependencies, type SaveRoadbookInput, saveRoadbook } from "./saveRoadbook";
@@ -27,7 +34,14 @@ type Dependencies = SaveRoadbookDependencies & { syncStates: SyncStateRepository
 export function createRoadbookRepository(dependencies: Dependencies) {
   const { database, records, drafts, listAttachments } = dependencies;
   return {
-    getRoadbook: (id: string): Promise<Roadbook | null> => records.getData(database, roadbookDescriptor, id),
+    /** A waypoint can name a deleted photo, if another phone removed it in an edit that lost. It is left out. */
+    async getRoadbook(id: string): Promise<Roadbook | null> {
+      const roadbook = await records.getData(database, roadbookDescriptor, id);
+      if (!roadbook) return null;
+      const getKey = (photoId: string) => ({ type: mediaDescriptor.type, id: photoId });
+      const getVersion = await loadVersions(database, listWaypointPhotoIds(roadbook.waypoints).map(getKey));
+      return omitDeletedPhotos(roadbook, (photoId) => getVersion(getKey(photoId))?.deleted === true);
+    },
 
     listRoadbooks: () => listRoadbooks(dependencies),
 

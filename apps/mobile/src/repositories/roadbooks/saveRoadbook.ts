@@ -1,4 +1,10 @@
-import { buildRoadbook, type RoadbookDraft, type RoadbookTrack, type Waypoint } from "@gravelnote/domain/roadbook";
+import {
+  buildRoadbook,
+  listWaypointPhotoIds,
+  type RoadbookDraft,
+  type RoadbookTrack,
+  type Waypoint,
+} from "@gravelnote/domain/roadbook";
 import { v4 as createUuid } from "uuid";
 
 import type { Database } from "../../db/database";
@@ -79,7 +85,8 @@ export async function saveRoadbook(dependencies: SaveRoadbookDependencies, input
         roadbookId,
       ]);
       await insertMedia(transaction, records, copiedPhotos);
-      for (const photoId of previousPhotoIds) {
+      // A photo that no waypoint here has used is kept: it can belong to another phone's edit, which can still win.
+      for (const photoId of listWaypointPhotoIds(previous?.waypoints ?? [])) {
         if (!usedPhotoIds.has(photoId)) await records.deleteRecord(transaction, mediaDescriptor, photoId);
       }
       await transaction.runStatement("DELETE FROM roadbook_drafts WHERE id = ?", [draftId]);
