@@ -1,12 +1,14 @@
 import { z } from "zod";
 
+import type { Account } from "../../apps/mobile/src/openAccount";
 import { recordDescriptors } from "../../apps/mobile/src/sync/descriptors";
 import type { TestPhone } from "./testPhone";
 
 const rowSchema = z.object({ id: z.string(), updatedAt: z.int(), data: z.string() });
 
-/** Everything on a phone that sync must make equal: live records with their versions, and files. */
-export async function takeSnapshot({ account, services }: TestPhone) {
+export type LiveRecord = z.output<typeof rowSchema> & { type: string };
+
+export async function listLiveRecords(account: Account): Promise<LiveRecord[]> {
   const records = [];
   for (const { type, table } of recordDescriptors) {
     const rows = await account.database.selectRows(
@@ -17,6 +19,12 @@ export async function takeSnapshot({ account, services }: TestPhone) {
     );
     records.push(...rows.map((row) => ({ type, ...row })));
   }
+  return records;
+}
+
+/** Everything on a phone that sync must make equal: live records with their versions, and files. */
+export async function takeSnapshot({ account, services }: TestPhone) {
+  const records = await listLiveRecords(account);
   const files = Object.fromEntries([...services.files.contents].map(([path, file]) => [path, file.toString("base64")]));
   return { records, files };
 }
