@@ -38,7 +38,7 @@ describe("a track's checkpoints", () => {
       await phone.checkpoints.addCheckpoint(phone.trackId, { ...TEST_CHECKPOINT, code: `CP${number}` });
     }
     await openConsole(phone, ...TRACK_PATH);
-    await screen.findByText("Limit of 500 reached");
+    await screen.findByText(/^Limit of 500 reached/);
     await screen.findByLabelText("More actions for CP1");
     expect(listItemNames().length).toBeLessThan(50);
   });

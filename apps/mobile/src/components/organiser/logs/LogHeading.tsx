@@ -10,8 +10,8 @@ type LogHeadingProps = { riderName: string; checkpoint: CheckpointLabel | undefi
 export function LogHeading({ riderName, checkpoint, details }: LogHeadingProps) {
   return (
     <View>
-      <View className="flex-row items-start justify-between gap-3">
-        <Text variant="subheading" numberOfLines={2} className="flex-1 pt-0.5">
+      <View className="flex-row flex-wrap items-start justify-between gap-x-3">
+        <Text variant="subheading" numberOfLines={2} className="grow basis-2/5 pt-0.5">
           {riderName}
         </Text>
         {checkpoint && (
@@ -19,7 +19,7 @@ export function LogHeading({ riderName, checkpoint, details }: LogHeadingProps) 
             size="small"
             value={`${checkpoint.code} · ${formatNumber(checkpoint.points)}`}
             unit="pts"
-            className="max-w-[60%]"
+            className="max-w-full"
           />
         )}
       </View>
