@@ -84,6 +84,21 @@ describe("delivery order", () => {
     expect(await listStoredPoints(phone)).toEqual((await recordBatches(batches)).points);
   });
 
+  it("runs a command while batches arrive as fast as they are stored", async () => {
+    const { account, recorder, deliverFixes } = await startRecording();
+    const remainingBatches = splitFixes(createStraightFixes({ durationS: 99 }), 1);
+    const deliveries: Promise<void>[] = [];
+    const deliverNextBatch = () => deliveries.push(...remainingBatches.splice(0, 1).map(deliverFixes));
+    const unsubscribe = account.database.subscribe(deliverNextBatch);
+    deliverNextBatch();
+    deliverNextBatch();
+    await deliveries[0];
+    await recorder.pause();
+    unsubscribe();
+    await Promise.all(deliveries);
+    expect(remainingBatches).not.toHaveLength(0);
+  });
+
   it("keeps fixes from before Pause that arrive after it", async () => {
     const phone = await startRecording();
     phone.services.clock.advanceTime(10_000);

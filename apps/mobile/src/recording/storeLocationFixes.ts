@@ -37,16 +37,21 @@ function needsLocationUpdates(recording: Recording | null): boolean {
   return recording.lastActiveAt < pausedAt + PAUSED_UPDATES_DURATION_MS;
 }
 
-/** Writes each waiting batch in a transaction of its own. The caller holds `runtime.mutex`. */
+/**
+ * Writes each waiting batch in a transaction of its own. The caller holds `runtime.mutex`.
+ * A batch that arrives meanwhile is left to its own call, so that a stream of batches cannot starve a command.
+ */
 export async function flushUnstoredBatches(runtime: RecorderRuntime): Promise<void> {
   const { unstoredBatches, writeStatus } = runtime;
   try {
-    while (unstoredBatches[0]) {
-      await storeBatch(runtime, unstoredBatches[0]);
+    for (const batch of [...unstoredBatches]) {
+      await storeBatch(runtime, batch);
       unstoredBatches.shift();
     }
-  } finally {
-    writeStatus.setState({ hasFailed: unstoredBatches.length > 0 });
+    writeStatus.setState({ hasFailed: false });
+  } catch (error) {
+    writeStatus.setState({ hasFailed: true });
+    throw error;
   }
 }
 
