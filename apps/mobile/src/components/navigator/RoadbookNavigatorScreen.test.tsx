@@ -98,7 +98,7 @@ describe("without a position", () => {
   it("shows No GPS after 10 s without a fix", async () => {
     const { services } = await startRiding(100);
     services.clock.advanceTime(10_001);
-    expect(await screen.findByText("No GPS", {}, { timeout: 10_000 })).toBeOnTheScreen();
+    expect(await screen.findByText("No GPS")).toBeOnTheScreen();
   });
 
   it("offers Settings when location is denied", async () => {

@@ -160,7 +160,7 @@ describe("warnings", () => {
     const phone = await startRide();
     phone.services.clock.advanceTime(10_001);
 
-    expect(await screen.findByText("GPS signal lost", {}, { timeout: 10_000 })).toBeOnTheScreen();
+    expect(await screen.findByText("GPS signal lost")).toBeOnTheScreen();
   });
 
   it("warns below 15% battery", async () => {
