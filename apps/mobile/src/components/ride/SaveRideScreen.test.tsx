@@ -113,14 +113,16 @@ describeOnAndroid("the back button", () => {
   });
 
   it("leaves the rider on the Ride tab when a save ends after it", async () => {
-    const { services, account } = await stopRide();
-    const { promise, resolve: releaseDatabase } = Promise.withResolvers<void>();
-    void account.database.runTransaction(() => promise);
+    const { services } = await stopRide();
+    // Stopping location updates is the last step of a save.
+    const { promise, resolve: finishSave } = Promise.withResolvers<void>();
+    const stopUpdates = jest.spyOn(services.location, "stopRecordingUpdates").mockReturnValue(promise);
     await pressButton("Save ride");
+    await waitFor(() => expect(stopUpdates).toHaveBeenCalled());
     await pressHardwareBack();
-    releaseDatabase();
+    await act(async () => finishSave());
 
-    await waitFor(() => expect(services.haptics.playedKinds.at(-1)).toBe("success"));
+    expect(services.haptics.playedKinds.at(-1)).toBe("success");
     expect(await screen.findByRole("button", { name: "Start" })).toBeOnTheScreen();
   });
 });
