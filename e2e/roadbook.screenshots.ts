@@ -121,7 +121,7 @@ test("rows with the longest hazard", async ({ account, openPhone }) => {
 const UNOPENED_STATES = [
   { fault: "stall", name: "loading", editorText: "Reading the route", navigatorText: "Opening the roadbook" },
   { fault: "fail", name: "error", editorText: "Couldn't open", navigatorText: "Couldn't open" },
-  { fault: "empty", name: "missing", editorText: "This roadbook was deleted", navigatorText: "This roadbook is gone" },
+  { fault: "empty", name: "missing", editorText: "was deleted", navigatorText: "was deleted" },
 ] as const;
 
 for (const { fault, name, editorText, navigatorText } of UNOPENED_STATES) {

@@ -42,6 +42,7 @@ test("Track Run from start to finish", async ({ phone }) => {
   }
   await captureScreen(page, "track-run-logged");
   await phone.pressButton("CP2 logged");
+  await phone.expectText("CP2 is already logged");
   await captureScreen(page, "track-run-existing-log");
   await phone.pressButton("OK");
 
@@ -57,6 +58,7 @@ test("Track Run from start to finish", async ({ phone }) => {
   await phone.pressButton(/^Checkpoints/);
   await captureScreen(page, "track-run-checkpoints");
   await phone.pressButton("Log Checkpoint CP4");
+  await phone.expectText("Not within checkpoint range");
   await captureScreen(page, "track-run-out-of-range");
   await phone.pressButton("OK");
   await page.getByRole("dialog").getByRole("button", { name: "Close" }).click();

@@ -1,4 +1,5 @@
 import type { RoadbookRow } from "@gravelnote/domain/roadbook";
+import { clsx } from "clsx";
 import Camera from "lucide-react-native/icons/camera";
 import { View } from "react-native";
 
@@ -19,8 +20,13 @@ export function CompactTile({ row, isLast }: { row: RoadbookRow; isLast: boolean
   const { waypoint } = row;
   const hazard = formatHazard(waypoint);
   const isHazardInline = hazard !== null && hazard.length <= MAX_INLINE_HAZARD_LENGTH;
+  const hasHazardBand = hazard !== null && !isHazardInline;
   const isCompactLayout = useIsCompactLayout();
   const tulipSize = isCompactLayout ? 76 : 92;
+  const directionsClasses = clsx(
+    "uppercase",
+    isCompactLayout ? "text-[16px] leading-[18px]" : "text-[19px] leading-[22px]",
+  );
   return (
     <View className="border-navigator-text border-b-2">
       <View className="flex-row">
@@ -30,18 +36,17 @@ export function CompactTile({ row, isLast }: { row: RoadbookRow; isLast: boolean
         </View>
         <View className="flex-1 justify-between gap-0.5 py-1.5 pr-1.5 pl-2">
           <View>
-            {hazard !== null && (
+            {isHazardInline && (
               <Text variant="display" color="navigator-hazard-text" className="text-[20px] uppercase leading-[23px]">
-                {isHazardInline ? hazard : formatHazardMarks(waypoint.hazardLevel)}
+                {hazard}
               </Text>
             )}
-            <Text
-              variant="display"
-              color="navigator-text"
-              className={
-                isCompactLayout ? "text-[16px] uppercase leading-[18px]" : "text-[19px] uppercase leading-[22px]"
-              }
-            >
+            <Text variant="display" color="navigator-text" className={directionsClasses}>
+              {hasHazardBand && (
+                <Text variant="display" color="navigator-hazard-text" className={directionsClasses}>
+                  {`${formatHazardMarks(waypoint.hazardLevel)} `}
+                </Text>
+              )}
               {formatDirections(row)}
             </Text>
             {waypoint.note !== null && (
@@ -56,7 +61,7 @@ export function CompactTile({ row, isLast }: { row: RoadbookRow; isLast: boolean
           </View>
         </View>
       </View>
-      {hazard !== null && !isHazardInline && <HazardBand hazard={hazard} />}
+      {hasHazardBand && <HazardBand hazard={hazard} />}
     </View>
   );
 }

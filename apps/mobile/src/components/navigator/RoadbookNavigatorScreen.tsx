@@ -1,4 +1,3 @@
-import BookX from "lucide-react-native/icons/book-x";
 import { View } from "react-native";
 
 import { useAccount } from "../../contexts/AccountContext";
@@ -6,10 +5,10 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
 import { useDownloadOnOpen } from "../../hooks/useDownloadOnOpen";
 import type { RootScreenProps } from "../../navigation/rootStack";
-import { EmptyState } from "../common/EmptyState";
 import { ErrorState } from "../common/ErrorState";
 import { LoadingState } from "../common/LoadingState";
 import { MapHeaderBar } from "../common/MapHeaderBar";
+import { DeletedRoadbookState } from "../roadbook/DeletedRoadbookState";
 import { openNavigatorSession } from "./openNavigatorSession";
 import { RoadbookNavigator } from "./RoadbookNavigator";
 
@@ -39,9 +38,7 @@ export function RoadbookNavigatorScreen({ route }: RootScreenProps<"RoadbookNavi
     <View className="flex-1 bg-navigator-background">
       {query.isPending && <LoadingState label="Opening the roadbook" />}
       {query.isError && <ErrorState title="Couldn't open this roadbook" onRetry={query.refetch} />}
-      {query.isSuccess && (
-        <EmptyState icon={BookX} title="This roadbook is gone" message="It was deleted. Go back and choose another." />
-      )}
+      {query.isSuccess && <DeletedRoadbookState />}
       <MapHeaderBar />
     </View>
   );

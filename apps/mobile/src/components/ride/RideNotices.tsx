@@ -43,7 +43,7 @@ export function RideNotices({ blocker, isSignalLost, isCameraDenied, isRecovered
           tone="danger"
           icon={blocker.icon}
           title={blocker.title}
-          message="Not recording. Your ride so far is safe."
+          message="No track is added. Your ride so far is safe."
           action={
             blocker.remedy === "prompt"
               ? { label: "Allow", onPress: () => requestPermission("foreground") }

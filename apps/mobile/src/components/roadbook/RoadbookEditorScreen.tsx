@@ -1,14 +1,12 @@
-import ScrollText from "lucide-react-native/icons/scroll-text";
-
 import type { RootScreenProps } from "../../navigation/rootStack";
-import { EmptyState } from "../common/EmptyState";
 import { ErrorState } from "../common/ErrorState";
 import { LoadingState } from "../common/LoadingState";
 import { StackScreen } from "../common/StackScreen";
+import { DeletedRoadbookState } from "./DeletedRoadbookState";
 import { RoadbookEditor } from "./editor/RoadbookEditor";
 import { useEditorSession } from "./useEditorSession";
 
-export function RoadbookEditorScreen({ route, navigation }: RootScreenProps<"RoadbookEditor">) {
+export function RoadbookEditorScreen({ route }: RootScreenProps<"RoadbookEditor">) {
   const { session, status, retry } = useEditorSession(route.params);
   if (session) return <RoadbookEditor key={session.draftId} session={session} />;
   return (
@@ -22,14 +20,7 @@ export function RoadbookEditorScreen({ route, navigation }: RootScreenProps<"Roa
           onRetry={retry}
         />
       )}
-      {status === "missing" && "roadbookId" in route.params && (
-        <EmptyState
-          icon={ScrollText}
-          title="This roadbook was deleted"
-          message="Your other roadbooks are in History."
-          action={{ label: "Go back", variant: "strong", onPress: navigation.goBack }}
-        />
-      )}
+      {status === "missing" && "roadbookId" in route.params && <DeletedRoadbookState />}
     </StackScreen>
   );
 }
