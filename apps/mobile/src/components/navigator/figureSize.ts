@@ -7,7 +7,7 @@ const FIGURE_SIZES = [
 const DIGIT_WIDTH_EM = 0.48;
 const UNIT_CHARACTER_WIDTH_EM = 0.28;
 /** The two gutters, and a gap wide enough that the two figures never read as one. */
-const RESERVED_WIDTH = 2 * 14 + 36;
+const RESERVED_WIDTH = 2 * 14 + 56;
 const MAX_FONT_SCALE = 1.3;
 
 type FigureRow = { digits: string; unit: string; width: number; fontScale: number };

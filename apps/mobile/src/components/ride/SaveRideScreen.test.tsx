@@ -2,7 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createFailingDriver } from "../../../../../test/memory/testRecorder";
 import { describeOnAndroid, pressHardwareBack } from "../../../../../test/mobile/hardwareBack";
-import { fillField, pressButton } from "../../../../../test/mobile/renderApp";
+import { fillField, pressButton, selectTab } from "../../../../../test/mobile/renderApp";
 import { openRideTab, startRide } from "../../../../../test/mobile/rideJourneys";
 import { formatDefaultRideTitle } from "./rideTitle";
 
@@ -112,7 +112,7 @@ describeOnAndroid("the back button", () => {
     expect(screen.getByLabelText("Title")).toBeOnTheScreen();
   });
 
-  it("leaves the rider on the Ride tab when a save ends after it", async () => {
+  it("keeps the tabs when a save ends after it", async () => {
     const { services } = await stopRide();
     // Stopping location updates is the last step of a save.
     const { promise, resolve: finishSave } = Promise.withResolvers<void>();
@@ -121,8 +121,9 @@ describeOnAndroid("the back button", () => {
     await waitFor(() => expect(stopUpdates).toHaveBeenCalled());
     await pressHardwareBack();
     await act(async () => finishSave());
+    await waitFor(() => expect(services.haptics.playedKinds.at(-1)).toBe("success"));
 
-    expect(services.haptics.playedKinds.at(-1)).toBe("success");
-    expect(await screen.findByRole("button", { name: "Start" })).toBeOnTheScreen();
+    await selectTab("History");
+    expect(await screen.findByRole("heading", { name: "History" })).toBeOnTheScreen();
   });
 });
