@@ -14,6 +14,6 @@ const services = createDeviceServices({
   mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
 });
 
-defineLocationTask((fixes) => storeLocationFixes(services, fixes));
+defineLocationTask(async (fixes) => storeLocationFixes(services, await services.fixTimeAligner.alignBatch(fixes)));
 
 registerRootComponent(() => createElement(App, { services }));

@@ -8,6 +8,7 @@ import { createHapticsService } from "./hapticsService";
 import { createHttpClient } from "./httpClient";
 import { createKeepAwakeService } from "./keepAwakeService";
 import { createLinkService } from "./linkService";
+import { createFixTimeAligner, type FixTimeAligner } from "./location/fixTimeAligner";
 import { createLocationService } from "./location/locationService";
 import { createMapServices } from "./mapbox/mapServices";
 import { createNetworkService } from "./networkService";
@@ -17,7 +18,9 @@ import { createSqliteDriver } from "./sqliteDriver";
 
 type BuildSettings = { apiUrl: string | undefined; mapboxToken: string | undefined };
 
-export function createDeviceServices({ apiUrl, mapboxToken }: BuildSettings): Services {
+type DeviceServices = Services & { fixTimeAligner: FixTimeAligner };
+
+export function createDeviceServices({ apiUrl, mapboxToken }: BuildSettings): DeviceServices {
   if (!apiUrl) {
     throw new Error(
       "EXPO_PUBLIC_API_URL is not set. Set it to the server's address, or start Metro with `npm run dev`.",
@@ -25,15 +28,19 @@ export function createDeviceServices({ apiUrl, mapboxToken }: BuildSettings): Se
   }
   const appState = createAppStateService();
   const network = createNetworkService({ appState });
+  const clock = { now: () => Date.now() };
+  const secureStorage = createSecureStorage();
+  const fixTimeAligner = createFixTimeAligner({ clock, secureStorage });
 
   return {
     databases: createDatabaseRegistry(createSqliteDriver()),
     httpClient: createHttpClient(apiUrl),
-    clock: { now: () => Date.now() },
-    location: createLocationService({ appState }),
+    clock,
+    fixTimeAligner,
+    location: createLocationService({ appState, fixTimeAligner }),
     camera: createCameraService(),
     files: createFileService(),
-    secureStorage: createSecureStorage(),
+    secureStorage,
     network,
     appState,
     battery: createBatteryService(),

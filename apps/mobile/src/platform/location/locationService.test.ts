@@ -4,6 +4,7 @@ import { PermissionsAndroid, Platform } from "react-native";
 
 import { createMemoryServices } from "../../../../../test/memory/memoryServices";
 import { createNativeLocation } from "../../../../../test/mobile/nativeLocations";
+import { createFixTimeAligner } from "./fixTimeAligner";
 import { createLocationService } from "./locationService";
 import { LOCATION_TASK_NAME } from "./locationTask";
 import { WATCH_RETRY_DELAY_MS } from "./watchPosition";
@@ -27,8 +28,9 @@ const GRANTED = { status: Location.PermissionStatus.GRANTED, granted: true, canA
 const DENIED = { ...GRANTED, status: Location.PermissionStatus.DENIED, granted: false };
 
 function setUpService() {
-  const { appState } = createMemoryServices();
-  return { appState, location: createLocationService({ appState }) };
+  const { appState, clock, secureStorage } = createMemoryServices();
+  const fixTimeAligner = createFixTimeAligner({ clock, secureStorage });
+  return { appState, clock, location: createLocationService({ appState, fixTimeAligner }) };
 }
 
 beforeEach(() => {
@@ -144,6 +146,19 @@ describe("the position watch", () => {
     setUpService().location.watchPosition(onFix);
     native.watchPositionAsync.mock.lastCall?.[1](createNativeLocation(1000));
     expect(onFix).toHaveBeenCalledWith(expect.objectContaining({ t: 1000, headingDeg: 90, isMocked: false }));
+  });
+
+  test("dates live fixes by the phone's clock", () => {
+    const { clock, location } = setUpService();
+    const onFix = jest.fn();
+    location.watchPosition(onFix);
+
+    for (let index = 0; index < 5; index++) {
+      clock.advanceTime(1_000);
+      native.watchPositionAsync.mock.lastCall?.[1](createNativeLocation(clock.now() - 3_600_000));
+    }
+
+    expect(onFix).toHaveBeenLastCalledWith(expect.objectContaining({ t: clock.now() }));
   });
 
   test("never opens Android's network location dialog", () => {

@@ -2,6 +2,7 @@ import { Mutex } from "async-mutex";
 import * as Location from "expo-location";
 
 import type { AppStateService, LocationService } from "../deviceTypes";
+import type { FixTimeAligner } from "./fixTimeAligner";
 import { getAccess, requestBackgroundPermission, requestForegroundPermission } from "./locationAccess";
 import { LOCATION_TASK_NAME } from "./locationTask";
 import { watchPosition } from "./watchPosition";
@@ -22,7 +23,9 @@ const RECORDING_OPTIONS: Location.LocationTaskOptions = {
   },
 };
 
-export function createLocationService({ appState }: { appState: AppStateService }): LocationService {
+type Dependencies = { appState: AppStateService; fixTimeAligner: FixTimeAligner };
+
+export function createLocationService({ appState, fixTimeAligner }: Dependencies): LocationService {
   // Keeps a quick stop and start in order, because stopping takes two native calls.
   const mutex = new Mutex();
   let isStartDeferred = false;
@@ -54,7 +57,7 @@ export function createLocationService({ appState }: { appState: AppStateService 
     getAccess,
     requestForegroundPermission,
     requestBackgroundPermission,
-    watchPosition,
+    watchPosition: (onFix) => watchPosition((fix) => onFix(fixTimeAligner.alignLiveFix(fix))),
     startRecordingUpdates,
     stopRecordingUpdates,
   };
