@@ -73,6 +73,37 @@ test("keeps the time of a fix that is already dated by a clock that is ahead", a
   expect(await aligner.alignBatch([createFix(clock.now())])).toEqual([createFix(clock.now())]);
 });
 
+test("keeps the times of a batch after a clock that was behind has been corrected", async () => {
+  const { clock, aligner, deliverLiveFixes } = await setUpAligner();
+  deliverLiveFixes(-HOUR_MS);
+  clock.advanceTime(HOUR_MS);
+  const batch = [createFix(clock.now() - 4_000)];
+
+  expect(await aligner.alignBatch(batch)).toEqual(batch);
+});
+
+test("aligns a batch whose delay exceeds a small negative offset", async () => {
+  const { clock, aligner, deliverLiveFixes } = await setUpAligner();
+  deliverLiveFixes(-18_000);
+
+  expect(await aligner.alignBatch([createFix(clock.now() - 42_000)])).toEqual([createFix(clock.now() - 60_000)]);
+});
+
+test("aligns a batch dated in the future before any live fix", async () => {
+  const { clock, aligner } = await setUpAligner();
+
+  const batch = await aligner.alignBatch([createFix(clock.now() + HOUR_MS - 1_000), createFix(clock.now() + HOUR_MS)]);
+
+  expect(batch).toEqual([createFix(clock.now() - 1_000), createFix(clock.now())]);
+});
+
+test("measures no offset from one corrupt timestamp in a batch", async () => {
+  const { clock, aligner } = await setUpAligner();
+  const batch = [createFix(clock.now()), createFix(clock.now() + 60_000)];
+
+  expect(await aligner.alignBatch(batch)).toEqual(batch);
+});
+
 test("drops the offset once the clock has been corrected", async () => {
   const { clock, deliverLiveFixes } = await setUpAligner();
   deliverLiveFixes(-HOUR_MS);

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@gravelnote/domain/durations";
 import type { Fix } from "@gravelnote/domain/recording";
 
 import type { Services } from "../services";
@@ -8,6 +9,8 @@ const TOLERANCE_MS = 5_000;
 const MAX_JITTER_MS = 1_000;
 /** Longer than MAX_JITTER_MS, so that neither a cached fix nor a burst of delayed fixes passes as a steady offset. */
 const MEASUREMENT_DURATION_MS = 3_000;
+/** Few batches are delayed for longer, so a clock that is further behind makes a satellite's time a future one. */
+const MAX_USUAL_DELAY_MS = 2 * MINUTE_MS;
 
 export type FixTimeAligner = ReturnType<typeof createFixTimeAligner>;
 
@@ -19,13 +22,20 @@ export function createFixTimeAligner({ clock, secureStorage }: Pick<Services, "c
   let offsetMs = 0;
   let measurement: { offsetMs: number; firstFixTime: number } | null = null;
 
-  // The location task can start with no UI, and its batches are too delayed to measure the offset from.
+  // The location task can start with no UI, and a batch's delay looks like a clock that is ahead.
   const offsetLoading = secureStorage.getItem(STORAGE_KEY).then(
     (text) => {
       offsetMs = Number(text ?? 0);
     },
     (error) => console.warn(`Reading ${STORAGE_KEY} failed`, error),
   );
+
+  function storeOffset(measuredMs: number): void {
+    offsetMs = measuredMs;
+    secureStorage
+      .setItem(STORAGE_KEY, String(offsetMs))
+      .catch((error) => console.warn(`Writing ${STORAGE_KEY} failed`, error));
+  }
 
   function measureOffset(fixTime: number): void {
     const differenceMs = clock.now() - fixTime;
@@ -34,17 +44,20 @@ export function createFixTimeAligner({ clock, secureStorage }: Pick<Services, "c
     }
     const isSteady = fixTime - measurement.firstFixTime >= MEASUREMENT_DURATION_MS;
     if (!isSteady || Math.abs(differenceMs - offsetMs) <= TOLERANCE_MS) return;
+    storeOffset(Math.abs(differenceMs) <= TOLERANCE_MS ? 0 : differenceMs);
+  }
 
-    offsetMs = Math.abs(differenceMs) <= TOLERANCE_MS ? 0 : differenceMs;
-    secureStorage
-      .setItem(STORAGE_KEY, String(offsetMs))
-      .catch((error) => console.warn(`Writing ${STORAGE_KEY} failed`, error));
+  function isInFuture(t: number): boolean {
+    return t > clock.now() + TOLERANCE_MS;
+  }
+
+  /** True for a fix from Wi-Fi, and for any fix once the clock has been corrected. */
+  function isDatedByClock(fixTime: number): boolean {
+    return offsetMs < -MAX_USUAL_DELAY_MS ? !isInFuture(fixTime) : isInFuture(fixTime + offsetMs);
   }
 
   function alignFix<AnyFix extends Fix>(fix: AnyFix): AnyFix {
-    const t = fix.t + offsetMs;
-    // A fix that the offset would move into the future came from Wi-Fi, and is already dated by the phone.
-    return t > clock.now() + TOLERANCE_MS ? fix : { ...fix, t };
+    return isDatedByClock(fix.t) ? fix : { ...fix, t: fix.t + offsetMs };
   }
 
   return {
@@ -53,8 +66,12 @@ export function createFixTimeAligner({ clock, secureStorage }: Pick<Services, "c
       return alignFix(fix);
     },
 
+    /** `fixes` are in time order. */
     async alignBatch(fixes: readonly Fix[]): Promise<Fix[]> {
       await offsetLoading;
+      // A batch in the future shows that the clock is behind. Stored as it is, it would follow every aligned batch.
+      const lastFix = fixes.at(-1);
+      if (lastFix && fixes.every((fix) => isInFuture(alignFix(fix).t))) storeOffset(clock.now() - lastFix.t);
       return fixes.map(alignFix);
     },
   };
