@@ -82,6 +82,14 @@ test("keeps the times of a batch after a clock that was behind has been correcte
   expect(await aligner.alignBatch(batch)).toEqual(batch);
 });
 
+test("keeps the order of a batch after a clock that was seconds ahead has been corrected", async () => {
+  const { clock, aligner, deliverLiveFixes } = await setUpAligner();
+  deliverLiveFixes(8_000);
+  const batch = [createFix(clock.now() - 4_000), createFix(clock.now())];
+
+  expect(await aligner.alignBatch(batch)).toEqual(batch);
+});
+
 test("aligns a batch whose delay exceeds a small negative offset", async () => {
   const { clock, aligner, deliverLiveFixes } = await setUpAligner();
   deliverLiveFixes(-18_000);

@@ -9,7 +9,7 @@ const TOLERANCE_MS = 5_000;
 const MAX_JITTER_MS = 1_000;
 /** Longer than MAX_JITTER_MS, so that neither a cached fix nor a burst of delayed fixes passes as a steady offset. */
 const MEASUREMENT_DURATION_MS = 3_000;
-/** Few batches are delayed for longer, so a clock that is further behind makes a satellite's time a future one. */
+/** Few batches are delayed for longer, so a larger offset can be told from a delay. */
 const MAX_USUAL_DELAY_MS = 2 * MINUTE_MS;
 
 export type FixTimeAligner = ReturnType<typeof createFixTimeAligner>;
@@ -60,6 +60,17 @@ export function createFixTimeAligner({ clock, secureStorage }: Pick<Services, "c
     return isDatedByClock(fix.t) ? fix : { ...fix, t: fix.t + offsetMs };
   }
 
+  /** Corrects an offset that `fixes` contradict. No live fix arrives while the screen is locked. */
+  function reviseOffset(fixes: readonly Fix[]): void {
+    // The clock has been corrected. A small offset would move only a batch's older fixes, past its newer ones.
+    const isSlightlyAhead = offsetMs > 0 && offsetMs <= MAX_USUAL_DELAY_MS;
+    if (isSlightlyAhead && fixes.some(({ t }) => isDatedByClock(t))) storeOffset(0);
+
+    // The clock is behind. A batch stored in the future would follow the batches that are aligned later.
+    const lastFix = fixes.at(-1);
+    if (lastFix && fixes.every((fix) => isInFuture(alignFix(fix).t))) storeOffset(clock.now() - lastFix.t);
+  }
+
   return {
     alignLiveFix<AnyFix extends Fix>(fix: AnyFix): AnyFix {
       measureOffset(fix.t);
@@ -69,9 +80,7 @@ export function createFixTimeAligner({ clock, secureStorage }: Pick<Services, "c
     /** `fixes` are in time order. */
     async alignBatch(fixes: readonly Fix[]): Promise<Fix[]> {
       await offsetLoading;
-      // A batch in the future shows that the clock is behind. Stored as it is, it would follow every aligned batch.
-      const lastFix = fixes.at(-1);
-      if (lastFix && fixes.every((fix) => isInFuture(alignFix(fix).t))) storeOffset(clock.now() - lastFix.t);
+      reviseOffset(fixes);
       return fixes.map(alignFix);
     },
   };
