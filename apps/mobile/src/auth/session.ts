@@ -20,7 +20,7 @@ export function createSession(services: HeadlessServices) {
   let stopRevoking = () => {};
 
   /** Callers ignore a failure: the token is unused without an account, and the next signed-out launch tries again. */
-  async function retireToken(): Promise<void> {
+  async function moveTokenToRevoker(): Promise<void> {
     const stored = await storage.getStoredToken();
     if (stored) await revoker.enqueueToken(stored.token);
     await storage.deleteToken();
@@ -33,7 +33,7 @@ export function createSession(services: HeadlessServices) {
       await lifecycle.followRecording();
     } else {
       // A kill can interrupt a sign-out, and iOS can keep a token across a reinstall.
-      await retireToken().catch(() => undefined);
+      await moveTokenToRevoker().catch(() => undefined);
       store.setState({ isLoaded: true });
     }
   }
@@ -73,7 +73,7 @@ export function createSession(services: HeadlessServices) {
         await getIdleAccount("sign out");
         await storage.clearAccount();
         await lifecycle.closeCurrent();
-        await retireToken().catch(() => undefined);
+        await moveTokenToRevoker().catch(() => undefined);
       }),
 
     async deleteAccount(password: string): Promise<void> {
