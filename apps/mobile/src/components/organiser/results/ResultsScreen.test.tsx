@@ -35,8 +35,9 @@ it("shows the results as published without waiting for another preview", async (
   );
   phone.services.network.setOnline(true);
   await openConsole(phone, /^Results and prizes/, "Publish results");
-  server.holdResponse(`GET ${resultsPath}/preview`);
+  const nextPreview = server.holdResponse(`GET ${resultsPath}/preview`);
   await pressButton("Publish");
 
   expect(await screen.findByText("Published just now")).toBeOnTheScreen();
+  nextPreview.release();
 });
