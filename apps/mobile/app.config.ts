@@ -21,7 +21,7 @@ if (process.env.NODE_ENV === "production") {
 const config: ExpoConfig = {
   name: "Gravelnote",
   slug: "gravelnote",
-  version: "1.0.0",
+  version: "1.0.1",
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",
