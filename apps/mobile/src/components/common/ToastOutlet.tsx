@@ -1,16 +1,13 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { type ReactNode, useEffect, useId } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { FLOATING_SHADOW } from "../../theme/shadows";
 import { Banner } from "./Banner";
 import { type Toast, useToastStore } from "./ToastProvider";
-
-const CONFIRMATION_DURATION_MS = 3_000;
-const LONG_DURATION_MS = 7_000;
 
 type ToastOutletProps = {
   /** A nested outlet replaces the app's own while it is mounted. Each native modal needs one, because it covers the app's. */
@@ -28,14 +25,6 @@ export function ToastOutlet({ isNested = false, renderToast }: ToastOutletProps)
   const visibleToast = isTopOutlet ? toast : null;
 
   useEffect(() => (isNested ? registerOutlet(outletId) : undefined), [isNested, registerOutlet, outletId]);
-
-  useEffect(() => {
-    if (!visibleToast) return;
-    AccessibilityInfo.announceForAccessibility(visibleToast.message);
-    const needsAttention = visibleToast.tone === "danger" || visibleToast.action !== undefined;
-    const timer = setTimeout(dismissToast, needsAttention ? LONG_DURATION_MS : CONFIRMATION_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [visibleToast, dismissToast]);
 
   if (!visibleToast) return null;
   const { message, tone, action } = visibleToast;

@@ -1,7 +1,11 @@
-import { createContext, type ReactNode, useContext, useState } from "react";
-import { createStore } from "zustand";
+import { createContext, type ReactNode, useContext, useEffect, useState } from "react";
+import { AccessibilityInfo } from "react-native";
+import { createStore, useStore } from "zustand";
 
 import type { BannerAction } from "./Banner";
+
+const CONFIRMATION_DURATION_MS = 3_000;
+const LONG_DURATION_MS = 7_000;
 
 export type Toast = { message: string; tone?: "success" | "danger"; action?: BannerAction };
 
@@ -31,6 +35,19 @@ const ToastContext = createContext<ReturnType<typeof createToastStore> | null>(n
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [store] = useState(createToastStore);
+  const toast = useStore(store, (state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const needsAttention = toast.tone === "danger" || toast.action !== undefined;
+    const timer = setTimeout(
+      store.getState().dismissToast,
+      needsAttention ? LONG_DURATION_MS : CONFIRMATION_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast, store]);
+
   return <ToastContext value={store}>{children}</ToastContext>;
 }
 
