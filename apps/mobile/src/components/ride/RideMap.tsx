@@ -31,8 +31,8 @@ export function RideMap({ position, markers, hasTrack, onMarkerPress, pills, not
   const [selectedCamera, setCamera] = useState(FOLLOW_CAMERA);
   const camera = selectedCamera.mode === "fit" && !hasTrack ? FOLLOW_CAMERA : selectedCamera;
   const [mapHeight, setMapHeight] = useState(0);
-  const [clearHeight, setClearHeight] = useState(0);
-  const topPadding = Math.max(0, mapHeight - clearHeight - PANEL_OVERLAP);
+  const [unobstructedHeight, setClearHeight] = useState(0);
+  const topPadding = Math.max(0, mapHeight - unobstructedHeight - PANEL_OVERLAP);
   const padding = useMemo(
     () => ({ top: topPadding, right: SIDE_PADDING, bottom: PANEL_OVERLAP, left: SIDE_PADDING }),
     [topPadding],
