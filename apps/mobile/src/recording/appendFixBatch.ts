@@ -1,6 +1,7 @@
 import { MINUTE_MS } from "@gravelnote/domain/durations";
 import {
   closeInterval,
+  createTrackState,
   type Fix,
   findIntervalIndex,
   isTrackFull,
@@ -44,6 +45,14 @@ export async function appendFixBatch(
   return isTrackFull(trackState)
     ? { ...updatedRecording, status: "stopped", intervals: closeInterval(intervals, trackState.lastFixT ?? 0) }
     : updatedRecording;
+}
+
+/** Builds the whole track again from the stored fixes. */
+export async function replayTrack(transaction: Transaction, recording: Recording): Promise<Recording> {
+  await deleteSnapshotsFrom(transaction, 0);
+  await deletePointsFrom(transaction, 0);
+  const rewriteCount = recording.rewriteCount + 1;
+  return applyStoredFixes(transaction, { ...recording, trackState: createTrackState(), rewriteCount });
 }
 
 /** Returns the track to a state before `t`, if it has passed `t`. */

@@ -16,3 +16,9 @@ export function insertFixes(transaction: Transaction, fixes: readonly Fix[]): Pr
 export function listFixesAfter(reader: Reader, t: number, maxCount: number): Promise<Fix[]> {
   return reader.selectRows(fixSchema, "SELECT * FROM recording_fixes WHERE t > ? ORDER BY t LIMIT ?", [t, maxCount]);
 }
+
+export async function shiftFixTimes(transaction: Transaction, shiftMs: number): Promise<void> {
+  // By way of negative keys, so that no row takes a key that another row still has.
+  await transaction.runStatement("UPDATE recording_fixes SET t = -t");
+  await transaction.runStatement("UPDATE recording_fixes SET t = ? - t", [shiftMs]);
+}

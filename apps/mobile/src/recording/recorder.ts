@@ -4,6 +4,7 @@ import { v4 as createUuid } from "uuid";
 import type { Reader, Transaction } from "../db/database";
 import type { Account } from "../openAccount";
 import type { Services } from "../platform/services";
+import { followClockChange } from "./followClockChange";
 import { createMediaCapture } from "./mediaCapture";
 import { getRecorderRuntime, registerActivity } from "./recorderRuntime";
 import { listRecordingMedia } from "./recordingMediaRepository";
@@ -45,9 +46,17 @@ export function createRecorder({ account, services }: Dependencies) {
     return recording && registerActivity(runtime, recording, clock.now());
   }
 
+  /** Like `findCurrentRecording`, for a command that stores the result. */
+  async function loadRecordingForUpdate(transaction: Transaction): Promise<Recording | null> {
+    const storedRecording = await findRecording(transaction);
+    if (!storedRecording) return null;
+    const { recording } = await followClockChange(transaction, runtime, storedRecording, []);
+    return registerActivity(runtime, recording, clock.now());
+  }
+
   function updateRecording(getChanges: (recording: Recording) => Partial<Recording>): Promise<void> {
     return database.runTransaction(async (transaction) => {
-      const recording = await findCurrentRecording(transaction);
+      const recording = await loadRecordingForUpdate(transaction);
       if (recording) await upsertRecording(transaction, { ...recording, ...getChanges(recording) });
     });
   }
@@ -100,7 +109,7 @@ export function createRecorder({ account, services }: Dependencies) {
     save: ({ title, onSave }: SaveOptions) =>
       runCommand(async () => {
         const rideId = await database.runTransaction(async (transaction) => {
-          const recording = await findCurrentRecording(transaction);
+          const recording = await loadRecordingForUpdate(transaction);
           if (!recording) throw new Error("save requires an active recording, got none");
           await saveRecording(transaction, records, recording, { title, now: clock.now() });
           await onSave?.(transaction, recording.rideId);

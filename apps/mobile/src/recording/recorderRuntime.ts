@@ -9,6 +9,7 @@ import type { Recording } from "./recordingRepository";
 /** The recorder's state that ends with the process. The location task and the UI share it. */
 export type RecorderRuntime = {
   database: Database;
+  clock: Clock;
   startedAt: number;
   /** Orders each change of the recording with the start or stop of location updates that follows it. */
   mutex: Mutex;
@@ -23,6 +24,7 @@ const runtimesByDatabase = new WeakMap<Database, RecorderRuntime>();
 export function getRecorderRuntime(database: Database, clock: Clock): RecorderRuntime {
   const runtime = runtimesByDatabase.get(database) ?? {
     database,
+    clock,
     startedAt: clock.now(),
     mutex: new Mutex(),
     unstoredBatches: [],
@@ -38,6 +40,7 @@ export function registerActivity(runtime: RecorderRuntime, recording: Recording,
   return {
     ...recording,
     intervals: excludeDowntime(intervals, recording.lastActiveAt, Math.min(activeAt, runtime.startedAt)),
-    lastActiveAt: Math.max(recording.lastActiveAt, activeAt),
+    // Never in the future, so that a clock before lastActiveAt is known to have been set back.
+    lastActiveAt: Math.max(recording.lastActiveAt, Math.min(activeAt, runtime.clock.now())),
   };
 }

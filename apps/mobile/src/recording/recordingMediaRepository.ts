@@ -37,3 +37,7 @@ export async function updateRecordingMediaText(
 export async function deleteRecordingMedia(transaction: Transaction, id: string): Promise<void> {
   await transaction.runStatement("DELETE FROM recording_media WHERE id = ?", [id]);
 }
+
+export async function shiftRecordingMediaTimes(transaction: Transaction, shiftMs: number): Promise<void> {
+  await transaction.runStatement("UPDATE recording_media SET created_at = created_at + ?", [shiftMs]);
+}

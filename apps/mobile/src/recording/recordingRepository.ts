@@ -35,7 +35,7 @@ export async function upsertRecording(transaction: Transaction, recording: Recor
     `INSERT INTO active_recording (singleton, ride_id, event_track_id, started_at, status, intervals, track_state,
        last_active_at, rewrite_count, pending_photo, draft_title)
      VALUES (1, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
-     ON CONFLICT DO UPDATE SET status = excluded.status, intervals = excluded.intervals,
+     ON CONFLICT DO UPDATE SET started_at = excluded.started_at, status = excluded.status, intervals = excluded.intervals,
        track_state = excluded.track_state, last_active_at = excluded.last_active_at,
        rewrite_count = excluded.rewrite_count, pending_photo = excluded.pending_photo, draft_title = excluded.draft_title`,
     [

@@ -3,6 +3,7 @@ import { type Fix, isTrackFull } from "@gravelnote/domain/recording";
 
 import type { Services } from "../platform/services";
 import { appendFixBatch } from "./appendFixBatch";
+import { followClockChange } from "./followClockChange";
 import { getRecorderRuntime, type RecorderRuntime, registerActivity } from "./recorderRuntime";
 import { findRecording, type Recording, upsertRecording } from "./recordingRepository";
 
@@ -55,10 +56,11 @@ export async function flushUnstoredBatches(runtime: RecorderRuntime): Promise<vo
   }
 }
 
-function storeBatch(runtime: RecorderRuntime, fixes: readonly Fix[]): Promise<void> {
+function storeBatch(runtime: RecorderRuntime, batch: readonly Fix[]): Promise<void> {
   return runtime.database.runTransaction(async (transaction) => {
-    const recording = await findRecording(transaction);
-    if (!recording) return;
+    const storedRecording = await findRecording(transaction);
+    if (!storedRecording) return;
+    const { recording, fixes } = await followClockChange(transaction, runtime, storedRecording, batch);
     // An inaccurate fix adds no point, but it shows that the app was running.
     const deliveredTimes = fixes.map((fix) => Math.round(fix.t)).sort((first, second) => first - second);
     const activeRecording = deliveredTimes.reduce((result, t) => registerActivity(runtime, result, t), recording);

@@ -33,6 +33,14 @@ export function closeInterval(intervals: RecordingIntervals, endedAt: number): R
   );
 }
 
+export function shiftIntervals(intervals: RecordingIntervals, shiftMs: number): RecordingIntervals {
+  return intervals.map((interval) => ({
+    ...interval,
+    startedAt: interval.startedAt + shiftMs,
+    endedAt: interval.endedAt === null ? null : interval.endedAt + shiftMs,
+  }));
+}
+
 /** Turns the time for which the app was not running into a pause, if it exceeds 10 minutes. */
 export function excludeDowntime(
   intervals: RecordingIntervals,
