@@ -28,7 +28,8 @@ export function CompactTile({ row, isLast }: { row: RoadbookRow; isLast: boolean
     isCompactLayout ? "text-[16px] leading-[18px]" : "text-[19px] leading-[22px]",
   );
   return (
-    <View className="border-navigator-text border-b-2">
+    // The wider border shows that the hazard band belongs to the tile above it.
+    <View className={clsx("border-navigator-text", hasHazardBand ? "border-b-[6px]" : "border-b-2")}>
       <View className="flex-row">
         <DistanceCell row={row} size="compact" />
         <View className="items-center justify-center border-navigator-text border-r-2 p-1">
