@@ -21,15 +21,17 @@ export function createQueryClient(): QueryClient {
 /** Reruns each query after a commit to one of its tables, until the returned function is called. */
 export function refetchOnChanges(queryClient: QueryClient, { database, sync }: Account): () => void {
   const queriesAwaitingRefetch = new Set<Query>();
+  const restartedQueries = new WeakSet<Query>();
 
   async function refetchQuery(query: Query): Promise<void> {
     if (queriesAwaitingRefetch.has(query)) return;
-    // A reload finishes first. Otherwise a run of commits, as in a first sync, would cancel every attempt.
+    // Only a first load is cancelled, and only once. Otherwise a run of commits, as in a first sync, would cancel
+    // every attempt.
+    const mustFinishLoad = query.state.data !== undefined || restartedQueries.has(query);
     queriesAwaitingRefetch.add(query);
-    while (query.state.fetchStatus === "fetching" && query.state.data !== undefined) {
-      await query.fetch().catch(() => undefined);
-    }
+    while (mustFinishLoad && query.state.fetchStatus === "fetching") await query.fetch().catch(() => undefined);
     queriesAwaitingRefetch.delete(query);
+    restartedQueries.add(query);
 
     // Invalidation alone would reuse a first load that is in flight and may predate the commit.
     const filters = { queryKey: query.queryKey, exact: true };

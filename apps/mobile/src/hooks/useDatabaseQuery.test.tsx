@@ -36,6 +36,27 @@ it("drops a first load that a commit made stale", async () => {
   await waitFor(() => expect(query.current.data?.rideCount).toBe(1));
 });
 
+it("shows data before a run of commits ends, although one lands during every load", async () => {
+  const phone = await createSignedInPhone();
+  let remainingCommitCount = 10;
+  async function queryFn() {
+    if (remainingCommitCount-- > 0) await saveTestRide(phone);
+    const totals = await phone.account.history.getTotals();
+    await new Promise(setImmediate);
+    return totals;
+  }
+  const shownRideCounts: number[] = [];
+
+  await renderAccountHook(phone.services, () => {
+    const { data } = useDatabaseQuery({ queryKey: ["test"], tables: ["rides"], queryFn });
+    if (data) shownRideCounts.push(data.rideCount);
+    return {};
+  });
+
+  await waitFor(() => expect(shownRideCounts).toContain(10));
+  expect(shownRideCounts[0]).toBeLessThan(10);
+});
+
 it("reports a failed read as an error", async () => {
   const query = await renderQuery(await createSignedInPhone(), () => Promise.reject(new Error("Disk I/O error")));
   await waitFor(() => expect(query.current.error?.message).toBe("Disk I/O error"));
