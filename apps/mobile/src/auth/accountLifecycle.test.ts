@@ -148,6 +148,22 @@ describe("account deletion", () => {
     expect(await countStoredItems(other, accountId)).toEqual(ERASED);
   });
 
+  it("still reports the erasure after a relaunch", async () => {
+    const { phone, deleteAccount } = await setUpAccount();
+    await deleteAccount();
+    await phone.relaunch();
+    expect(phone.session.store.getState().wasAccountDeleted).toBe(true);
+  });
+
+  it("stops reporting the erasure once another account has signed in", async () => {
+    const { phone, deleteAccount } = await setUpAccount();
+    await deleteAccount();
+    await phone.session.actions.signIn((await signUpPhone()).credentials);
+    await phone.session.actions.signOut();
+    await phone.relaunch();
+    expect(phone.session.store.getState().wasAccountDeleted).toBe(false);
+  });
+
   it("waits for a recording on another phone to end", async () => {
     const { addPhone, deleteAccount, accountId } = await setUpAccount();
     const other = await addPhone();

@@ -93,6 +93,7 @@ export function createAccountLifecycle(services: HeadlessServices) {
     await deleteAccountMapPacks(services, accountId);
     await services.files.deleteDirectory(getAccountDirectory(accountId));
     await services.databases.deleteAccountDatabase(accountId);
+    await storage.setDeletionNotice();
     await storage.clearAccount();
   }
 

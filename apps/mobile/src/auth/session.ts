@@ -34,13 +34,14 @@ export function createSession(services: HeadlessServices) {
     } else {
       // A kill can interrupt a sign-out, and iOS can keep a token across a reinstall.
       await moveTokenToRevoker().catch(() => undefined);
-      store.setState({ isLoaded: true });
+      store.setState({ isLoaded: true, wasAccountDeleted: await storage.hasDeletionNotice() });
     }
   }
 
   function startSession({ token, user }: Schemas["Session"]): Promise<void> {
     return mutex.runExclusive(async () => {
       const stored = { id: user.id, email: user.email, status: "active" } as const;
+      await storage.clearDeletionNotice();
       await storage.setToken(user.id, token);
       await storage.setAccount(stored);
       const account = await lifecycle.openCurrent(stored);

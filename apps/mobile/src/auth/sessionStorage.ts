@@ -45,6 +45,22 @@ export function createSessionStorage({ databases, secureStorage }: Pick<Services
       await device.runStatement("DELETE FROM current_account");
     },
 
+    /** An erasure can happen in the background, so its notice outlasts the process. */
+    async hasDeletionNotice(): Promise<boolean> {
+      const device = await databases.openDeviceDatabase();
+      return (await device.selectFirstRow(z.object({}), "SELECT singleton FROM deletion_notice")) !== null;
+    },
+
+    async setDeletionNotice(): Promise<void> {
+      const device = await databases.openDeviceDatabase();
+      await device.runStatement("INSERT INTO deletion_notice (singleton) VALUES (1) ON CONFLICT DO NOTHING");
+    },
+
+    async clearDeletionNotice(): Promise<void> {
+      const device = await databases.openDeviceDatabase();
+      await device.runStatement("DELETE FROM deletion_notice");
+    },
+
     /** The two stores share no transaction, so the token names its account: it is never sent for another. */
     async getToken(accountId: string): Promise<string | null> {
       const stored = await getStoredToken();

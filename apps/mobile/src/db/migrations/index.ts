@@ -1,3 +1,4 @@
+import { createDeletionNoticeTable } from "./deletionNotice";
 import { createCurrentAccountTable } from "./device";
 import { createRiderEventTables } from "./events";
 import { createNavigationProgressTable } from "./navigation";
@@ -11,7 +12,7 @@ import { createTrackRunTable } from "./trackRun";
 
 // A script's position in its list is its `user_version`. After a release, only append.
 
-export const deviceMigrations = [createCurrentAccountTable];
+export const deviceMigrations = [createCurrentAccountTable, createDeletionNoticeTable];
 
 export const accountMigrations = [
   // One script a line.
